@@ -1,0 +1,18 @@
+// The static entry point loads no font itself; `fontAssets` provides it at start-up.
+import { Ionicons, type IoniconsIconName } from '@react-native-vector-icons/ionicons/static';
+import type { ReactElement } from 'react';
+
+import { sizes, toneColors, type Tone } from '../theme';
+
+export type IconName = IoniconsIconName;
+
+interface IconProps {
+  name: IconName;
+  size?: number;
+  tone?: Tone;
+}
+
+/** A decorative glyph. Screen readers skip it, so the surrounding control supplies the label. */
+export function Icon({ name, size = sizes.icon, tone = 'primary' }: IconProps): ReactElement {
+  return <Ionicons name={name} size={size} color={toneColors[tone]} aria-hidden />;
+}
