@@ -1,0 +1,75 @@
+const expoConfig = require('eslint-config-expo/flat');
+const { defineConfig, globalIgnores } = require('eslint/config');
+
+const TEST_FILES = ['**/__tests__/**', '**/*.{test,spec}.{ts,tsx}', 'src/testing/**'];
+const DIRECTION_MESSAGE =
+  'Imports go one way: navigation -> features -> sync, api, services, components -> domain, theme.';
+
+const DEV_CODE_PATTERN = {
+  regex: '^(\\.\\.?/)+(src/)?(dev|e2e|bench|scripts|testing)(/|$)',
+  message: 'Production code must not import development or test code.',
+};
+const PLATFORM_PATTERN = {
+  regex: '^@?(react|expo)',
+  message: 'Domain code must not depend on React, React Native or Expo.',
+};
+const BASE_LAYER_PATTERNS = [
+  forbidImports('navigation', 'features', 'sync', 'services', 'components'),
+  forbidValueImports('api', 'store'),
+];
+
+/** Returns a pattern that rejects relative imports of the given directories of src/. */
+function forbidImports(...directories) {
+  return { regex: `^(\\.\\./)+(${directories.join('|')})(/|$)`, message: DIRECTION_MESSAGE };
+}
+
+function forbidValueImports(...directories) {
+  return { ...forbidImports(...directories), allowTypeImports: true };
+}
+
+function restrictImports(files, patterns) {
+  return {
+    files,
+    ignores: TEST_FILES,
+    rules: { 'no-restricted-imports': ['error', { patterns: [DEV_CODE_PATTERN, ...patterns] }] },
+  };
+}
+
+module.exports = defineConfig([
+  globalIgnores([
+    '{.cache,android,dist,ios,playwright-report,server,test-results}/',
+    '**/.expo/',
+    'src/api/generated.ts',
+  ]),
+  expoConfig,
+  {
+    // TypeScript reports the same errors, and these rules parse every imported module again.
+    rules: {
+      'import/export': 'off',
+      'import/namespace': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+      'import/no-unresolved': 'off',
+    },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    rules: { '@typescript-eslint/no-explicit-any': 'error' },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: TEST_FILES,
+    rules: {
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+    },
+  },
+  restrictImports(['index.ts', 'src/**'], []),
+  restrictImports(['src/features/**'], [forbidValueImports('navigation')]),
+  restrictImports(['src/{sync,api}/**'], [forbidImports('navigation', 'features')]),
+  restrictImports(
+    ['src/{services,components}/**'],
+    [forbidImports('navigation', 'features'), forbidValueImports('store')],
+  ),
+  restrictImports(['src/theme/**'], BASE_LAYER_PATTERNS),
+  restrictImports(['src/domain/**'], [...BASE_LAYER_PATTERNS, PLATFORM_PATTERN]),
+]);
