@@ -14,8 +14,8 @@ const PLATFORM_PATTERN = {
   message: 'Domain code must not depend on React, React Native or Expo.',
 };
 const BASE_LAYER_PATTERNS = [
-  forbidImports('navigation', 'features', 'sync', 'services', 'components'),
-  forbidValueImports('api', 'store'),
+  forbidImports('features', 'sync', 'services', 'components'),
+  forbidValueImports('navigation', 'store', 'api'),
 ];
 
 /** Returns a pattern that rejects relative imports of the given directories of src/. */
@@ -63,12 +63,20 @@ module.exports = defineConfig([
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
     },
   },
+  {
+    // These files run in Node, where `process.env` is an ordinary object.
+    files: ['{bench,dev/stack,e2e,scripts}/**'],
+    rules: { 'expo/no-dynamic-env-var': 'off' },
+  },
   restrictImports(['index.ts', 'src/**'], []),
   restrictImports(['src/features/**'], [forbidValueImports('navigation')]),
-  restrictImports(['src/{sync,api}/**'], [forbidImports('navigation', 'features')]),
+  restrictImports(
+    ['src/{sync,api}/**'],
+    [forbidImports('features'), forbidValueImports('navigation')],
+  ),
   restrictImports(
     ['src/{services,components}/**'],
-    [forbidImports('navigation', 'features'), forbidValueImports('store')],
+    [forbidImports('features'), forbidValueImports('navigation', 'store')],
   ),
   restrictImports(['src/theme/**'], BASE_LAYER_PATTERNS),
   restrictImports(['src/domain/**'], [...BASE_LAYER_PATTERNS, PLATFORM_PATTERN]),

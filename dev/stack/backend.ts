@@ -1,0 +1,36 @@
+import { startApiServer, waitUntilHealthy } from './apiServer';
+import { buildServerBinaries } from './cargo';
+import { prepareDatabase } from './database';
+import { requireFreePorts, type RunningService } from './listeners';
+import { startOidcStandIn } from './oidcStandIn';
+import type { RunningProcess } from './processes';
+import type { StackSettings } from './settings';
+
+/**
+ * Starts the stand-ins and the API server, and resolves when the server is healthy. In the result,
+ * `exit` is that of the API server, and `stop` stops every service.
+ */
+export async function startBackend(settings: StackSettings): Promise<RunningProcess> {
+  // The ports are checked first, so that a second run does not drop the database of the first.
+  await requireFreePorts(settings);
+  await prepareDatabase(settings);
+  const binaryDirectory = await buildServerBinaries();
+
+  const services: RunningService[] = [];
+  try {
+    services.push(await startOidcStandIn(settings));
+    const apiServer = startApiServer(settings, binaryDirectory);
+    services.push(apiServer);
+    await waitUntilHealthy(settings, apiServer);
+    return { exit: apiServer.exit, stop: () => stopServices(services) };
+  } catch (error) {
+    await stopServices(services);
+    throw error;
+  }
+}
+
+async function stopServices(services: RunningService[]): Promise<void> {
+  for (const service of services.toReversed()) {
+    await service.stop();
+  }
+}

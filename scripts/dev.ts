@@ -1,0 +1,41 @@
+import { startBackend } from '../dev/stack/backend';
+import { createAppEnvironment, startExpo } from '../dev/stack/expo';
+import { waitForSuccess, type RunningProcess } from '../dev/stack/processes';
+import {
+  getServicePort,
+  getServiceUrl,
+  LOOPBACK_HOST,
+  readDevSettings,
+  type StackSettings,
+} from '../dev/stack/settings';
+import { runScript } from './runScript';
+
+function printAddresses(settings: StackSettings): void {
+  console.log(`
+  Browser preview   http://localhost:${getServicePort(settings, 'app')}
+  API               ${getServiceUrl(settings, 'api')}
+  OIDC stand-in     ${getServiceUrl(settings, 'oidc')}
+`);
+}
+
+function startBundler(settings: StackSettings): RunningProcess {
+  const port = String(getServicePort(settings, 'app'));
+  const hostOption = settings.host === LOOPBACK_HOST ? '--localhost' : '--lan';
+  return startExpo(['start', '--port', port, hostOption, '--dev-client'], {
+    ...createAppEnvironment(getServiceUrl(settings, 'api'), getServiceUrl(settings, 'oidc')),
+    REACT_NATIVE_PACKAGER_HOSTNAME: settings.host,
+  });
+}
+
+runScript(async () => {
+  const settings = readDevSettings();
+  const backend = await startBackend(settings);
+  printAddresses(settings);
+  const bundler = startBundler(settings);
+  try {
+    // Expo reads Ctrl-C as a key press and exits; this process receives no signal.
+    await Promise.race([waitForSuccess(backend), waitForSuccess(bundler)]);
+  } finally {
+    await Promise.all([bundler.stop(), backend.stop()]);
+  }
+});
