@@ -1,3 +1,4 @@
+import { loadDemoData } from '../dev/demo/loadDemoData';
 import { startBackend } from '../dev/stack/backend';
 import { createAppEnvironment, startExpo } from '../dev/stack/expo';
 import { waitForSuccess, type RunningProcess } from '../dev/stack/processes';
@@ -30,6 +31,7 @@ function startBundler(settings: StackSettings): RunningProcess {
 runScript(async () => {
   const settings = readDevSettings();
   const backend = await startBackend(settings);
+  await loadDemoData(settings);
   printAddresses(settings);
   const bundler = startBundler(settings);
   try {

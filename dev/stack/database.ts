@@ -1,21 +1,21 @@
-import { Client, escapeIdentifier } from 'pg';
+import { Client, escapeIdentifier, type QueryResultRow } from 'pg';
 
 import { describeError, getErrorCode } from './errors';
 import type { StackSettings } from './settings';
 
 const MISSING_DATABASE_ERROR_CODE = '3D000';
 
-/** Runs one statement on its own connection, and returns the number of rows that it matched. */
-export async function executeStatement(
+/** Runs one statement on its own connection, and returns its rows. */
+export async function executeStatement<Row extends QueryResultRow>(
   databaseUrl: string,
   statement: string,
   values: unknown[] = [],
-): Promise<number> {
+): Promise<Row[]> {
   const client = new Client({ connectionString: databaseUrl, connectionTimeoutMillis: 10_000 });
   await client.connect();
   try {
-    const result = await client.query(statement, values);
-    return result.rowCount ?? 0;
+    const result = await client.query<Row>(statement, values);
+    return result.rows;
   } finally {
     await client.end();
   }
