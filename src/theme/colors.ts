@@ -36,8 +36,8 @@ export const colors = {
   /** Lighter than `destructive`, whose contrast is below 4.5:1 on tinted surfaces. */
   destructiveText: '#FF7369',
 
-  /** Muscle maps: the silhouette, an untrained muscle and a secondary muscle. */
-  bodySilhouette: '#2A2A2F',
+  /** Muscle maps: parts that are not muscles, an untrained muscle and a secondary muscle. */
+  bodyNeutral: '#38383F',
   muscleInactive: '#47474F',
   muscleSecondary: '#6A6498',
 } as const;
