@@ -4,12 +4,12 @@ import { bodyBack } from 'react-native-body-highlighter/dist/assets/bodyBack';
 import { bodyFront } from 'react-native-body-highlighter/dist/assets/bodyFront';
 
 import type { MuscleGroup } from '../../src/api/generated';
-import { MUSCLE_SLUGS } from '../../src/components/muscles/muscleSlugs';
 import { colors } from '../../src/theme/colors';
 import type { Artwork } from './artwork';
+import { MUSCLE_SLUGS } from './muscleSlugs';
 
 // Sizes are three times the largest size in points.
-const MAP = { sizePx: 360, viewBox: '0 0 1448 1448' };
+const MAP = { sizePx: 480, viewBox: '0 0 1448 1448' };
 const THUMBNAIL_SIZE_PX = 192;
 
 /** The x coordinates of the centre lines of the two figures. */

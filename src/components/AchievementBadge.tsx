@@ -21,7 +21,7 @@ interface BadgeDesign {
 }
 
 const KETTLEBELL =
-  'M-19 43A35 33 0 1 1 19 43ZM-21 -8L-26 -28Q-28 -43 -13 -43H13Q28 -43 26 -28L21 -8H12L16 -28Q17 -34 11 -34H-11Q-17 -34 -16 -28L-12 -8Z';
+  'M-18 45A35 32 0 1 1 18 45ZM-24 -2L-30 -30Q-33 -47 -16 -47H16Q33 -47 30 -30L24 -2H16L22 -30Q24 -40 15 -40H-15Q-24 -40 -22 -30L-16 -2Z';
 const FLAME =
   'M-2 -48C14 -38 20 -26 19 -15Q25 -18 27 -25C48 6 36 45 0 45C-34 45 -46 14 -28 -12C-20 -24 -4 -30 -2 -48Z';
 
@@ -48,7 +48,7 @@ const DESIGNS = {
     hue: 'volume',
     outline: KETTLEBELL,
     rotation: 8,
-    textOffsetY: 15,
+    textOffsetY: 17,
   },
   gain: {
     name: 'Gain',
@@ -74,7 +74,7 @@ const TEXT_CAPACITY = 80;
 
 interface AchievementBadgeProps {
   kind: keyof typeof DESIGNS;
-  /** Up to five characters, such as "12" for a streak or "+2" for a gain. */
+  /** Up to four characters, such as "12" for a streak or "+2" for a gain. */
   text?: string;
   size?: number;
   /** If set, the badge enters with a spring after this delay, unless Reduce Motion is on. */

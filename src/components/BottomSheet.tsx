@@ -120,7 +120,12 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   fullHeight: { flex: 1 },
-  header: { gap: spacing.xs, paddingHorizontal: spacing.screen, paddingVertical: spacing.sm },
+  header: {
+    gap: spacing.xs,
+    paddingHorizontal: spacing.screen,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.md,
+  },
   handle: {
     alignSelf: 'center',
     width: 36,

@@ -56,5 +56,5 @@ const styles = StyleSheet.create({
     padding: spacing.lg,
   },
   text: { maxWidth: 300, gap: spacing.sm },
-  action: { minWidth: 160, marginTop: spacing.xs },
+  action: { minWidth: 200, marginTop: spacing.xs },
 });

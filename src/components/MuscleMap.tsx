@@ -1,44 +1,40 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import Body, { type ExtendedBodyPart, type Slug } from 'react-native-body-highlighter';
+import { Image, StyleSheet, View } from 'react-native';
 
-import { colors } from '../theme';
-import { formatMuscleMapLabel, type MuscleMapProps } from './muscles/muscleMapProps';
-import { MUSCLE_SLUGS } from './muscles/muscleSlugs';
+import type { MuscleGroup } from '../api/generated';
+import { BODY_IMAGE, LAYER_IMAGES } from './illustrations/muscleImages';
 
-/** The height of a figure at `scale={1}`. */
-const BODY_HEIGHT = 400;
-const NON_MUSCLE_SLUGS: Slug[] = ['head', 'hair', 'hands', 'knees', 'ankles', 'feet'];
+interface MuscleMapProps {
+  primary: readonly MuscleGroup[];
+  secondary?: readonly MuscleGroup[];
+  /** The width and height of the front and back figures together. Sharp up to 160. */
+  size?: number;
+}
 
-/** A vector map of over 100 paths, for detail screens. List rows use CompactMuscleMap. */
+/** Stacks one pre-rendered image per muscle group, which is cheap enough for list rows. */
 export function MuscleMap({ primary, secondary = [], size = 150 }: MuscleMapProps): ReactElement {
-  // For a repeated slug, Body uses the last entry.
-  const bodyParts = [
-    ...createBodyParts(NON_MUSCLE_SLUGS, colors.bodyNeutral),
-    ...createBodyParts(Object.values(MUSCLE_SLUGS).flat(), colors.muscleInactive),
-    ...createBodyParts(
-      secondary.flatMap((group) => MUSCLE_SLUGS[group]),
-      colors.muscleSecondary,
-    ),
-    ...createBodyParts(
-      primary.flatMap((group) => MUSCLE_SLUGS[group]),
-      colors.accent,
-    ),
-  ];
+  const primaryNames = [...new Set(primary)].map((muscleGroup) => muscleGroup.replace('_', ' '));
   return (
-    <View accessible role="img" aria-label={formatMuscleMapLabel(primary)}>
-      <View aria-hidden style={styles.figures}>
-        <Body side="front" data={bodyParts} scale={size / BODY_HEIGHT} border="none" />
-        <Body side="back" data={bodyParts} scale={size / BODY_HEIGHT} border="none" />
-      </View>
+    <View
+      accessible
+      role="img"
+      aria-label={`Muscles worked: ${primaryNames.join(', ') || 'none'}`}
+      style={{ width: size, height: size }}
+    >
+      <Image source={BODY_IMAGE} fadeDuration={0} style={styles.layer} />
+      {[...new Set([...secondary, ...primary])].map((muscleGroup) => (
+        <Image
+          key={muscleGroup}
+          source={LAYER_IMAGES[muscleGroup]}
+          fadeDuration={0}
+          style={[styles.layer, !primary.includes(muscleGroup) && styles.secondary]}
+        />
+      ))}
     </View>
   );
 }
 
-function createBodyParts(slugs: readonly Slug[], color: string): ExtendedBodyPart[] {
-  return slugs.map((slug) => ({ slug, color }));
-}
-
 const styles = StyleSheet.create({
-  figures: { flexDirection: 'row', pointerEvents: 'none' },
+  layer: { position: 'absolute', width: '100%', height: '100%' },
+  secondary: { opacity: 0.45 },
 });

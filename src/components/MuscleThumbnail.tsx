@@ -3,7 +3,7 @@ import { Image, StyleSheet } from 'react-native';
 
 import type { MuscleGroup } from '../api/generated';
 import { colors, radii } from '../theme';
-import { THUMBNAIL_IMAGES } from './muscles/muscleImages';
+import { THUMBNAIL_IMAGES } from './illustrations/muscleImages';
 
 interface MuscleThumbnailProps {
   muscleGroup: MuscleGroup;

@@ -1,11 +1,4 @@
-import {
-  useCallback,
-  useMemo,
-  useRef,
-  useState,
-  type PropsWithChildren,
-  type ReactElement,
-} from 'react';
+import { useMemo, useRef, useState, type PropsWithChildren, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 
 import { ActionMenu } from './overlays/ActionMenu';
@@ -17,13 +10,13 @@ import {
   type ActionMenuOptions,
   type ConfirmationOptions,
   type OverlayController,
-  type ToastOptions,
 } from './overlays/OverlayContext';
 import { Toast } from './overlays/Toast';
+import { useToastState } from './overlays/useToastState';
 
 /** Hosts toasts, dialogs and menus. It requires SafeAreaProvider and KeyboardProvider ancestors. */
 export function OverlayProvider({ children }: PropsWithChildren): ReactElement {
-  const [toastOptions, setToastOptions] = useState<ToastOptions | null>(null);
+  const [toastOptions, setToastOptions] = useToastState();
   const [menuOptions, setMenuOptions] = useState<ActionMenuOptions | null>(null);
   const [confirmationOptions, setConfirmationOptions] = useState<ConfirmationOptions | null>(null);
   const [layerIds, setLayerIds] = useState<string[]>([]);
@@ -50,10 +43,8 @@ export function OverlayProvider({ children }: PropsWithChildren): ReactElement {
         return () => setLayerIds((ids) => ids.filter((id) => id !== layerId));
       },
     }),
-    [],
+    [setToastOptions],
   );
-
-  const dismissToast = useCallback(() => setToastOptions(null), []);
 
   function resolveConfirmation(isConfirmed: boolean): void {
     setConfirmationOptions(null);
@@ -62,7 +53,11 @@ export function OverlayProvider({ children }: PropsWithChildren): ReactElement {
 
   const topLayerId = layerIds.at(-1);
   const toast = toastOptions && (
-    <Toast options={toastOptions} edge={topLayerId ? 'top' : 'bottom'} onDismiss={dismissToast} />
+    <Toast
+      options={toastOptions}
+      edge={topLayerId ? 'top' : 'bottom'}
+      onDismiss={() => setToastOptions(null)}
+    />
   );
 
   return (

@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, spacing } from '../theme';
 
 interface ScreenFooterProps {
-  /** In a `row`, set `flex` on the buttons that fill the remaining width. */
+  /** In a `row`, set `flexGrow` on the buttons that fill the width, so that large text wraps them. */
   direction?: 'column' | 'row';
   children: ReactNode;
 }
@@ -18,7 +18,7 @@ export function ScreenFooter({ direction = 'column', children }: ScreenFooterPro
   return (
     <KeyboardStickyView
       offset={{ opened: bottom }}
-      style={[styles.footer, { flexDirection: direction }]}
+      style={[styles.footer, direction === 'row' && styles.row]}
     >
       {children}
     </KeyboardStickyView>
@@ -32,4 +32,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
     backgroundColor: colors.background,
   },
+  row: { flexDirection: 'row', flexWrap: 'wrap' },
 });

@@ -36,10 +36,9 @@ export const colors = {
   /** Lighter than `destructive`, whose contrast is below 4.5:1 on tinted surfaces. */
   destructiveText: '#FF7369',
 
-  /** Muscle maps: parts that are not muscles, an untrained muscle and a secondary muscle. */
+  /** Muscle maps: parts that are not muscles, and muscles that are not highlighted. */
   bodyNeutral: '#38383F',
   muscleInactive: '#47474F',
-  muscleSecondary: '#6A6498',
 } as const;
 
 /** Foreground colours, selected by the `tone` prop of text and icons. */

@@ -1,5 +1,4 @@
 export const motion = {
-  pressDurationMs: 100,
   transitionDurationMs: 250,
   badgeSpring: { damping: 11, stiffness: 170, mass: 1 },
 } as const;

@@ -20,9 +20,7 @@ export function ChartTooltip({ point, chartWidth, formatValue }: ChartTooltipPro
       : { right: chartWidth - point.x + spacing.md };
   return (
     <View style={[styles.tooltip, position]}>
-      <AppText variant="bodyStrong" isTabular>
-        {formatValue(point.value)}
-      </AppText>
+      <AppText variant="bodyStrong">{formatValue(point.value)}</AppText>
       <AppText variant="caption" tone="secondary">
         {format(point.timestamp, 'd MMM yyyy')}
       </AppText>

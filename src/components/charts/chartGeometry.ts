@@ -1,5 +1,3 @@
-import { millisecondsInDay } from 'date-fns/constants';
-
 import type { TimeRange } from './chartTicks';
 
 export interface ChartPoint {
@@ -115,12 +113,8 @@ export function createSeriesPaths(
   return { line, area: `${line}V${baselineY}H${first.x.toFixed(1)}Z` };
 }
 
-/** Pads an extent of less than a day, so that the time axis has a date tick. */
 function calculateTimeRange(points: readonly ChartPoint[]): TimeRange {
-  const start = points[0]?.timestamp ?? 0;
-  const end = points.at(-1)?.timestamp ?? 0;
-  const padding = end - start < millisecondsInDay ? millisecondsInDay : 0;
-  return { start: start - padding, end: end + padding };
+  return { start: points[0]?.timestamp ?? 0, end: points.at(-1)?.timestamp ?? 0 };
 }
 
 /** Returns a linear scale. A domain of zero length maps to the middle of the output range. */

@@ -9,7 +9,7 @@ import { calculateDateTicks, calculateValueTicks, type TimeRange } from './chart
 
 /** Space around the plot area that keeps markers and labels from being clipped. */
 const EDGE_INSET = 10;
-const VALUE_AXIS_WIDTH = 48;
+const VALUE_AXIS_WIDTH = 44;
 const DATE_AXIS_HEIGHT = 28;
 const VALUE_TICK_SPACING = 44;
 const DATE_TICK_SPACING = 56;

@@ -3,6 +3,7 @@ import {
   addMonths,
   addYears,
   format,
+  isSameDay,
   startOfDay,
   startOfMonth,
   startOfYear,
@@ -31,8 +32,14 @@ const DATE_INTERVALS = [
   ...[1, 2, 5, 10, 25].map((step) => ({ ...YEAR, step })),
 ];
 
-/** Returns at most `maxCount` ticks on local calendar boundaries within `range`. */
+/**
+ * Returns at most `maxCount` ticks on local calendar boundaries within `range`. A range within
+ * one day has a single tick at its start.
+ */
 export function calculateDateTicks(range: TimeRange, maxCount: number): DateTick[] {
+  if (isSameDay(range.start, range.end)) {
+    return [{ timestamp: range.start, label: format(range.start, DAY.pattern) }];
+  }
   for (const { startOf, add, step, pattern } of DATE_INTERVALS) {
     const boundary = startOf(range.start);
     const firstDate = boundary.getTime() < range.start ? add(boundary, 1) : boundary;
@@ -54,17 +61,14 @@ export function calculateValueTicks(values: readonly number[], intervalCount: nu
   if (values.length === 0) {
     return [];
   }
-  let min = Math.min(...values);
-  let max = Math.max(...values);
-  if (min === max) {
-    const margin = Math.max(1, Math.abs(min) * 0.05);
-    min = min < 0 ? min - margin : Math.max(0, min - margin);
-    max += margin;
-  }
+  const min = Math.min(...values);
+  const max = Math.max(...values);
+  const span = max > min ? max - min : Math.abs(max) / 10;
   const minStep = values.every(Number.isInteger) ? 1 : 0.1;
-  const step = roundUpStep(Math.max(minStep, (max - min) / intervalCount));
-  const firstIndex = Math.floor(min / step);
-  const tickCount = Math.max(2, Math.ceil(max / step) - firstIndex + 1);
+  const step = roundUpStep(Math.max(minStep, span / intervalCount));
+  // The first tick is below `min` where possible, which keeps the line off the time axis.
+  const firstIndex = min === 0 ? 0 : Math.ceil(min / step) - 1;
+  const tickCount = Math.max(3, Math.ceil(max / step) - firstIndex + 1);
   return Array.from({ length: tickCount }, (_, index) =>
     Number(((firstIndex + index) * step).toFixed(1)),
   );

@@ -26,6 +26,7 @@ export function ModalLayer({ label, onDismiss, children }: ModalLayerProps): Rea
   const layerId = useId();
   const { registerLayer } = useOverlayController();
   const { toast, topLayerId } = useContext(ToastOutletContext);
+  const isTopLayer = topLayerId === layerId;
   const progress = useEntranceProgress();
   const backdropStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
 
@@ -43,7 +44,7 @@ export function ModalLayer({ label, onDismiss, children }: ModalLayerProps): Rea
         />
       </Animated.View>
       {children}
-      {topLayerId === layerId && toast}
+      {isTopLayer && toast}
     </GestureHandlerRootView>
   );
 
@@ -52,6 +53,7 @@ export function ModalLayer({ label, onDismiss, children }: ModalLayerProps): Rea
       <FullWindowOverlay>
         <View
           role="dialog"
+          aria-hidden={!isTopLayer}
           aria-label={label}
           onAccessibilityEscape={onDismiss}
           style={StyleSheet.absoluteFill}
@@ -64,6 +66,7 @@ export function ModalLayer({ label, onDismiss, children }: ModalLayerProps): Rea
   return (
     <Modal
       aria-label={label}
+      aria-hidden={!isTopLayer}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

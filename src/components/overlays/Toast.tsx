@@ -1,5 +1,5 @@
-import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -11,9 +11,6 @@ import { Icon } from '../Icon';
 import type { ToastOptions } from './OverlayContext';
 import { useEntranceProgress } from './useEntranceProgress';
 
-const TIMEOUT_MS = 4000;
-/** The timeout of an error, and of a toast with an action. */
-const EXTENDED_TIMEOUT_MS = 7000;
 /** Keeps the toast above a tab bar or a ScreenFooter. */
 const BOTTOM_OFFSET = 84;
 
@@ -37,13 +34,6 @@ export function Toast({ options, edge, onDismiss }: ToastProps): ReactElement {
   const entranceStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: (1 - progress.get()) * spacing.lg }],
   }));
-
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(options.message);
-    const timeoutMs = options.action || options.tone === 'error' ? EXTENDED_TIMEOUT_MS : TIMEOUT_MS;
-    const timeoutId = setTimeout(onDismiss, timeoutMs);
-    return () => clearTimeout(timeoutId);
-  }, [options, onDismiss]);
 
   const position =
     edge === 'top'

@@ -1,6 +1,6 @@
 import type { Slug } from 'react-native-body-highlighter';
 
-import type { MuscleGroup } from '../../api/generated';
+import type { MuscleGroup } from '../../src/api/generated';
 
 /** The body parts that are highlighted for each muscle group. */
 export const MUSCLE_SLUGS: Record<MuscleGroup, readonly Slug[]> = {
