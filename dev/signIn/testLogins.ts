@@ -1,0 +1,15 @@
+interface TestLogin {
+  label: string;
+  description: string;
+  /** Returns the subject that identifies the account at the OIDC stand-in. */
+  getSubject: () => string;
+}
+
+export const TEST_LOGINS: TestLogin[] = [
+  { label: 'Sam Keller', description: 'A lifter with a year of history', getSubject: () => 'sam' },
+  {
+    label: 'New user',
+    description: 'A new, empty account each time',
+    getSubject: () => `new-${Date.now()}`,
+  },
+];

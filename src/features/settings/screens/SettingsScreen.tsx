@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+
+import { FormScrollView } from '../../../components/FormScrollView';
+import { Screen } from '../../../components/Screen';
+import { ScreenHeader } from '../../../components/ScreenHeader';
+import { SettingsCard } from '../../../components/SettingsCard';
+import { SyncStatusRow } from '../../syncStatus/components/SyncStatusRow';
+import { DefaultRestRow } from '../components/DefaultRestRow';
+import { SignOutRow } from '../components/SignOutRow';
+import { WeightUnitRow } from '../components/WeightUnitRow';
+
+export function SettingsScreen(): ReactElement {
+  return (
+    <Screen>
+      <ScreenHeader title="Settings" />
+      <FormScrollView>
+        <SettingsCard title="Training">
+          <WeightUnitRow />
+          <DefaultRestRow />
+        </SettingsCard>
+        <SettingsCard title="Your data">
+          <SyncStatusRow />
+        </SettingsCard>
+        <SettingsCard title="Account">
+          <SignOutRow />
+        </SettingsCard>
+      </FormScrollView>
+    </Screen>
+  );
+}

@@ -1,0 +1,19 @@
+import { useNavigation } from '@react-navigation/native';
+
+import type { SyncRecord } from '../../../api/generated';
+
+/** Returns a function that opens the editor of a record, or null if it has none. */
+export function useRecordEditor({ kind, data }: SyncRecord): (() => void) | null {
+  const navigation = useNavigation();
+  if (data.deleted) {
+    return null;
+  }
+  switch (kind) {
+    case 'workout':
+      return () => navigation.navigate('WorkoutBuilder', { workoutId: data.id });
+    case 'session':
+      return () => navigation.navigate('SessionEditor', { sessionId: data.id });
+    default:
+      return null;
+  }
+}

@@ -1,0 +1,76 @@
+import type { ReactElement } from 'react';
+
+import type { SyncConflict } from '../../../api/generated';
+import { Button } from '../../../components/Button';
+import { EmptyState } from '../../../components/EmptyState';
+import { OfflineBanner } from '../../../components/OfflineBanner';
+import { PagedList } from '../../../components/PagedList';
+import { Screen } from '../../../components/Screen';
+import { ScreenHeader } from '../../../components/ScreenHeader';
+import { ListSkeleton } from '../../../components/Skeleton';
+import { useAppSelector } from '../../../store/hooks';
+import type { LocalRecord } from '../../../sync/localRecord';
+import { selectOpenConflicts, selectUnsentRecords } from '../../../sync/selectors';
+import { selectHistoryStatus, selectIsOnline, selectSyncStatus } from '../../../sync/syncSlice';
+import { ConflictCard } from '../components/ConflictCard';
+import { HistoryErrorState } from '../components/HistoryErrorState';
+import { UnsentRecordCard } from '../components/UnsentRecordCard';
+import { useManualSync } from '../hooks/useManualSync';
+
+export function SyncStatusScreen(): ReactElement {
+  const { startSync, isSyncing } = useManualSync();
+  return (
+    <Screen>
+      <ScreenHeader
+        title="Sync"
+        actions={
+          <Button label="Sync now" size="medium" isLoading={isSyncing} onPress={startSync} />
+        }
+      />
+      <SyncRecordList />
+    </Screen>
+  );
+}
+
+function SyncRecordList(): ReactElement {
+  const historyStatus = useAppSelector(selectHistoryStatus);
+  const conflicts = useAppSelector(selectOpenConflicts);
+  const unsentRecords = useAppSelector(selectUnsentRecords);
+  const isUnreachable = useAppSelector(
+    (state) => !selectIsOnline(state) || selectSyncStatus(state) === 'failed',
+  );
+  const { startSync, isSyncing } = useManualSync();
+
+  if (historyStatus === 'loading') {
+    return <ListSkeleton />;
+  }
+  if (historyStatus === 'failed') {
+    return <HistoryErrorState />;
+  }
+
+  const rejectedRecords = unsentRecords.filter(({ error }) => error !== null);
+  const waitingRecords = unsentRecords.filter(({ error }) => error === null);
+  return (
+    <PagedList<SyncConflict | LocalRecord>
+      data={[...conflicts, ...rejectedRecords, ...waitingRecords]}
+      keyExtractor={(item) => ('record' in item ? item.id : item.data.id)}
+      renderItem={({ item }) =>
+        'record' in item ? <ConflictCard conflict={item} /> : <UnsentRecordCard record={item} />
+      }
+      ListHeaderComponent={
+        isUnreachable ? (
+          <OfflineBanner message="Can’t reach Knurl. Your changes are safe on this phone and sync when you’re back online." />
+        ) : null
+      }
+      emptyState={
+        <EmptyState
+          illustration="sync"
+          title="Everything is synced"
+          message="Your workouts and sessions are safe in your account."
+        />
+      }
+      isRefreshing={isSyncing}
+      onRefresh={startSync}
+    />
+  );
+}

@@ -1,0 +1,57 @@
+import {
+  DarkTheme,
+  type InitialState,
+  NavigationContainer,
+  type Theme,
+} from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { selectAccount } from '../features/account/accountSlice';
+import { ProfileSetupScreen } from '../features/account/screens/ProfileSetupScreen';
+import { useAppSelector } from '../store/hooks';
+import { colors } from '../theme';
+import { postScreens } from './postRoutes';
+import { profileScreens } from './profileRoutes';
+import { progressScreens } from './progressRoutes';
+import { RootStack } from './RootStack';
+import { sessionScreens } from './sessionRoutes';
+import { settingsScreens } from './settingsRoutes';
+import { TabNavigator } from './TabNavigator';
+import { workoutScreens } from './workoutRoutes';
+
+const NAVIGATION_THEME: Theme = {
+  ...DarkTheme,
+  colors: {
+    primary: colors.primary,
+    background: colors.background,
+    card: colors.background,
+    text: colors.text,
+    border: colors.border,
+    notification: colors.destructive,
+  },
+};
+
+interface RootNavigatorProps {
+  initialState?: InitialState;
+}
+
+export function RootNavigator({ initialState }: RootNavigatorProps): ReactElement {
+  const hasProfile = useAppSelector((state) => selectAccount(state).handle !== null);
+  if (!hasProfile) {
+    return <ProfileSetupScreen />;
+  }
+
+  return (
+    <NavigationContainer theme={NAVIGATION_THEME} initialState={initialState}>
+      <RootStack.Navigator screenOptions={{ headerShown: false }}>
+        <RootStack.Screen name="Tabs" component={TabNavigator} />
+        {postScreens}
+        {profileScreens}
+        {progressScreens}
+        {sessionScreens}
+        {settingsScreens}
+        {workoutScreens}
+      </RootStack.Navigator>
+    </NavigationContainer>
+  );
+}

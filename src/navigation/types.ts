@@ -1,0 +1,29 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+import type { PostRoutes } from './postRoutes';
+import type { ProfileRoutes } from './profileRoutes';
+import type { ProgressRoutes } from './progressRoutes';
+import type { SessionRoutes } from './sessionRoutes';
+import type { SettingsRoutes } from './settingsRoutes';
+import type { WorkoutRoutes } from './workoutRoutes';
+
+export type TabRoutes = {
+  Feed: undefined;
+  Explore: undefined;
+  Library: undefined;
+  Progress: undefined;
+  Profile: undefined;
+};
+
+export type RootRoutes = { Tabs: NavigatorScreenParams<TabRoutes> | undefined } & PostRoutes &
+  ProfileRoutes &
+  ProgressRoutes &
+  SessionRoutes &
+  SettingsRoutes &
+  WorkoutRoutes;
+
+export type RootScreenProps<Name extends keyof RootRoutes> = NativeStackScreenProps<
+  RootRoutes,
+  Name
+>;

@@ -1,0 +1,21 @@
+import type { AppStateService } from './appState';
+import type { HapticsService } from './haptics';
+import type { KeyValueStorage } from './keyValueStorage';
+import type { NetworkService } from './network';
+import type { SignInService } from './signIn';
+import type { TokenStorage } from './tokenStorage';
+
+/** The platform capabilities that an entry point passes to the app. */
+export interface AppServices {
+  apiUrl: string;
+  sendRequest: (request: Request, signal: AbortSignal) => Promise<Response>;
+  /** Returns a UUID version 7, so that ids sort by creation time. */
+  generateId: () => string;
+  getCurrentTime: () => Date;
+  appState: AppStateService;
+  haptics: HapticsService;
+  network: NetworkService;
+  signIn: SignInService;
+  storage: KeyValueStorage;
+  tokenStorage: TokenStorage;
+}

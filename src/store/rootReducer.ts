@@ -1,0 +1,15 @@
+import { combineSlices } from '@reduxjs/toolkit';
+
+import { baseApi } from '../api/baseApi';
+import { accountSlice } from '../features/account/accountSlice';
+import { catalogueSlice } from '../features/exercises/catalogueSlice';
+import { recordsSlice } from '../sync/recordsSlice';
+import { syncSlice } from '../sync/syncSlice';
+
+export const rootReducer = combineSlices(
+  accountSlice,
+  baseApi,
+  catalogueSlice,
+  recordsSlice,
+  syncSlice,
+);

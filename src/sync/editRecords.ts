@@ -1,0 +1,56 @@
+import type { SyncRecord } from '../api/generated';
+import type { AppThunk } from '../store/types';
+import { copySyncRecord, type LocalRecord, type RecordKind } from './localRecord';
+import { writeRecords } from './recordStorage';
+import { selectLocalRecord } from './selectors';
+import { allocateMutationId } from './syncDevice';
+import { syncRequested } from './syncSlice';
+
+/**
+ * Creates or replaces a record on the device and queues it for sync. Rejects with a
+ * `StorageError` if the local write fails.
+ *
+ * An editor passes the `baseVersion` from `useBaseVersion`, so that a change which arrived while
+ * it was open is detected as a conflict. The default is the version of the stored copy.
+ */
+export function saveRecord(record: SyncRecord, baseVersion?: number | null): AppThunk {
+  return queueEdits([{ record, baseVersion }]);
+}
+
+/** Like `saveRecord`, in one write. The write is not atomic. */
+export function saveRecords(records: readonly SyncRecord[]): AppThunk {
+  return queueEdits(records.map((record) => ({ record })));
+}
+
+/** Replaces a record with its tombstone. */
+export function deleteRecord(kind: RecordKind, id: string): AppThunk {
+  return async (dispatch, getState) => {
+    const record = selectLocalRecord(getState(), kind, id);
+    if (record !== undefined) {
+      await dispatch(saveRecord(copySyncRecord(record, { deleted: true })));
+    }
+  };
+}
+
+function queueEdits(
+  edits: readonly { record: SyncRecord; baseVersion?: number | null }[],
+): AppThunk {
+  return async (dispatch, getState, { recordMutex, services }) => {
+    await recordMutex.runExclusive(async () => {
+      const mutationId = await dispatch(allocateMutationId());
+      const updatedAt = services.getCurrentTime().toISOString();
+      const pendingRecords = edits.map(({ record, baseVersion }): LocalRecord => {
+        const stored = selectLocalRecord(getState(), record.kind, record.data.id);
+        return {
+          ...copySyncRecord(record, { updatedAt }),
+          syncState: 'pending',
+          version: baseVersion === undefined ? (stored?.version ?? null) : baseVersion,
+          mutationId,
+          error: null,
+        };
+      });
+      await dispatch(writeRecords(pendingRecords));
+    });
+    dispatch(syncRequested());
+  };
+}
