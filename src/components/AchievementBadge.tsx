@@ -26,7 +26,7 @@ const FLAME =
   'M-2 -48C14 -38 20 -26 19 -15Q25 -18 27 -25C48 6 36 45 0 45C-34 45 -46 14 -28 -12C-20 -24 -4 -30 -2 -48Z';
 
 const DESIGNS = {
-  record: {
+  personal_best: {
     name: 'Record',
     defaultText: 'PR',
     hue: 'accent',

@@ -38,7 +38,7 @@ export function SignInArtwork(): ReactElement {
         <AchievementBadge kind="gain" text="+2" size={badgeSize} entranceDelayMs={220} />
       </View>
       <View style={styles.personalBestBadge}>
-        <AchievementBadge kind="record" size={badgeSize * 1.7} entranceDelayMs={340} />
+        <AchievementBadge kind="personal_best" size={badgeSize * 1.7} entranceDelayMs={340} />
       </View>
     </View>
   );
