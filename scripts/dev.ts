@@ -1,4 +1,5 @@
 import { loadDemoData } from '../dev/demo/loadDemoData';
+import { TEST_LOGINS } from '../dev/signIn/testLogins';
 import { startBackend } from '../dev/stack/backend';
 import { createAppEnvironment, startExpo } from '../dev/stack/expo';
 import { waitForSuccess, type RunningProcess } from '../dev/stack/processes';
@@ -19,6 +20,14 @@ function printAddresses(settings: StackSettings): void {
 `);
 }
 
+function printTestLogins(): void {
+  console.log('  Test logins, under "Sign in":');
+  for (const { label, description } of TEST_LOGINS) {
+    console.log(`  ${label.padEnd(18)}${description}`);
+  }
+  console.log();
+}
+
 function startBundler(settings: StackSettings): RunningProcess {
   const port = String(getServicePort(settings, 'app'));
   const hostOption = settings.host === LOOPBACK_HOST ? '--localhost' : '--lan';
@@ -33,6 +42,7 @@ runScript(async () => {
   const backend = await startBackend(settings);
   await loadDemoData(settings);
   printAddresses(settings);
+  printTestLogins();
   const bundler = startBundler(settings);
   try {
     // Expo reads Ctrl-C as a key press and exits; this process receives no signal.

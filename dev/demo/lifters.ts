@@ -19,7 +19,7 @@ import type { DemoLifter } from './types';
 export const DEMO_LIFTERS: DemoLifter[] = [
   {
     loginName: 'sam',
-    profile: { handle: 'sam_lifts', displayName: 'Sam Carter', gym: 'Ironworks', unit: 'kg' },
+    profile: { handle: 'sam_lifts', displayName: 'Sam Keller', gym: 'Ironworks', unit: 'kg' },
     strengthRatio: 1,
     historyWeekCount: 54,
     trainingHour: 18,

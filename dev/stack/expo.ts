@@ -16,7 +16,8 @@ export function createAppEnvironment(apiUrl: string, issuerUrl: string): Record<
 
 /** Starts an Expo CLI command on the project in dev/. */
 export function startExpo(args: string[], env: Record<string, string>): RunningProcess {
-  return startProcess(EXPO_COMMAND, [...args, 'dev'], {
+  return startProcess(EXPO_COMMAND, args, {
+    cwd: path.join(PROJECT_DIRECTORY, 'dev'),
     env: {
       ...env,
       // Metro cannot serve a lazy chunk from outside the project root, where src/ is.
