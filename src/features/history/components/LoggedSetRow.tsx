@@ -53,7 +53,7 @@ export function LoggedSetRow({
             {formatRpe(set.rpe)}
           </AppText>
         )}
-        {isPersonalBest && <AchievementBadge kind="record" size={sizes.icon} />}
+        {isPersonalBest && <AchievementBadge kind="personal_best" size={sizes.icon} />}
       </View>
       {estimateKg !== null && (
         <AppText

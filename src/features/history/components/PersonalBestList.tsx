@@ -70,7 +70,7 @@ function PersonalBestRow({ personalBest, exerciseName, unit }: PersonalBestRowPr
           text={`+${personalBest.value - personalBest.previousValue}`}
         />
       ) : (
-        <AchievementBadge kind="record" />
+        <AchievementBadge kind="personal_best" />
       )}
       <View style={styles.description}>
         <AppText variant="bodyStrong">{exerciseName}</AppText>
