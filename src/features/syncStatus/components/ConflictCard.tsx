@@ -18,10 +18,16 @@ import { describeRecord } from '../recordText';
 import { RecordCard } from './RecordCard';
 
 const RESOLUTIONS = {
-  discard: { removedVersion: 'other', confirmLabel: 'Keep current', createThunk: discardConflict },
+  discard: {
+    title: 'Keep the current version?',
+    removedVersion: 'other',
+    confirmLabel: 'Keep',
+    createThunk: discardConflict,
+  },
   restore: {
+    title: 'Restore the other version?',
     removedVersion: 'current',
-    confirmLabel: 'Restore other',
+    confirmLabel: 'Restore',
     createThunk: restoreConflict,
   },
 };
@@ -37,9 +43,9 @@ export function ConflictCard({ conflict }: ConflictCardProps): ReactElement {
   const current = useAppSelector((state) => selectLocalRecord(state, kind, data.id));
 
   const [resolveConflict] = useAsyncAction(async (resolution: keyof typeof RESOLUTIONS) => {
-    const { removedVersion, confirmLabel, createThunk } = RESOLUTIONS[resolution];
+    const { title, removedVersion, confirmLabel, createThunk } = RESOLUTIONS[resolution];
     const isConfirmed = await requestConfirmation({
-      title: `${confirmLabel} version?`,
+      title,
       message: `The ${removedVersion} version of “${describeRecord(conflict.record, new Date()).title}” will be discarded.`,
       confirmLabel,
     });
