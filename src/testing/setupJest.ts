@@ -20,3 +20,11 @@ jest.mock('@react-native-community/netinfo', () =>
 
 // The first render of a test file loads React Native's modules, which is slow on a busy machine.
 configure({ asyncUtilTimeout: 15_000 });
+
+// React Navigation's tab view sets private state on a 32 ms timer, which no test can wrap in act().
+const logError = console.error;
+console.error = (message, ...parameters) => {
+  if (!(String(message).includes('not wrapped in act') && parameters[0] === 'BottomTabView')) {
+    logError(message, ...parameters);
+  }
+};
