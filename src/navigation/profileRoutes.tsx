@@ -1,7 +1,19 @@
+import { EditProfileScreen } from '../features/profile/screens/EditProfileScreen';
+import { UserProfileScreen } from '../features/profile/screens/UserProfileScreen';
 import { RootStack } from './RootStack';
 
 export type ProfileRoutes = {
   UserProfile: { userId: string };
+  EditProfile: undefined;
 };
 
-export const profileScreens = <RootStack.Group>{null}</RootStack.Group>;
+export const profileScreens = (
+  <RootStack.Group>
+    <RootStack.Screen name="UserProfile" component={UserProfileScreen} />
+    <RootStack.Screen
+      name="EditProfile"
+      component={EditProfileScreen}
+      options={{ animation: 'slide_from_bottom' }}
+    />
+  </RootStack.Group>
+);

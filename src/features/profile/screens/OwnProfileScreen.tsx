@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 
 import { Screen } from '../../../components/Screen';
-import { TabHeader } from '../../../components/TabHeader';
+import { OwnProfile } from '../components/OwnProfile';
 
 export function OwnProfileScreen(): ReactElement {
   return (
     <Screen>
-      <TabHeader title="Profile" />
+      <OwnProfile />
     </Screen>
   );
 }

@@ -1,0 +1,78 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Account } from '../../../api/generated';
+import { AppText } from '../../../components/AppText';
+import { Avatar } from '../../../components/Avatar';
+import { IconLabel } from '../../../components/IconLabel';
+import { colors, radii, spacing } from '../../../theme';
+
+export const AVATAR_SIZE = 72;
+
+interface ProfileHeaderProps {
+  /** An `Account` or a `UserSummary`. */
+  user: Pick<Account, 'handle' | 'displayName' | 'avatarUrl' | 'gym' | 'isTrainer'>;
+  trainerBio: string | null;
+  followsViewer?: boolean;
+  /** A button to the right of the name. */
+  action?: ReactNode;
+}
+
+export function ProfileHeader({
+  user,
+  trainerBio,
+  followsViewer = false,
+  action,
+}: ProfileHeaderProps): ReactElement {
+  return (
+    <View style={styles.header}>
+      <View style={styles.identity}>
+        <Avatar
+          name={user.displayName}
+          source={user.avatarUrl === null ? null : { uri: user.avatarUrl }}
+          size={AVATAR_SIZE}
+        />
+        <View style={styles.names}>
+          <AppText role="heading" variant="title">
+            {user.displayName}
+          </AppText>
+          <AppText variant="label" tone="secondary">
+            @{user.handle}
+          </AppText>
+          {user.gym ? <IconLabel icon="location-outline" label={user.gym} variant="label" /> : null}
+        </View>
+        {action ? <View style={styles.action}>{action}</View> : null}
+      </View>
+      {(user.isTrainer || followsViewer) && (
+        <View style={styles.badges}>
+          {user.isTrainer && (
+            <View style={[styles.badge, styles.trainerBadge]}>
+              <IconLabel icon="ribbon" label="Personal trainer" tone="accent" />
+            </View>
+          )}
+          {followsViewer && (
+            <View style={styles.badge}>
+              <IconLabel icon="person" label="Follows you" />
+            </View>
+          )}
+        </View>
+      )}
+      {user.isTrainer && trainerBio ? <AppText variant="label">{trainerBio}</AppText> : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.md, marginBottom: spacing.xs },
+  identity: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
+  names: { flex: 1, minHeight: AVATAR_SIZE, justifyContent: 'center' },
+  action: { height: AVATAR_SIZE, justifyContent: 'center' },
+  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  badge: {
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.pill,
+    backgroundColor: colors.control,
+  },
+  trainerBadge: { backgroundColor: colors.accentMuted },
+});
