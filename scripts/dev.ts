@@ -2,6 +2,7 @@ import { loadDemoData } from '../dev/demo/loadDemoData';
 import { TEST_LOGINS } from '../dev/signIn/testLogins';
 import { startBackend } from '../dev/stack/backend';
 import { createAppEnvironment, startExpo } from '../dev/stack/expo';
+import { updateStandInAccounts } from '../dev/stack/oidcStandIn';
 import { waitForSuccess, type RunningProcess } from '../dev/stack/processes';
 import {
   getServicePort,
@@ -40,6 +41,7 @@ function startBundler(settings: StackSettings): RunningProcess {
 runScript(async () => {
   const settings = readDevSettings();
   const backend = await startBackend(settings);
+  await updateStandInAccounts(settings);
   await loadDemoData(settings);
   printAddresses(settings);
   printTestLogins();

@@ -14,6 +14,8 @@ export const API_HOSTNAME = 'api.localhost';
 export const OIDC_HOSTNAME = 'oidc.localhost';
 
 const EXPORT_DIRECTORY = path.join(PROJECT_DIRECTORY, '.cache/e2e-app');
+// Stack traces stay readable, and with a warm cache more workers only add start-up time.
+const EXPORT_OPTIONS = ['--no-minify', '--max-workers', '1'];
 
 /** Exports the dev entry point for the browser. TEST_SKIP_EXPORT=1 keeps an existing export. */
 export async function exportApp(): Promise<void> {
@@ -23,7 +25,7 @@ export async function exportApp(): Promise<void> {
   }
   await waitForSuccess(
     startExpo(
-      ['export', '--platform', 'web', '--output-dir', EXPORT_DIRECTORY, '--no-minify'],
+      ['export', '--platform', 'web', '--output-dir', EXPORT_DIRECTORY, ...EXPORT_OPTIONS],
       createAppEnvironment(`http://${API_HOSTNAME}`, `http://${OIDC_HOSTNAME}`),
     ),
   );

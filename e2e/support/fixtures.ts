@@ -8,11 +8,10 @@ import {
   type Page,
 } from '@playwright/test';
 
+import { ACCESS_TOKEN_KEY } from '../../dev/browser/browserTokenStorage';
 import { signInUser, updateAccount, type ApiUser } from '../../dev/stack/apiUser';
 import { getServiceUrl, readTestSettings } from '../../dev/stack/settings';
 import type { AccountUpdate } from '../../src/api/generated';
-
-const ACCESS_TOKEN_KEY = 'knurl.accessToken';
 
 const settings = readTestSettings();
 
