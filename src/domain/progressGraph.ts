@@ -32,13 +32,17 @@ export function listSessionBests(
   });
 }
 
+export function getRangeStart(range: keyof typeof RANGE_MONTHS, now: Date): Date {
+  return subMonths(now, RANGE_MONTHS[range]);
+}
+
 function filterEntriesByRange(
   entries: readonly ExerciseHistoryEntry[],
   range: GraphRange,
   now: Date,
 ): readonly ExerciseHistoryEntry[] {
   if (range === 'all_time') return entries;
-  const firstDate = toCalendarDate(subMonths(now, RANGE_MONTHS[range]));
+  const firstDate = toCalendarDate(getRangeStart(range, now));
   return entries.filter(({ session }) => getSessionDate(session) >= firstDate);
 }
 
