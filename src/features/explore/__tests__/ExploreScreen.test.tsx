@@ -1,0 +1,188 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { FlatList, RefreshControl } from 'react-native';
+
+import { FAKE_USER_ID } from '../../../../dev/fakes/api/FakeApi';
+import { createErrorResponse } from '../../../../dev/fakes/api/FakeRouter';
+import { createFakeServices, type FakeServices } from '../../../../dev/fakes/fakeServices';
+import type { ExplorePage, WorkoutSummary } from '../../../api/generated';
+import { renderScreen } from '../../../testing/renderScreen';
+import { OTHER_USER } from '../../../testing/profileBuilders';
+
+const EMPTY_PAGE: ExplorePage = { workouts: [], nextCursor: null };
+
+function buildPage(title: string, overrides: Partial<WorkoutSummary> = {}): ExplorePage {
+  const workout: WorkoutSummary = {
+    id: title,
+    author: OTHER_USER,
+    title,
+    exerciseCount: 5,
+    setCount: 17,
+    muscleGroups: ['chest'],
+    saveCount: 1204,
+    savedCopyId: null,
+    ...overrides,
+  };
+  return { workouts: [workout], nextCursor: null };
+}
+
+async function renderExplore(firstPage = buildPage('Heavy Push')): Promise<FakeServices> {
+  const services = createFakeServices();
+  services.api.setRoute('get', '/explore', () => firstPage);
+  await renderScreen('Tabs', { screen: 'Explore' }, { services });
+  await screen.findByText('Most saved');
+  return services;
+}
+
+function listQueries(services: FakeServices): Record<string, string>[] {
+  return services.api.listRequests('get', '/explore').map(({ query }) => Object.fromEntries(query));
+}
+
+function enterSearchText(text: string): void {
+  fireEvent.changeText(screen.getByLabelText('Search workouts'), text);
+}
+
+describe('list', () => {
+  test('shows the totals, author and save count of a workout', async () => {
+    await renderExplore();
+
+    expect(screen.getByText('5 exercises · 17 sets')).toBeOnTheScreen();
+    expect(screen.getByText('@nadia · 1,204 saves')).toBeOnTheScreen();
+  });
+
+  test('appends the page at nextCursor', async () => {
+    const services = await renderExplore({ ...buildPage('Heavy Push'), nextCursor: 'page-2' });
+    services.api.setRoute('get', '/explore', () => buildPage('Leg Day'));
+
+    fireEvent(screen.UNSAFE_getByType(FlatList), 'endReached');
+
+    expect(await screen.findByText('Leg Day')).toBeOnTheScreen();
+    expect(screen.getByText('Heavy Push')).toBeOnTheScreen();
+    expect(listQueries(services)).toEqual([{}, { cursor: 'page-2' }]);
+  });
+
+  test('keeps the loaded rows when the next page fails', async () => {
+    const services = await renderExplore({ ...buildPage('Heavy Push'), nextCursor: 'page-2' });
+    services.api.setRoute('get', '/explore', () => createErrorResponse(500, 'internal'));
+
+    fireEvent(screen.UNSAFE_getByType(FlatList), 'endReached');
+
+    expect(await screen.findByText(/load more/)).toBeOnTheScreen();
+    expect(screen.getByText('Heavy Push')).toBeOnTheScreen();
+  });
+
+  test('replaces the rows on pull to refresh', async () => {
+    const services = await renderExplore();
+    services.api.setRoute('get', '/explore', () => buildPage('Leg Day'));
+
+    fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh');
+
+    expect(await screen.findByText('Leg Day')).toBeOnTheScreen();
+    expect(screen.queryByText('Heavy Push')).toBeNull();
+  });
+
+  test('shows a banner above the loaded rows when offline', async () => {
+    const services = await renderExplore();
+
+    await act(async () => services.network.setOnline(false));
+
+    expect(screen.getByText(/These results may be out of date/)).toBeOnTheScreen();
+    expect(screen.getByText('Heavy Push')).toBeOnTheScreen();
+  });
+});
+
+describe('search', () => {
+  test('sends one request with trimmed text for consecutive keystrokes', async () => {
+    const services = await renderExplore();
+
+    ['s', 'sq', 'squat '].forEach(enterSearchText);
+
+    await waitFor(() => expect(listQueries(services)).toEqual([{}, { q: 'squat' }]));
+  });
+
+  test('keeps the previous results while loading', async () => {
+    const services = await renderExplore();
+    services.api.setRoute('get', '/explore', () => new Promise(() => {}));
+
+    enterSearchText('squat');
+
+    expect(await screen.findByLabelText('Searching')).toBeOnTheScreen();
+    expect(screen.getByText('Heavy Push')).toBeOnTheScreen();
+  });
+
+  test('replaces the previous results with an error on failure', async () => {
+    const services = await renderExplore();
+    services.api.setRoute('get', '/explore', () => createErrorResponse(500, 'internal'));
+
+    enterSearchText('squat');
+
+    expect(await screen.findByText('Couldn’t load workouts')).toBeOnTheScreen();
+    expect(screen.queryByText('Heavy Push')).toBeNull();
+  });
+
+  test('accepts 100 code points', async () => {
+    const services = await renderExplore();
+
+    enterSearchText('💪'.repeat(100));
+
+    await waitFor(() => expect(listQueries(services)).toContainEqual({ q: '💪'.repeat(100) }));
+  });
+
+  test('reports the limit at 101 characters and keeps the text', async () => {
+    await renderExplore();
+
+    enterSearchText('a'.repeat(101));
+
+    expect(screen.getByText('Use 100 characters or fewer.')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Search workouts')).toHaveDisplayValue('a'.repeat(101));
+  });
+});
+
+describe('filters', () => {
+  test('combines the muscle group and the exercise count', async () => {
+    const services = await renderExplore();
+
+    fireEvent.press(screen.getByLabelText('Chest'));
+    fireEvent.press(screen.getByLabelText('Any length'));
+    fireEvent.press(await screen.findByLabelText('4–6 exercises'));
+
+    await waitFor(() =>
+      expect(listQueries(services).at(-1)).toEqual({ muscle: 'chest', count: 'four_to_six' }),
+    );
+  });
+
+  test('restores the results on Clear filters', async () => {
+    const services = await renderExplore();
+    services.api.setRoute('get', '/explore', ({ query }) =>
+      query.has('muscle') ? EMPTY_PAGE : buildPage('Heavy Push'),
+    );
+    fireEvent.press(screen.getByLabelText('Calves'));
+
+    fireEvent.press(await screen.findByLabelText('Clear filters'));
+
+    expect(await screen.findByText('Heavy Push')).toBeOnTheScreen();
+  });
+});
+
+describe('save button', () => {
+  test('counts the save before the response', async () => {
+    const services = await renderExplore();
+    services.api.setRoute('post', '/workouts/{id}/save', () => new Promise(() => {}));
+
+    fireEvent.press(screen.getByLabelText('Save Heavy Push'));
+
+    expect(await screen.findByText('@nadia · 1,205 saves')).toBeOnTheScreen();
+  });
+
+  test('does not count an earlier save twice', async () => {
+    await renderExplore(buildPage('Heavy Push', { savedCopyId: 'copy-id' }));
+
+    expect(screen.getByLabelText('Open your saved copy of Heavy Push')).toBeOnTheScreen();
+    expect(screen.getByText('@nadia · 1,204 saves')).toBeOnTheScreen();
+  });
+
+  test('is absent on a workout of the viewer', async () => {
+    await renderExplore(buildPage('Heavy Push', { author: { ...OTHER_USER, id: FAKE_USER_ID } }));
+
+    expect(screen.queryByLabelText('Save Heavy Push')).toBeNull();
+  });
+});

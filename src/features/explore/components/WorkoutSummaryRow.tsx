@@ -1,0 +1,80 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { WorkoutSummary } from '../../../api/generated';
+import { AppPressable } from '../../../components/AppPressable';
+import { AppText } from '../../../components/AppText';
+import { Card } from '../../../components/Card';
+import { IconButton } from '../../../components/IconButton';
+import { MuscleThumbnail } from '../../../components/MuscleThumbnail';
+import { useAsyncAction } from '../../../components/useAsyncAction';
+import { formatQuantity } from '../../../domain/numbers';
+import { formatWorkoutTotals } from '../../../domain/workoutText';
+import { useAppSelector } from '../../../store/hooks';
+import { spacing } from '../../../theme';
+import { selectUserId } from '../../account/accountSlice';
+import { useWorkoutCopy } from '../../workouts/hooks/useWorkoutCopy';
+
+interface WorkoutSummaryRowProps {
+  workout: WorkoutSummary;
+}
+
+export const WorkoutSummaryRow = memo(function WorkoutSummaryRow({
+  workout,
+}: WorkoutSummaryRowProps): ReactElement {
+  const { id: workoutId, title, author, savedCopyId } = workout;
+  const navigation = useNavigation();
+  const viewerId = useAppSelector(selectUserId);
+  const { isSaved, saveCopy } = useWorkoutCopy({ source: { workoutId }, savedCopyId });
+  const [saveOrOpenCopy] = useAsyncAction(async () => {
+    const copy = await saveCopy();
+    if (isSaved && copy) {
+      navigation.navigate('WorkoutDetail', { workoutId: copy.id });
+    }
+  });
+
+  // The viewer may have saved or deleted their copy since the server counted.
+  const otherSaveCount = workout.saveCount - Number(savedCopyId !== null);
+  const saveCount = Math.max(otherSaveCount, 0) + Number(isSaved);
+
+  return (
+    <Card padding="none" style={styles.card}>
+      <AppPressable
+        style={styles.summary}
+        onPress={() => navigation.navigate('WorkoutDetail', { workoutId })}
+      >
+        <MuscleThumbnail muscleGroup={workout.muscleGroups[0] ?? 'full_body'} size={64} />
+        <View style={styles.text}>
+          <AppText variant="bodyStrong">{title}</AppText>
+          <AppText variant="label" tone="secondary">
+            {formatWorkoutTotals(workout)}
+          </AppText>
+          <AppText variant="caption" tone="secondary">
+            @{author.handle} · {formatQuantity(saveCount, 'save')}
+          </AppText>
+        </View>
+      </AppPressable>
+      {author.id !== viewerId && (
+        <IconButton
+          icon={isSaved ? 'bookmark' : 'bookmark-outline'}
+          label={isSaved ? `Open your saved copy of ${title}` : `Save ${title}`}
+          variant={isSaved ? 'accent' : 'secondary'}
+          onPress={saveOrOpenCopy}
+        />
+      )}
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.md },
+  summary: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: spacing.md,
+  },
+  text: { flex: 1, gap: spacing.xs / 2 },
+});
