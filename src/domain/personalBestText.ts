@@ -30,7 +30,11 @@ function formatLabel(
   }
 }
 
-function formatValue(value: number, { kind, enteredUnit }: PersonalBest, unit: WeightUnit): string {
+export function formatPersonalBestValue(
+  value: number,
+  { kind, enteredUnit }: Pick<PersonalBest, 'kind' | 'enteredUnit'>,
+  unit: WeightUnit,
+): string {
   if (kind === 'weight') return formatWeight(value, enteredUnit, unit);
   if (kind === 'reps_at_weight') return formatReps(value);
   return formatMetricValue(value, kind, unit, enteredUnit);
@@ -40,7 +44,9 @@ export function formatPersonalBest(personalBest: PersonalBest, unit: WeightUnit)
   const gain = personalBest.value - personalBest.previousValue;
   return {
     label: formatLabel(personalBest, unit),
-    value: formatValue(personalBest.value, personalBest, unit),
-    gain: formatDifference(gain, (magnitude) => formatValue(magnitude, personalBest, unit)),
+    value: formatPersonalBestValue(personalBest.value, personalBest, unit),
+    gain: formatDifference(gain, (magnitude) =>
+      formatPersonalBestValue(magnitude, personalBest, unit),
+    ),
   };
 }
