@@ -44,3 +44,9 @@ export function filterSessionsByPeriod<Candidate extends DatedSession>(
     return date >= firstDate && date <= lastDate;
   });
 }
+
+/** `sessions` must be newest first. */
+export function hasSessionBefore(sessions: readonly DatedSession[], period: Period): boolean {
+  const oldestSession = sessions.at(-1);
+  return oldestSession !== undefined && getSessionDate(oldestSession) < period.firstDate;
+}

@@ -1,3 +1,5 @@
+import { SessionDetailScreen } from '../features/history/screens/SessionDetailScreen';
+import { ExerciseProgressScreen } from '../features/progress/screens/ExerciseProgressScreen';
 import { RootStack } from './RootStack';
 
 export type ProgressRoutes = {
@@ -5,4 +7,9 @@ export type ProgressRoutes = {
   SessionDetail: { sessionId: string };
 };
 
-export const progressScreens = <RootStack.Group>{null}</RootStack.Group>;
+export const progressScreens = (
+  <RootStack.Group>
+    <RootStack.Screen name="ExerciseProgress" component={ExerciseProgressScreen} />
+    <RootStack.Screen name="SessionDetail" component={SessionDetailScreen} />
+  </RootStack.Group>
+);

@@ -8,7 +8,7 @@ import { Card } from '../../../components/Card';
 import type { ExercisesById } from '../../../domain/exercises';
 import { formatPersonalBest } from '../../../domain/personalBestText';
 import { spacing } from '../../../theme';
-import { getExerciseName } from '../exerciseName';
+import { getExerciseName } from '../historyText';
 
 interface PersonalBestListProps {
   personalBests: readonly PersonalBest[];

@@ -17,7 +17,7 @@ import { calculateSetEstimatedMax } from '../../../domain/estimatedMax';
 import { formatQuantity } from '../../../domain/numbers';
 import { isWorkingSet, type LoggedExercise } from '../../../domain/sets';
 import { sizes, spacing } from '../../../theme';
-import { getExerciseName } from '../exerciseName';
+import { getExerciseName } from '../historyText';
 import { LoggedSetRow } from './LoggedSetRow';
 
 /** An exercise of a session post has no note. */

@@ -1,0 +1,114 @@
+import {
+  addMonths,
+  eachDayOfInterval,
+  eachWeekOfInterval,
+  endOfISOWeek,
+  endOfMonth,
+  format,
+  isSameDay,
+  isSameMonth,
+  startOfISOWeek,
+  startOfMonth,
+} from 'date-fns';
+import { useMemo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Session } from '../../../api/generated';
+import { AppText } from '../../../components/AppText';
+import { Card } from '../../../components/Card';
+import { getSessionDate, toCalendarDate, type CalendarDate } from '../../../domain/dates';
+import { formatQuantity } from '../../../domain/numbers';
+import { filterSessionsByPeriod, getMonthPeriod, hasSessionBefore } from '../../../domain/periods';
+import { spacing } from '../../../theme';
+import { CalendarDay } from './CalendarDay';
+import { PeriodNavigator } from './PeriodNavigator';
+
+interface MonthCalendarProps {
+  /** Newest first. */
+  sessions: readonly Session[];
+  /** Any day of the displayed month. */
+  month: Date;
+  today: Date;
+  selectedDate: CalendarDate | null;
+  onChangeMonth: (month: Date) => void;
+  onSelectDate: (date: CalendarDate | null) => void;
+}
+
+function listDaysOfWeek(date: Date): Date[] {
+  return eachDayOfInterval({ start: startOfISOWeek(date), end: endOfISOWeek(date) });
+}
+
+export function MonthCalendar({
+  sessions,
+  month,
+  today,
+  selectedDate,
+  onChangeMonth,
+  onSelectDate,
+}: MonthCalendarProps): ReactElement {
+  const sessionDates = useMemo(
+    () => filterSessionsByPeriod(sessions, getMonthPeriod(month)).map(getSessionDate),
+    [sessions, month],
+  );
+  const weekStarts = eachWeekOfInterval(
+    { start: startOfMonth(month), end: endOfMonth(month) },
+    { weekStartsOn: 1 },
+  );
+
+  function renderDay(day: Date): ReactElement {
+    const date = toCalendarDate(day);
+    return (
+      <View key={date} style={styles.column}>
+        {isSameMonth(day, month) && (
+          <CalendarDay
+            day={day}
+            sessionCount={sessionDates.filter((sessionDate) => sessionDate === date).length}
+            isToday={isSameDay(day, today)}
+            isSelected={date === selectedDate}
+            onPress={() => onSelectDate(date === selectedDate ? null : date)}
+          />
+        )}
+      </View>
+    );
+  }
+
+  return (
+    <Card padding="none" style={styles.card}>
+      <View style={styles.header}>
+        <PeriodNavigator
+          periodName="month"
+          title={format(month, 'MMMM yyyy')}
+          detail={formatQuantity(sessionDates.length, 'session')}
+          hasPrevious={hasSessionBefore(sessions, getMonthPeriod(month))}
+          hasNext={!isSameMonth(month, today)}
+          onStep={(step) => onChangeMonth(addMonths(month, step))}
+        />
+      </View>
+      <View aria-hidden style={styles.row}>
+        {listDaysOfWeek(month).map((day, index) => (
+          <AppText
+            key={index}
+            variant="caption"
+            tone="secondary"
+            align="center"
+            style={styles.column}
+          >
+            {format(day, 'EEEEE')}
+          </AppText>
+        ))}
+      </View>
+      {weekStarts.map((weekStart, index) => (
+        <View key={index} style={styles.row}>
+          {listDaysOfWeek(weekStart).map(renderDay)}
+        </View>
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingHorizontal: spacing.xs, paddingVertical: spacing.sm },
+  header: { paddingLeft: spacing.md, paddingBottom: spacing.sm },
+  row: { flexDirection: 'row' },
+  column: { flex: 1 },
+});
