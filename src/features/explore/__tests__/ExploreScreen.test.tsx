@@ -5,6 +5,8 @@ import { FAKE_USER_ID } from '../../../../dev/fakes/api/FakeApi';
 import { createErrorResponse } from '../../../../dev/fakes/api/FakeRouter';
 import { createFakeServices, type FakeServices } from '../../../../dev/fakes/fakeServices';
 import type { ExplorePage, WorkoutSummary } from '../../../api/generated';
+import { saveRecord } from '../../../sync/editRecords';
+import { buildWorkout } from '../../../testing/recordBuilders';
 import { renderScreen } from '../../../testing/renderScreen';
 import { OTHER_USER } from '../../../testing/profileBuilders';
 
@@ -78,6 +80,17 @@ describe('list', () => {
 
     expect(await screen.findByText('Leg Day')).toBeOnTheScreen();
     expect(screen.queryByText('Heavy Push')).toBeNull();
+  });
+
+  test('refetches after a workout of the viewer is pushed', async () => {
+    const services = createFakeServices();
+    const { store } = await renderScreen('Tabs', { screen: 'Explore' }, { services });
+    await screen.findByText('No public workouts yet');
+    services.api.setRoute('get', '/explore', () => buildPage('Leg Day'));
+
+    await act(() => store.dispatch(saveRecord({ kind: 'workout', data: buildWorkout() })));
+
+    expect(await screen.findByText('Leg Day')).toBeOnTheScreen();
   });
 
   test('shows a banner above the loaded rows when offline', async () => {
