@@ -1,0 +1,56 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { FeedPost } from '../../../api/generated';
+import { AppText } from '../../../components/AppText';
+import { Avatar } from '../../../components/Avatar';
+import { formatRelativeTime } from '../../../domain/dates';
+import { useServices } from '../../../services/ServicesContext';
+import { sizes, spacing } from '../../../theme';
+
+const TIME_UPDATE_INTERVAL_MS = 60_000;
+
+interface PostBylineProps {
+  post: FeedPost;
+}
+
+export function PostByline({ post }: PostBylineProps): ReactElement {
+  const { displayName, avatarUrl, avatarMediaId, gym } = post.author;
+  const { getCurrentTime } = useServices();
+  const [now, setNow] = useState(getCurrentTime);
+  useEffect(() => {
+    const timer = setInterval(() => setNow(getCurrentTime()), TIME_UPDATE_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }, [getCurrentTime]);
+
+  const details = [
+    formatRelativeTime(post.createdAt, now),
+    post.visibility === 'followers' ? 'Followers only' : gym,
+  ];
+  return (
+    <View style={styles.row}>
+      <Avatar
+        name={displayName}
+        source={avatarUrl && avatarMediaId ? { uri: avatarUrl, cacheKey: avatarMediaId } : null}
+      />
+      <View style={styles.text}>
+        <AppText variant="bodyStrong" numberOfLines={1}>
+          {displayName}
+        </AppText>
+        <AppText variant="caption" tone="secondary" numberOfLines={1}>
+          {details.filter(Boolean).join(' · ')}
+        </AppText>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+  },
+  text: { flex: 1 },
+});

@@ -1,0 +1,31 @@
+import { hasErrorStatus } from '../../../api/ApiError';
+import type { PostDetail } from '../../../api/generated';
+import { useAppSelector } from '../../../store/hooks';
+import { useGetPostQuery } from '../feedEndpoints';
+import { isPostHidden } from '../localPosts';
+import { selectLocalPostDetail, selectUnsentPostIds } from '../selectors';
+
+type PostDetailState =
+  | { status: 'loading' }
+  | { status: 'hidden' }
+  | { status: 'failed'; error: unknown; retryRequest: () => void }
+  | { status: 'loaded'; detail: PostDetail };
+
+/** The viewer's own posts fall back to local records, so they open offline and while queued. */
+export function usePostDetail(postId: string): PostDetailState {
+  const isUnsent = useAppSelector((state) => selectUnsentPostIds(state).includes(postId));
+  const { currentData, error, isError, refetch } = useGetPostQuery(postId, { skip: isUnsent });
+  const detail = useAppSelector((state) => currentData ?? selectLocalPostDetail(state, postId));
+  const isHidden = useAppSelector(
+    (state) => detail !== null && isPostHidden(detail.post, state.records),
+  );
+
+  // A 404 takes precedence over data that an earlier request returned.
+  if (isHidden || hasErrorStatus(error, 404)) {
+    return { status: 'hidden' };
+  }
+  if (detail !== null) {
+    return { status: 'loaded', detail };
+  }
+  return isError ? { status: 'failed', error, retryRequest: refetch } : { status: 'loading' };
+}
