@@ -10,6 +10,7 @@ import {
   type SignOutReason,
 } from '../features/auth/credentials';
 import { loadCatalogue, startCatalogueRefresh } from '../features/exercises/catalogueThunks';
+import { startSharedContentRefresh } from '../features/feed/postThunks';
 import type { AppServices } from '../services/AppServices';
 import { ScopedStorage } from '../services/scopedStorage';
 import { startConnectivityMonitor } from '../sync/connectivity';
@@ -26,6 +27,7 @@ const BACKGROUND_TASKS: (() => BackgroundTask)[] = [
   startSyncScheduler,
   startAccountSync,
   startCatalogueRefresh,
+  startSharedContentRefresh,
 ];
 
 /** The state of one signed-in user. No state is shared with the next user's store. */
