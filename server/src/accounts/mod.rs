@@ -1,0 +1,5 @@
+//! The viewer's own profile and settings.
+
+pub mod queries;
+pub mod routes;
+pub mod types;

@@ -1,0 +1,5 @@
+//! Body weight, photos and notes.
+
+pub mod projection;
+mod record;
+pub mod types;

@@ -1,0 +1,121 @@
+//! Settings, read from the environment and validated at start.
+
+use std::net::SocketAddr;
+
+use anyhow::ensure;
+use axum::http::HeaderValue;
+use clap::{Args, builder::NonEmptyStringValueParser, value_parser};
+use url::Url;
+
+#[derive(Args)]
+pub struct Config {
+    /// IP address and port to listen on
+    #[arg(long, env, default_value = "127.0.0.1:4000")]
+    pub listen_address: SocketAddr,
+    #[command(flatten)]
+    pub database: DatabaseConfig,
+    #[command(flatten)]
+    pub oidc: OidcConfig,
+    #[command(flatten)]
+    pub http: HttpConfig,
+}
+
+#[derive(Args)]
+pub struct DatabaseConfig {
+    /// PostgreSQL connection URL
+    #[arg(long, env, hide_env_values = true)]
+    pub database_url: String,
+    /// Maximum number of database connections
+    #[arg(long, env, default_value_t = 10, value_parser = value_parser!(u32).range(1..))]
+    pub database_pool_size: u32,
+}
+
+#[derive(Args)]
+pub struct OidcConfig {
+    /// Issuer URL of the OpenID Connect provider, exactly as in the `iss` claim
+    #[arg(long, env, value_parser = parse_issuer)]
+    pub oidc_issuer: String,
+    /// The app's client id, which must be the audience of each ID token
+    #[arg(long, env, value_parser = NonEmptyStringValueParser::new())]
+    pub oidc_client_id: String,
+}
+
+#[derive(Args)]
+pub struct HttpConfig {
+    /// Comma-separated origins from which a browser may call the API
+    #[arg(long, env, default_value = "", value_parser = parse_origins)]
+    pub cors_allowed_origins: AllowedOrigins,
+    /// Time after which a request is answered with 408
+    #[arg(long, env, default_value_t = 30, value_parser = value_parser!(u64).range(1..))]
+    pub request_timeout_sec: u64,
+}
+
+#[derive(Clone, Debug)]
+pub struct AllowedOrigins(pub Vec<HeaderValue>);
+
+fn parse_http_url(text: &str) -> anyhow::Result<Url> {
+    let url = Url::parse(text)?;
+    ensure!(
+        matches!(url.scheme(), "http" | "https"),
+        "scheme must be http or https, got {}",
+        url.scheme()
+    );
+    Ok(url)
+}
+
+/// Keeps the original spelling, since `Url` appends a slash and `iss` is compared exactly.
+fn parse_issuer(text: &str) -> anyhow::Result<String> {
+    parse_http_url(text)?;
+    Ok(text.to_owned())
+}
+
+fn parse_origins(text: &str) -> anyhow::Result<AllowedOrigins> {
+    let origins = text
+        .split(',')
+        .map(str::trim)
+        .filter(|origin| !origin.is_empty());
+    Ok(AllowedOrigins(
+        origins.map(parse_origin).collect::<Result<_, _>>()?,
+    ))
+}
+
+fn parse_origin(text: &str) -> anyhow::Result<HeaderValue> {
+    let url = parse_http_url(text)?;
+    ensure!(url.path() == "/", "origin must have no path, got {text}");
+    Ok(url.origin().ascii_serialization().parse()?)
+}
+
+#[cfg(test)]
+mod tests {
+    use super::*;
+
+    #[test]
+    fn parse_origins_splits_on_commas() {
+        let origins = parse_origins("http://localhost:8081, https://knurl.example/").unwrap();
+
+        assert_eq!(
+            origins.0,
+            ["http://localhost:8081", "https://knurl.example"]
+        );
+    }
+
+    #[test]
+    fn parse_origins_rejects_path() {
+        let error = parse_origins("https://knurl.example/app").unwrap_err();
+
+        assert_eq!(
+            error.to_string(),
+            "origin must have no path, got https://knurl.example/app"
+        );
+    }
+
+    #[test]
+    fn parse_issuer_rejects_missing_scheme() {
+        let error = parse_issuer("localhost:9000").unwrap_err();
+
+        assert_eq!(
+            error.to_string(),
+            "scheme must be http or https, got localhost"
+        );
+    }
+}

@@ -1,0 +1,5 @@
+//! Search over public workouts.
+
+mod queries;
+pub mod routes;
+pub mod types;

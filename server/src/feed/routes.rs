@@ -1,0 +1,36 @@
+use axum::extract::State;
+use sqlx::PgPool;
+
+use super::queries::{list_following_posts, list_latest_posts};
+use super::types::{FeedPage, FeedParams, FeedScope};
+use crate::auth::viewer::Viewer;
+use crate::error::ApiResult;
+use crate::http::extract::{Json, Query};
+use crate::pagination::{Cursor, truncate_to_page};
+use crate::posts::types::FeedPost;
+
+/// List posts, newest first, 20 per page.
+#[utoipa::path(
+    get,
+    path = "/feed",
+    tag = "feed",
+    params(FeedParams),
+    responses((status = OK, body = FeedPage))
+)]
+pub async fn list_feed_posts(
+    State(pool): State<PgPool>,
+    viewer: Viewer,
+    Query(params): Query<FeedParams>,
+) -> ApiResult<Json<FeedPage>> {
+    let cursor = params.cursor.unwrap_or(Cursor::START);
+    let mut rows = match params.scope.unwrap_or_default() {
+        FeedScope::Following => list_following_posts(&pool, viewer.id, cursor).await?,
+        FeedScope::Latest => list_latest_posts(&pool, viewer.id, cursor).await?,
+    };
+
+    let next_cursor = truncate_to_page(&mut rows, |row| {
+        Cursor::from_date_time(row.created_at, row.id)
+    });
+    let posts = rows.into_iter().map(FeedPost::from).collect();
+    Ok(Json(FeedPage { posts, next_cursor }))
+}

@@ -1,0 +1,5 @@
+//! Follows and follow requests.
+
+mod queries;
+pub mod routes;
+pub mod types;

@@ -1,0 +1,8 @@
+//! The HTTP layer that all resources share.
+
+pub(crate) mod extract;
+mod middleware;
+mod openapi;
+pub mod router;
+pub mod server;
+pub mod state;

@@ -1,0 +1,64 @@
+//! Registers each route with the router and the OpenAPI document together.
+
+use axum::Router;
+use axum::middleware::from_fn_with_state;
+use utoipa::openapi::OpenApi;
+use utoipa_axum::router::OpenApiRouter;
+use utoipa_axum::routes;
+
+use super::middleware::apply_middleware;
+use super::openapi::complete_document;
+use super::state::AppState;
+use crate::auth::viewer::authenticate_request;
+use crate::config::HttpConfig;
+use crate::error::ApiError;
+use crate::{
+    accounts, auth, exercises, explore, feed, follows, health, posts, saves, sync, users, workouts,
+};
+
+fn build_public_routes() -> OpenApiRouter<AppState> {
+    OpenApiRouter::new()
+        .routes(routes!(health::get_health))
+        .routes(routes!(auth::routes::sign_in))
+}
+
+/// Every route here requires an access token, whether or not its handler reads the viewer.
+fn build_protected_routes() -> OpenApiRouter<AppState> {
+    OpenApiRouter::new()
+        .routes(routes!(auth::routes::sign_out))
+        .routes(routes!(accounts::routes::get_account))
+        .routes(routes!(accounts::routes::update_account))
+        .routes(routes!(exercises::routes::get_catalogue))
+        .routes(routes!(sync::routes::push_records))
+        .routes(routes!(sync::routes::pull_records))
+        .routes(routes!(sync::routes::get_record))
+        .routes(routes!(sync::routes::resolve_conflict))
+        .routes(routes!(workouts::routes::get_workout))
+        .routes(routes!(workouts::routes::put_workout))
+        .routes(routes!(saves::routes::save_workout))
+        .routes(routes!(saves::routes::save_post))
+        .routes(routes!(posts::routes::get_post))
+        .routes(routes!(feed::routes::list_feed_posts))
+        .routes(routes!(explore::routes::search_workouts))
+        .routes(routes!(users::routes::get_user_profile))
+        .routes(routes!(follows::routes::follow_user))
+        .routes(routes!(follows::routes::unfollow_user))
+}
+
+pub fn build_router(state: AppState, config: &HttpConfig) -> Router {
+    let authentication = from_fn_with_state(state.clone(), authenticate_request);
+    let routes = build_public_routes().merge(build_protected_routes().route_layer(authentication));
+    let router = Router::from(routes)
+        .fallback(async || ApiError::NotFound)
+        .method_not_allowed_fallback(async || ApiError::MethodNotAllowed)
+        .with_state(state);
+    apply_middleware(router, config)
+}
+
+pub fn build_openapi() -> OpenApi {
+    complete_document(
+        build_public_routes()
+            .merge(build_protected_routes())
+            .into_openapi(),
+    )
+}

@@ -1,0 +1,43 @@
+use std::sync::Arc;
+
+use anyhow::Context;
+use tokio::net::TcpListener;
+use tokio::signal::unix::{SignalKind, signal};
+
+use super::router::build_router;
+use super::state::AppState;
+use crate::auth::id_token::IdTokenVerifier;
+use crate::config::Config;
+use crate::database::open_database;
+
+/// Serves the API until SIGINT or SIGTERM, then completes the requests in progress.
+pub async fn serve(config: Config) -> anyhow::Result<()> {
+    let pool = open_database(&config.database).await?;
+    let state = AppState {
+        pool: pool.clone(),
+        id_token_verifier: Arc::new(IdTokenVerifier::new(config.oidc)?),
+    };
+    let shutdown_signal = listen_for_shutdown()?;
+    let listener = TcpListener::bind(config.listen_address)
+        .await
+        .with_context(|| format!("failed to bind LISTEN_ADDRESS {}", config.listen_address))?;
+
+    tracing::info!("listening on http://{}", listener.local_addr()?);
+    axum::serve(listener, build_router(state, &config.http))
+        .with_graceful_shutdown(shutdown_signal)
+        .await?;
+    pool.close().await;
+    Ok(())
+}
+
+fn listen_for_shutdown() -> std::io::Result<impl Future<Output = ()>> {
+    let mut interrupt = signal(SignalKind::interrupt())?;
+    let mut terminate = signal(SignalKind::terminate())?;
+    Ok(async move {
+        tokio::select! {
+            _ = interrupt.recv() => {}
+            _ = terminate.recv() => {}
+        }
+        tracing::info!("shutting down");
+    })
+}

@@ -1,0 +1,13 @@
+use std::sync::Arc;
+
+use axum::extract::FromRef;
+use sqlx::PgPool;
+
+use crate::auth::id_token::IdTokenVerifier;
+
+/// The dependencies of the handlers. Each handler extracts only the fields that it needs.
+#[derive(Clone, FromRef)]
+pub struct AppState {
+    pub pool: PgPool,
+    pub id_token_verifier: Arc<IdTokenVerifier>,
+}

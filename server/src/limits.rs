@@ -1,0 +1,37 @@
+//! Input limits. Lengths count Unicode code points after trimming.
+
+use std::ops::RangeInclusive;
+
+pub const MAX_BODY_BYTES: usize = 2 * 1024 * 1024;
+pub const MUTATIONS_PER_PUSH: RangeInclusive<u32> = 0..=100;
+
+pub const HANDLE_LENGTH: RangeInclusive<u32> = 3..=20;
+pub const DISPLAY_NAME_LENGTH: RangeInclusive<u32> = 1..=50;
+pub const GYM_LENGTH: RangeInclusive<u32> = 0..=80;
+pub const EXERCISE_NAME_LENGTH: RangeInclusive<u32> = 1..=80;
+pub const TITLE_LENGTH: RangeInclusive<u32> = 1..=60;
+pub const DESCRIPTION_LENGTH: RangeInclusive<u32> = 0..=2000;
+pub const NOTE_LENGTH: RangeInclusive<u32> = 0..=2000;
+pub const CAPTION_LENGTH: RangeInclusive<u32> = 0..=500;
+pub const SEARCH_TEXT_LENGTH: RangeInclusive<u32> = 0..=100;
+
+pub const EXERCISES_PER_WORKOUT: RangeInclusive<u32> = 1..=40;
+pub const EXERCISES_PER_SESSION: RangeInclusive<u32> = 1..=100;
+pub const SETS_PER_EXERCISE: RangeInclusive<u32> = 1..=20;
+pub const PERSONAL_BESTS_PER_SESSION: RangeInclusive<u32> = 0..=6000;
+pub const MEDIA_PER_EXERCISE: RangeInclusive<u32> = 0..=4;
+
+pub const WEIGHT_KG: RangeInclusive<u32> = 0..=1000;
+pub const BODY_WEIGHT_KG: RangeInclusive<f64> = 0.0001..=1000.0;
+pub const REPS: RangeInclusive<u32> = 1..=100;
+pub const DURATION_SEC: RangeInclusive<u32> = 1..=86_400;
+pub const DISTANCE_METERS: RangeInclusive<f64> = 0.0001..=1_000_000.0;
+pub const REST_SEC: RangeInclusive<u32> = 0..=3600;
+pub const RPE: RangeInclusive<u32> = 1..=10;
+pub const RPE_STEP: f64 = 0.5;
+pub const ISO_WEEKDAY: RangeInclusive<u32> = 1..=7;
+pub const UTC_OFFSET_MINUTES: RangeInclusive<i32> = -1080..=1080;
+
+/// A value of any progress metric. Distance has the largest range.
+pub const METRIC_VALUE: RangeInclusive<u32> = 0..=1_000_000;
+pub const METRIC_GAIN: RangeInclusive<i32> = -1_000_000..=1_000_000;

@@ -1,0 +1,3 @@
+//! Ownership of images and videos.
+
+pub mod queries;

@@ -1,0 +1,7 @@
+//! Shared workouts, sessions, graphs and body entries.
+
+pub mod projection;
+pub mod queries;
+mod record;
+pub mod routes;
+pub mod types;

@@ -1,0 +1,5 @@
+//! Saving a workout or session post as the viewer's own private workout.
+
+mod copy;
+pub mod routes;
+mod types;

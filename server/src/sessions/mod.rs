@@ -1,0 +1,7 @@
+//! Logged training sessions.
+
+mod estimated_max;
+pub mod projection;
+mod record;
+mod sets;
+pub mod types;

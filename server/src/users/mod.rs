@@ -1,0 +1,5 @@
+//! Profiles as other users see them.
+
+pub mod queries;
+pub mod routes;
+pub mod types;
