@@ -1,3 +1,6 @@
+import { SessionEditorScreen } from '../features/sessions/screens/SessionEditorScreen';
+import { SessionLoggerScreen } from '../features/sessions/screens/SessionLoggerScreen';
+import { SessionSummaryScreen } from '../features/sessions/screens/SessionSummaryScreen';
 import { RootStack } from './RootStack';
 
 export type SessionRoutes = {
@@ -6,4 +9,18 @@ export type SessionRoutes = {
   SessionEditor: { sessionId: string };
 };
 
-export const sessionScreens = <RootStack.Group>{null}</RootStack.Group>;
+export const sessionScreens = (
+  <RootStack.Group>
+    <RootStack.Screen
+      name="SessionLogger"
+      component={SessionLoggerScreen}
+      options={{ animation: 'slide_from_bottom' }}
+    />
+    <RootStack.Screen
+      name="SessionSummary"
+      component={SessionSummaryScreen}
+      options={{ animation: 'fade' }}
+    />
+    <RootStack.Screen name="SessionEditor" component={SessionEditorScreen} />
+  </RootStack.Group>
+);

@@ -1,0 +1,101 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type {
+  ExerciseSummary,
+  MeasurementType,
+  SetLog,
+  WeightUnit,
+  WorkoutItem,
+} from '../../../api/generated';
+import { AppText } from '../../../components/AppText';
+import { IconButton } from '../../../components/IconButton';
+import { IconLabel } from '../../../components/IconLabel';
+import { MuscleThumbnail } from '../../../components/MuscleThumbnail';
+import { formatDuration } from '../../../domain/duration';
+import { isWorkingSet } from '../../../domain/sets';
+import { formatSetList } from '../../../domain/setText';
+import { formatSuperset } from '../../../domain/supersets';
+import { formatItemTarget } from '../../../domain/workoutText';
+import { spacing } from '../../../theme';
+import { getExerciseName } from '../../history/historyText';
+import type { DraftExercise } from '../draft/sessionDraft';
+
+interface ExerciseHeaderProps {
+  draftExercise: DraftExercise;
+  exercise: ExerciseSummary | undefined;
+  measurementType: MeasurementType;
+  previousSets: readonly SetLog[];
+  isFirstTime: boolean;
+  workoutItem: WorkoutItem | undefined;
+  unit: WeightUnit;
+  onOpenMenu: () => void;
+}
+
+export function ExerciseHeader({
+  draftExercise: { note, restSec, supersetGroup },
+  exercise,
+  measurementType,
+  previousSets,
+  isFirstTime,
+  workoutItem,
+  unit,
+  onOpenMenu,
+}: ExerciseHeaderProps): ReactElement {
+  const name = getExerciseName(exercise);
+  const previousWorkingSets = previousSets.filter(isWorkingSet);
+  const hasDetails = workoutItem !== undefined || restSec !== null || supersetGroup !== null;
+
+  return (
+    <View style={styles.header}>
+      <View style={styles.titleRow}>
+        <MuscleThumbnail muscleGroup={exercise?.muscleGroup ?? 'full_body'} />
+        <View style={styles.title}>
+          <AppText role="heading" variant="heading">
+            {name}
+          </AppText>
+          {previousWorkingSets.length > 0 && (
+            <AppText variant="label" tone="secondary">
+              Last time: {formatSetList(previousWorkingSets, measurementType, unit)}
+            </AppText>
+          )}
+          {isFirstTime && (
+            <AppText variant="label" tone="secondary">
+              First time
+            </AppText>
+          )}
+        </View>
+        <IconButton
+          icon="ellipsis-horizontal"
+          label={`${name} options`}
+          variant="plain"
+          onPress={onOpenMenu}
+        />
+      </View>
+      {hasDetails && (
+        <View style={styles.details}>
+          {supersetGroup !== null && (
+            <IconLabel icon="link" label={formatSuperset(supersetGroup)} tone="accent" />
+          )}
+          {workoutItem && (
+            <IconLabel icon="flag-outline" label={`Target ${formatItemTarget(workoutItem)}`} />
+          )}
+          {restSec !== null && <IconLabel icon="timer-outline" label={formatDuration(restSec)} />}
+        </View>
+      )}
+      {workoutItem?.note ? (
+        <IconLabel icon="clipboard-outline" variant="label" label={workoutItem.note} />
+      ) : null}
+      {note ? (
+        <IconLabel icon="create-outline" variant="label" tone="primary" label={note} />
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.sm, paddingBottom: spacing.xs },
+  titleRow: { flexDirection: 'row', alignItems: 'center' },
+  title: { flex: 1, paddingLeft: spacing.md },
+  details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.lg, rowGap: spacing.xs },
+});

@@ -1,0 +1,122 @@
+import { memo, useMemo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { PersonalBest, SetLog } from '../../../api/generated';
+import { Button } from '../../../components/Button';
+import { LIMITS } from '../../../domain/limits';
+import { detectExercisePersonalBests } from '../../../domain/personalBests';
+import { useServices } from '../../../services/ServicesContext';
+import { useAppSelector } from '../../../store/hooks';
+import { selectHistoryStatus } from '../../../sync/syncSlice';
+import { spacing } from '../../../theme';
+import { selectWeightUnit } from '../../account/accountSlice';
+import { selectExercisesById } from '../../exercises/catalogueSlice';
+import { getExerciseName } from '../../history/historyText';
+import { canAddSet, draftActions } from '../draft/draftReducer';
+import { findPreviousEntry } from '../draft/prefill';
+import type { DraftExercise, DraftSet, SessionDraft } from '../draft/sessionDraft';
+import { getMeasurementType } from '../draft/setFields';
+import { getSetNumber } from '../draft/setLabels';
+import { useWeightConfirmation } from '../hooks/useWeightConfirmation';
+import { selectEarlierHistory, selectSessionWorkout } from '../selectors';
+import type { DraftCommands } from './draftCommands';
+import { ExerciseHeader } from './ExerciseHeader';
+import { SetColumnHeadings } from './SetColumnHeadings';
+import { SetRow } from './SetRow';
+
+interface ExerciseSectionProps {
+  draftExercise: DraftExercise;
+  session: Pick<SessionDraft, 'id' | 'startedAt' | 'workoutId'>;
+  commands: DraftCommands;
+}
+
+/** One exercise with its sets. An edit of another exercise does not re-render it. */
+export const ExerciseSection = memo(function ExerciseSection({
+  draftExercise,
+  session,
+  commands,
+}: ExerciseSectionProps): ReactElement {
+  const { id: sessionExerciseId, exerciseId, workoutItemId, sets } = draftExercise;
+  const { generateId, haptics } = useServices();
+  const confirmWeight = useWeightConfirmation(commands.editDraft);
+  const unit = useAppSelector(selectWeightUnit);
+  const exercisesById = useAppSelector(selectExercisesById);
+  const isHistoryLoaded = useAppSelector((state) => selectHistoryStatus(state) === 'loaded');
+  const { entries, bests } = useAppSelector((state) =>
+    selectEarlierHistory(state, exerciseId, session),
+  );
+  const workoutItem = useAppSelector((state) =>
+    selectSessionWorkout(state, session)?.items.find(({ id }) => id === workoutItemId),
+  );
+  const previousEntry = useMemo(
+    () => findPreviousEntry(entries, session.workoutId),
+    [entries, session.workoutId],
+  );
+
+  const exercise = exercisesById.get(exerciseId);
+  const exerciseName = getExerciseName(exercise);
+  const measurementType = getMeasurementType(draftExercise, exercisesById);
+
+  function detectPersonalBests(candidates: readonly SetLog[]): PersonalBest[] {
+    if (!exercise || !isHistoryLoaded) return [];
+    return detectExercisePersonalBests(candidates, exercise, bests);
+  }
+
+  async function completeSet(set: DraftSet): Promise<void> {
+    if (!(await confirmWeight(session, draftExercise, set))) return;
+    commands.completeSet(set.id);
+    const updatedBests = detectPersonalBests([...sets, { ...set, done: true }]);
+    if (updatedBests.some(({ setLogId }) => setLogId === set.id)) {
+      haptics.playSuccess();
+    } else {
+      haptics.playImpact();
+    }
+  }
+
+  const personalBests = detectPersonalBests(sets);
+  return (
+    <View style={styles.section}>
+      <ExerciseHeader
+        draftExercise={draftExercise}
+        exercise={exercise}
+        measurementType={measurementType}
+        previousSets={previousEntry?.sets ?? []}
+        isFirstTime={isHistoryLoaded && bests === null}
+        workoutItem={workoutItem}
+        unit={unit}
+        onOpenMenu={() => commands.openSheet({ kind: 'exercise_menu', sessionExerciseId })}
+      />
+      <SetColumnHeadings measurementType={measurementType} />
+      {sets.map((set, index) => (
+        <SetRow
+          key={set.id}
+          set={set}
+          setNumber={getSetNumber(sets, index)}
+          exerciseName={exerciseName}
+          measurementType={measurementType}
+          unit={unit}
+          personalBests={personalBests.filter(({ setLogId }) => setLogId === set.id)}
+          commands={commands}
+          onComplete={() => completeSet(set)}
+        />
+      ))}
+      <Button
+        label={canAddSet(draftExercise) ? 'Add set' : `Up to ${LIMITS.setsPerExercise.max} sets`}
+        aria-label={`Add set to ${exerciseName}`}
+        icon="add"
+        variant="secondary"
+        size="medium"
+        isDisabled={!canAddSet(draftExercise)}
+        onPress={() =>
+          commands.editDraft(draftActions.setAdded({ sessionExerciseId, setId: generateId() }))
+        }
+        style={styles.addButton}
+      />
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  section: { gap: spacing.sm, paddingBottom: spacing.xl },
+  addButton: { marginTop: spacing.xs },
+});

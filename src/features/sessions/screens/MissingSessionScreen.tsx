@@ -1,0 +1,23 @@
+import type { ReactElement } from 'react';
+
+import { EmptyState } from '../../../components/EmptyState';
+import { Screen } from '../../../components/Screen';
+import { ScreenHeader } from '../../../components/ScreenHeader';
+import { DetailSkeleton } from '../../../components/Skeleton';
+import { HistoryGuard } from '../../history/components/HistoryGuard';
+
+/** The screen for a session that is not in the store: still loading, unreadable or deleted. */
+export function MissingSessionScreen(): ReactElement {
+  return (
+    <Screen>
+      <ScreenHeader leading="close" />
+      <HistoryGuard skeleton={<DetailSkeleton />}>
+        <EmptyState
+          illustration="history"
+          title="Session not found"
+          message="It may have been deleted on this or another device."
+        />
+      </HistoryGuard>
+    </Screen>
+  );
+}

@@ -1,0 +1,85 @@
+import type { UnknownAction } from '@reduxjs/toolkit';
+import { max } from 'date-fns';
+
+import type { Session } from '../../api/generated';
+import { createDefaultTitle } from '../../domain/muscles';
+import { detectSessionPersonalBests } from '../../domain/personalBests';
+import type { AppThunk } from '../../store/types';
+import { saveRecord } from '../../sync/editRecords';
+import { loadHistory } from '../../sync/loadRecords';
+import { createRecordBase } from '../../sync/localRecord';
+import { selectAccount, selectUserId } from '../account/accountSlice';
+import { selectExercisesById } from '../exercises/catalogueSlice';
+import { selectExerciseHistory } from '../exercises/historySelectors';
+import { activeSessionReplaced, selectActiveDraft, setCompleted } from './activeSessionSlice';
+import { clearFinishedSession, writeActiveSession } from './activeSessionStorage';
+import { listCompletedExercises } from './draft/sessionDraft';
+import { createDraftFromPlan, type SessionPlan } from './draft/sessionPlan';
+
+/** Applies `action` at once, and resolves when the write of the result has settled. */
+export function changeActiveSession(action: UnknownAction): AppThunk {
+  return (dispatch) => {
+    dispatch(action);
+    return dispatch(writeActiveSession());
+  };
+}
+
+/** Replaces the active session, if there is one. */
+export function startActiveSession(plan: SessionPlan): AppThunk {
+  return (dispatch, _getState, { services }) => {
+    const draft = createDraftFromPlan(plan, services.getCurrentTime(), services.generateId);
+    return dispatch(changeActiveSession(activeSessionReplaced({ draft, rest: null })));
+  };
+}
+
+export function completeSet(setId: string): AppThunk {
+  return (dispatch, getState, { services }) => {
+    const completedAt = services.getCurrentTime().toISOString();
+    const { defaultRestSec } = selectAccount(getState());
+    return dispatch(changeActiveSession(setCompleted({ setId, completedAt, defaultRestSec })));
+  };
+}
+
+/** Derives the personal bests of `session` from the local history, and stores it for sync. */
+export function saveSession(
+  session: Omit<Session, 'personalBests'>,
+  baseVersion?: number | null,
+): AppThunk {
+  return async (dispatch, getState) => {
+    await dispatch(loadHistory());
+    const state = getState();
+    const personalBests = detectSessionPersonalBests(
+      session,
+      selectExerciseHistory(state),
+      selectExercisesById(state),
+    );
+    await dispatch(
+      saveRecord({ kind: 'session', data: { ...session, personalBests } }, baseVersion),
+    );
+  };
+}
+
+/** Stores the done sets of the active session as a record, and then removes the active session. */
+export function finishActiveSession(endTime: Date): AppThunk {
+  return async (dispatch, getState, { services }) => {
+    const state = getState();
+    const draft = selectActiveDraft(state);
+    if (draft === null) return;
+
+    const exercisesById = selectExercisesById(state);
+    const exercises = listCompletedExercises(draft, exercisesById);
+    await dispatch(
+      saveSession({
+        ...draft,
+        ...createRecordBase(draft.id, services.getCurrentTime()),
+        userId: selectUserId(state),
+        importId: null,
+        title: draft.title || createDefaultTitle(exercises, exercisesById),
+        // The clock can be set back during a session.
+        endedAt: max([draft.startedAt, endTime]).toISOString(),
+        exercises,
+      }),
+    );
+    await dispatch(clearFinishedSession());
+  };
+}
