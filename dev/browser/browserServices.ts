@@ -1,11 +1,17 @@
 import type { AppServices } from '../../src/services/AppServices';
 import { fakeHaptics } from '../fakes/fakeHaptics';
+import { FakeKeepAwakeService } from '../fakes/FakeKeepAwakeService';
+import { FakeNotificationService } from '../fakes/FakeNotificationService';
+import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { browserTokenStorage } from './browserTokenStorage';
 
 /** Returns stand-ins for the device services that a browser lacks. */
 export function createBrowserServices(): Partial<AppServices> {
   return {
+    DateTimePicker: BrowserDateTimePicker,
     haptics: fakeHaptics,
+    keepAwake: new FakeKeepAwakeService(),
+    notifications: new FakeNotificationService(),
     tokenStorage: browserTokenStorage,
   };
 }

@@ -3,15 +3,20 @@ import { v7 as generateUuidV7 } from 'uuid';
 import type { AppServices } from '../../src/services/AppServices';
 import { FakeApi } from './api/FakeApi';
 import { FakeAppStateService } from './FakeAppStateService';
+import { FakeDateTimePicker } from './FakeDateTimePicker';
 import { fakeHaptics } from './fakeHaptics';
+import { FakeKeepAwakeService } from './FakeKeepAwakeService';
 import { FakeKeyValueStorage } from './FakeKeyValueStorage';
 import { FakeNetworkService } from './FakeNetworkService';
+import { FakeNotificationService } from './FakeNotificationService';
 import { FakeTokenStorage } from './FakeTokenStorage';
 
 export interface FakeServices extends AppServices {
   api: FakeApi;
   appState: FakeAppStateService;
+  keepAwake: FakeKeepAwakeService;
   network: FakeNetworkService;
+  notifications: FakeNotificationService;
   storage: FakeKeyValueStorage;
   tokenStorage: FakeTokenStorage;
 }
@@ -31,8 +36,11 @@ export function createFakeServices(api: FakeApi = new FakeApi()): FakeServices {
     generateId: () => generateUuidV7(),
     getCurrentTime: () => new Date(),
     appState: new FakeAppStateService(),
+    DateTimePicker: FakeDateTimePicker,
     haptics: { ...fakeHaptics },
+    keepAwake: new FakeKeepAwakeService(),
     network,
+    notifications: new FakeNotificationService(),
     signIn: { requestIdToken: async () => 'fake-id-token' },
     storage: new FakeKeyValueStorage(),
     tokenStorage: new FakeTokenStorage(),

@@ -111,6 +111,15 @@ function selectBestPerCategory(candidates: readonly PersonalBest[]): PersonalBes
   return selected;
 }
 
+/** Lists the personal bests among `sets`: at most one per kind (`reps_at_weight`: per weight). */
+export function detectExercisePersonalBests(
+  sets: readonly SetLog[],
+  exercise: Pick<ExerciseSummary, 'id' | 'measurementType'>,
+  bests: ExerciseBests | null,
+): PersonalBest[] {
+  return selectBestPerCategory(sets.flatMap((set) => detectSetPersonalBests(set, exercise, bests)));
+}
+
 /**
  * Lists the personal bests of `session` against the sessions of `history` that started before it.
  * Each exercise has at most one per kind (`reps_at_weight`: per weight), most significant first.
@@ -125,8 +134,6 @@ export function detectSessionPersonalBests(
     if (!exercise) return [];
     const earlierEntries = listEntriesBefore(history, exerciseId, session);
     const bests = summarizeExerciseBests(earlierEntries, exercise.measurementType);
-    return selectBestPerCategory(
-      sets.flatMap((set) => detectSetPersonalBests(set, exercise, bests)),
-    );
+    return detectExercisePersonalBests(sets, exercise, bests);
   });
 }

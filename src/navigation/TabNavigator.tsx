@@ -1,4 +1,4 @@
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { BottomTabBar, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -7,6 +7,7 @@ import { ExploreScreen } from '../features/explore/screens/ExploreScreen';
 import { FeedScreen } from '../features/feed/screens/FeedScreen';
 import { OwnProfileScreen } from '../features/profile/screens/OwnProfileScreen';
 import { ProgressScreen } from '../features/progress/screens/ProgressScreen';
+import { ActiveSessionBar } from '../features/sessions/components/ActiveSessionBar';
 import { useSyncProblemToast } from '../features/syncStatus/hooks/useSyncProblemToast';
 import { LibraryScreen } from '../features/workouts/screens/LibraryScreen';
 import { colors, spacing, typography } from '../theme';
@@ -30,6 +31,12 @@ export function TabNavigator(): ReactElement {
 
   return (
     <Tabs.Navigator
+      tabBar={(tabBarProps) => (
+        <>
+          <ActiveSessionBar />
+          <BottomTabBar {...tabBarProps} />
+        </>
+      )}
       screenOptions={({ route }) => ({
         headerShown: false,
         tabBarActiveTintColor: colors.text,

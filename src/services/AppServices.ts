@@ -1,7 +1,12 @@
+import type { ComponentType } from 'react';
+
 import type { AppStateService } from './appState';
+import type { DateTimePickerProps } from './DeviceDateTimePicker';
 import type { HapticsService } from './haptics';
+import type { KeepAwakeService } from './keepAwake';
 import type { KeyValueStorage } from './keyValueStorage';
 import type { NetworkService } from './network';
+import type { NotificationService } from './notifications';
 import type { SignInService } from './signIn';
 import type { TokenStorage } from './tokenStorage';
 
@@ -13,8 +18,11 @@ export interface AppServices {
   generateId: () => string;
   getCurrentTime: () => Date;
   appState: AppStateService;
+  DateTimePicker: ComponentType<DateTimePickerProps>;
   haptics: HapticsService;
+  keepAwake: KeepAwakeService;
   network: NetworkService;
+  notifications: NotificationService;
   signIn: SignInService;
   storage: KeyValueStorage;
   tokenStorage: TokenStorage;

@@ -1,12 +1,16 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getRandomBytes } from 'expo-crypto';
+import { Platform } from 'react-native';
 import { v7 as generateUuidV7 } from 'uuid';
 
 import type { AppConfig } from './appConfig';
 import type { AppServices } from './AppServices';
 import { deviceAppState } from './appState';
+import { AndroidDateTimePicker, IosDateTimePicker } from './DeviceDateTimePicker';
 import { deviceHaptics } from './haptics';
+import { deviceKeepAwake } from './keepAwake';
 import { createNetworkService } from './network';
+import { createNotificationService } from './notifications';
 import { createOidcSignInService } from './signIn';
 import { secureTokenStorage } from './tokenStorage';
 
@@ -17,8 +21,11 @@ export function createDeviceServices(config: AppConfig): AppServices {
     generateId: () => generateUuidV7({ random: getRandomBytes(16) }),
     getCurrentTime: () => new Date(),
     appState: deviceAppState,
+    DateTimePicker: Platform.OS === 'ios' ? IosDateTimePicker : AndroidDateTimePicker,
     haptics: deviceHaptics,
+    keepAwake: deviceKeepAwake,
     network: createNetworkService(`${config.apiUrl}/health`),
+    notifications: createNotificationService(),
     signIn: createOidcSignInService(config.oidcIssuer, config.oidcClientId),
     storage: AsyncStorage,
     tokenStorage: secureTokenStorage,

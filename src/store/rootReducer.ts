@@ -3,11 +3,13 @@ import { combineSlices } from '@reduxjs/toolkit';
 import { baseApi } from '../api/baseApi';
 import { accountSlice } from '../features/account/accountSlice';
 import { catalogueSlice } from '../features/exercises/catalogueSlice';
+import { activeSessionSlice } from '../features/sessions/activeSessionSlice';
 import { recordsSlice } from '../sync/recordsSlice';
 import { syncSlice } from '../sync/syncSlice';
 
 export const rootReducer = combineSlices(
   accountSlice,
+  activeSessionSlice,
   baseApi,
   catalogueSlice,
   recordsSlice,

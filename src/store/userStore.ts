@@ -10,7 +10,12 @@ import {
   type SignOutReason,
 } from '../features/auth/credentials';
 import { loadCatalogue, startCatalogueRefresh } from '../features/exercises/catalogueThunks';
+<<<<<<< Updated upstream
 import { startSharedContentRefresh } from '../features/feed/postThunks';
+=======
+import { loadActiveSession } from '../features/sessions/activeSessionStorage';
+import { startRestAlerts } from '../features/sessions/restAlerts';
+>>>>>>> Stashed changes
 import type { AppServices } from '../services/AppServices';
 import { ScopedStorage } from '../services/scopedStorage';
 import { startConnectivityMonitor } from '../sync/connectivity';
@@ -20,14 +25,23 @@ import { rootReducer } from './rootReducer';
 import type { AppDispatch, AppThunk, BackgroundTask, RootState, ThunkDependencies } from './types';
 
 /** Run in this order before the first screen. */
-const LOADERS: (() => AppThunk)[] = [loadAccount, loadCatalogue, loadLocalRecords];
+const LOADERS: (() => AppThunk)[] = [
+  loadAccount,
+  loadCatalogue,
+  loadLocalRecords,
+  loadActiveSession,
+];
 
 const BACKGROUND_TASKS: (() => BackgroundTask)[] = [
   startConnectivityMonitor,
   startSyncScheduler,
   startAccountSync,
   startCatalogueRefresh,
+<<<<<<< Updated upstream
   startSharedContentRefresh,
+=======
+  startRestAlerts,
+>>>>>>> Stashed changes
 ];
 
 /** The state of one signed-in user. No state is shared with the next user's store. */

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { sizes, spacing } from '../../theme';
@@ -11,6 +11,8 @@ import type { ActionMenuOptions, MenuAction } from './OverlayContext';
 
 interface ActionMenuProps extends ActionMenuOptions {
   onClose: () => void;
+  /** Controls above the actions. Using them does not close the menu. */
+  children?: ReactNode;
 }
 
 export function ActionMenu({
@@ -18,10 +20,12 @@ export function ActionMenu({
   message,
   actions,
   onClose,
+  children,
 }: ActionMenuProps): ReactElement {
   return (
     <BottomSheet title={title} onClose={onClose}>
       {message ? <AppText tone="secondary">{message}</AppText> : null}
+      {children}
       <SettingsCard>
         {actions.map((action) => (
           <ActionRow

@@ -2,10 +2,12 @@ import type { AppThunk, RootState } from '../../store/types';
 import { selectUnsentRecords } from '../../sync/selectors';
 import { syncRecords } from '../../sync/syncRecords';
 import { selectIsOnline } from '../../sync/syncSlice';
+import { selectActiveSession } from '../sessions/activeSessionSlice';
 
 /** Counts what sign-out keeps on the device because the server has no copy of it. */
 function countUnsentItems(state: RootState): number {
-  return selectUnsentRecords(state).length;
+  const activeSessionCount = selectActiveSession(state) === null ? 0 : 1;
+  return selectUnsentRecords(state).length + activeSessionCount;
 }
 
 /** Tries to sync, and resolves to the number of items that remain unsent. */
