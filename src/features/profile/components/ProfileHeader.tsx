@@ -9,6 +9,9 @@ import { colors, radii, spacing } from '../../../theme';
 
 export const AVATAR_SIZE = 72;
 
+/** A longer display name uses a smaller font. */
+const MAX_TITLE_LENGTH = 20;
+
 interface ProfileHeaderProps {
   /** An `Account` or a `UserSummary`. */
   user: Pick<Account, 'handle' | 'displayName' | 'avatarUrl' | 'gym' | 'isTrainer'>;
@@ -24,6 +27,7 @@ export function ProfileHeader({
   followsViewer = false,
   action,
 }: ProfileHeaderProps): ReactElement {
+  const hasLongName = user.displayName.length > MAX_TITLE_LENGTH;
   return (
     <View style={styles.header}>
       <View style={styles.identity}>
@@ -33,7 +37,7 @@ export function ProfileHeader({
           size={AVATAR_SIZE}
         />
         <View style={styles.names}>
-          <AppText role="heading" variant="title">
+          <AppText role="heading" variant={hasLongName ? 'heading' : 'title'}>
             {user.displayName}
           </AppText>
           <AppText variant="label" tone="secondary">
