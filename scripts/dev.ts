@@ -33,8 +33,10 @@ function startBundler(settings: StackSettings): RunningProcess {
   const port = String(getServicePort(settings, 'app'));
   const hostOption = settings.host === LOOPBACK_HOST ? '--localhost' : '--lan';
   return startExpo(['start', '--port', port, hostOption, '--dev-client'], {
-    ...createAppEnvironment(getServiceUrl(settings, 'api'), getServiceUrl(settings, 'oidc')),
-    REACT_NATIVE_PACKAGER_HOSTNAME: settings.host,
+    env: {
+      ...createAppEnvironment(getServiceUrl(settings, 'api'), getServiceUrl(settings, 'oidc')),
+      REACT_NATIVE_PACKAGER_HOSTNAME: settings.host,
+    },
   });
 }
 

@@ -1,6 +1,11 @@
 import path from 'node:path';
 
-import { PROJECT_DIRECTORY, startProcess, type RunningProcess } from './processes';
+import {
+  PROJECT_DIRECTORY,
+  startProcess,
+  type ProcessOptions,
+  type RunningProcess,
+} from './processes';
 import { OIDC_CLIENT_ID } from './settings';
 
 const EXPO_COMMAND = path.join(PROJECT_DIRECTORY, 'node_modules/.bin/expo');
@@ -15,11 +20,12 @@ export function createAppEnvironment(apiUrl: string, issuerUrl: string): Record<
 }
 
 /** Starts an Expo CLI command on the project in dev/. */
-export function startExpo(args: string[], env: Record<string, string>): RunningProcess {
+export function startExpo(args: string[], options: ProcessOptions): RunningProcess {
   return startProcess(EXPO_COMMAND, args, {
+    ...options,
     cwd: path.join(PROJECT_DIRECTORY, 'dev'),
     env: {
-      ...env,
+      ...options.env,
       // Metro cannot serve a lazy chunk from outside the project root, where src/ is.
       EXPO_NO_METRO_LAZY: '1',
       // The project uses none of Expo's hosted services.

@@ -15,7 +15,7 @@ export interface RunningProcess extends RunningService {
   exit: Promise<ProcessExit>;
 }
 
-type ProcessOptions = Pick<SpawnOptions, 'cwd' | 'stdio'> & {
+export type ProcessOptions = Pick<SpawnOptions, 'cwd' | 'stdio'> & {
   /** Variables that are added to the environment of this process. */
   env?: Record<string, string>;
 };

@@ -26,7 +26,11 @@ export async function exportApp(): Promise<void> {
   await waitForSuccess(
     startExpo(
       ['export', '--platform', 'web', '--output-dir', EXPORT_DIRECTORY, ...EXPORT_OPTIONS],
-      createAppEnvironment(`http://${API_HOSTNAME}`, `http://${OIDC_HOSTNAME}`),
+      {
+        env: createAppEnvironment(`http://${API_HOSTNAME}`, `http://${OIDC_HOSTNAME}`),
+        // Expo lists every asset on stdout, and reports errors on stderr.
+        stdio: ['ignore', 'ignore', 'inherit'],
+      },
     ),
   );
 }
