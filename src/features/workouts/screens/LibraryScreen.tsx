@@ -1,12 +1,50 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
+import { IconButton } from '../../../components/IconButton';
 import { Screen } from '../../../components/Screen';
+import { ListSkeleton } from '../../../components/Skeleton';
 import { TabHeader } from '../../../components/TabHeader';
+import { useAppSelector } from '../../../store/hooks';
+import type { RootState } from '../../../store/types';
+import { selectWorkouts } from '../../../sync/selectors';
+import {
+  selectIsAwaitingFirstPull,
+  selectIsOnline,
+  selectSyncStatus,
+} from '../../../sync/syncSlice';
+import { WorkoutList } from '../components/library/WorkoutList';
 
 export function LibraryScreen(): ReactElement {
+  const navigation = useNavigation();
+  const workouts = useAppSelector(selectWorkouts);
+  const isFirstPullRunning = useAppSelector(selectIsFirstPullRunning);
+
   return (
     <Screen>
-      <TabHeader title="Library" />
+      <TabHeader
+        title="Library"
+        actions={
+          <IconButton
+            icon="add"
+            label="New workout"
+            onPress={() => navigation.navigate('WorkoutBuilder', {})}
+          />
+        }
+      />
+      {workouts.length === 0 && isFirstPullRunning ? (
+        <ListSkeleton />
+      ) : (
+        <WorkoutList workouts={workouts} />
+      )}
     </Screen>
+  );
+}
+
+function selectIsFirstPullRunning(state: RootState): boolean {
+  return (
+    selectIsAwaitingFirstPull(state) &&
+    selectIsOnline(state) &&
+    selectSyncStatus(state) !== 'failed'
   );
 }

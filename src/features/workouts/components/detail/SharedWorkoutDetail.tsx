@@ -1,0 +1,147 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { hasErrorStatus, NetworkError } from '../../../../api/ApiError';
+import { getErrorMessage } from '../../../../api/errorMessages';
+import type { UserSummary, WorkoutDetail } from '../../../../api/generated';
+import { AppPressable } from '../../../../components/AppPressable';
+import { AppText } from '../../../../components/AppText';
+import { Avatar } from '../../../../components/Avatar';
+import { Button } from '../../../../components/Button';
+import { ErrorState } from '../../../../components/ErrorState';
+import { OfflineBanner } from '../../../../components/OfflineBanner';
+import { Screen } from '../../../../components/Screen';
+import { ScreenFooter } from '../../../../components/ScreenFooter';
+import { ScreenHeader } from '../../../../components/ScreenHeader';
+import { DetailSkeleton } from '../../../../components/Skeleton';
+import { useAsyncAction } from '../../../../components/useAsyncAction';
+import { formatCount } from '../../../../domain/numbers';
+import { sizes, spacing } from '../../../../theme';
+import { useStartSession } from '../../../sessions/hooks/useStartSession';
+import { useWorkoutCopy } from '../../hooks/useWorkoutCopy';
+import { useGetWorkoutQuery } from '../../workoutEndpoints';
+import { WorkoutUnavailable } from '../WorkoutUnavailable';
+import { WorkoutOverview } from './WorkoutOverview';
+
+interface SharedWorkoutDetailProps {
+  workoutId: string;
+}
+
+/** A workout that is not in the local store, read from the API. */
+export function SharedWorkoutDetail({ workoutId }: SharedWorkoutDetailProps): ReactElement {
+  const { currentData: workout, error, isFetching, refetch } = useGetWorkoutQuery(workoutId);
+  const [refreshWorkout, isRefreshing] = useAsyncAction(refetch);
+
+  // A 404 takes precedence over cached data, which the viewer may no longer see.
+  if (hasErrorStatus(error, 404)) {
+    return <WorkoutUnavailable />;
+  }
+  if (workout === undefined) {
+    return (
+      <Screen>
+        <ScreenHeader />
+        {error && !isFetching ? (
+          <ErrorState
+            title="Couldn’t load this workout"
+            illustration={error instanceof NetworkError ? 'offline' : 'error'}
+            message={getErrorMessage(error)}
+            onRetry={refetch}
+          />
+        ) : (
+          <DetailSkeleton />
+        )}
+      </Screen>
+    );
+  }
+
+  const { author, exercises, saveCount } = workout;
+  return (
+    <Screen glow="accent">
+      <ScreenHeader />
+      <WorkoutOverview
+        workout={workout}
+        exercisesById={new Map(exercises.map((exercise) => [exercise.id, exercise]))}
+        banner={error && <OfflineBanner message="Can’t reach Knurl. This may be out of date." />}
+        metadata={<AuthorLink author={author} />}
+        extraStat={{ label: saveCount === 1 ? 'Save' : 'Saves', value: formatCount(saveCount) }}
+        isRefreshing={isRefreshing}
+        onRefresh={refreshWorkout}
+      />
+      <SharedWorkoutFooter workout={workout} />
+    </Screen>
+  );
+}
+
+function AuthorLink({ author }: { author: UserSummary }): ReactElement {
+  const navigation = useNavigation();
+  const avatarSource = author.avatarUrl === null ? null : { uri: author.avatarUrl };
+  return (
+    <AppPressable
+      role="link"
+      aria-label={author.displayName}
+      accessibilityHint="Opens their profile"
+      onPress={() => navigation.navigate('UserProfile', { userId: author.id })}
+      style={styles.author}
+    >
+      <Avatar name={author.displayName} source={avatarSource} size={spacing.xxl} />
+      <AppText variant="labelStrong" style={styles.authorName}>
+        {author.displayName}
+      </AppText>
+    </AppPressable>
+  );
+}
+
+function SharedWorkoutFooter({ workout }: { workout: WorkoutDetail }): ReactElement {
+  const navigation = useNavigation();
+  const { startWorkout } = useStartSession();
+  const { isSaved, saveCopy } = useWorkoutCopy({
+    source: { workoutId: workout.id },
+    savedCopyId: workout.savedCopyId,
+  });
+
+  const [openCopy] = useAsyncAction(async () => {
+    const copy = await saveCopy();
+    if (copy && navigation.isFocused()) {
+      navigation.dispatch(StackActions.push('WorkoutDetail', { workoutId: copy.id }));
+    }
+  });
+
+  const [startCopy, isStarting] = useAsyncAction(async () => {
+    const copy = await saveCopy();
+    if (copy && navigation.isFocused()) {
+      startWorkout(copy);
+    }
+  });
+
+  return (
+    <ScreenFooter direction="row">
+      <Button
+        label={isSaved ? 'Saved' : 'Save'}
+        icon={isSaved ? 'bookmark' : 'bookmark-outline'}
+        variant={isSaved ? 'accent' : 'secondary'}
+        onPress={isSaved ? openCopy : saveCopy}
+        style={styles.saveButton}
+      />
+      <Button
+        label="Start"
+        icon="play"
+        isLoading={isStarting}
+        onPress={startCopy}
+        style={styles.startButton}
+      />
+    </ScreenFooter>
+  );
+}
+
+const styles = StyleSheet.create({
+  author: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+  },
+  authorName: { flexShrink: 1 },
+  saveButton: { flexGrow: 1 },
+  startButton: { flexGrow: 3 },
+});

@@ -1,0 +1,15 @@
+import { differenceInCalendarDays, setISODay } from 'date-fns';
+
+import type { Workout } from '../../api/generated';
+
+/**
+ * Lists the ISO weekdays that `workouts` schedule in the week of `now`. Days before a workout's
+ * last edit are excluded, because its schedule may not have contained them at the time.
+ */
+export function listScheduledWeekdays(workouts: readonly Workout[], now: Date): number[] {
+  return workouts.flatMap(({ scheduledWeekdays, updatedAt }) =>
+    scheduledWeekdays.filter(
+      (weekday) => differenceInCalendarDays(setISODay(now, weekday), updatedAt) >= 0,
+    ),
+  );
+}
