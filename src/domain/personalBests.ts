@@ -96,7 +96,7 @@ function isSameCategory(first: PersonalBest, second: PersonalBest): boolean {
   );
 }
 
-function compareBySignificance(first: PersonalBest, second: PersonalBest): number {
+export function compareBySignificance(first: PersonalBest, second: PersonalBest): number {
   if (first.kind !== second.kind) {
     return KIND_ORDER.indexOf(first.kind) - KIND_ORDER.indexOf(second.kind);
   }

@@ -1,5 +1,4 @@
 import { ApiError } from '../api/ApiError';
-import { baseApi } from '../api/baseApi';
 import type { PushResult } from '../api/generated';
 import type { AppThunk } from '../store/types';
 import { splitIntoBatches } from './batches';
@@ -63,10 +62,6 @@ function pushBatch(batch: readonly LocalRecord[]): AppThunk<Promise<PushResult[]
       results = [{ status: 'invalid', current: null, error: error.body }];
     }
     await dispatch(storePushResults(batch, results));
-    // Server lists such as Explore include the user's own workouts.
-    if (batch.some(({ kind }) => kind === 'workout')) {
-      dispatch(baseApi.util.invalidateTags(['Workout']));
-    }
     return results;
   };
 }
