@@ -10,12 +10,9 @@ import {
   type SignOutReason,
 } from '../features/auth/credentials';
 import { loadCatalogue, startCatalogueRefresh } from '../features/exercises/catalogueThunks';
-<<<<<<< Updated upstream
 import { startSharedContentRefresh } from '../features/feed/postThunks';
-=======
 import { loadActiveSession } from '../features/sessions/activeSessionStorage';
 import { startRestAlerts } from '../features/sessions/restAlerts';
->>>>>>> Stashed changes
 import type { AppServices } from '../services/AppServices';
 import { ScopedStorage } from '../services/scopedStorage';
 import { startConnectivityMonitor } from '../sync/connectivity';
@@ -37,11 +34,8 @@ const BACKGROUND_TASKS: (() => BackgroundTask)[] = [
   startSyncScheduler,
   startAccountSync,
   startCatalogueRefresh,
-<<<<<<< Updated upstream
   startSharedContentRefresh,
-=======
   startRestAlerts,
->>>>>>> Stashed changes
 ];
 
 /** The state of one signed-in user. No state is shared with the next user's store. */
