@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Session } from '../../../api/generated';
@@ -8,7 +8,6 @@ import { Screen } from '../../../components/Screen';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { ListSkeleton } from '../../../components/Skeleton';
 import { TabHeader } from '../../../components/TabHeader';
-import { detectSessionPersonalBests } from '../../../domain/personalBests';
 import { useAppSelector } from '../../../store/hooks';
 import { selectSessions } from '../../../sync/selectors';
 import { spacing } from '../../../theme';
@@ -16,6 +15,7 @@ import { selectExerciseHistory } from '../../exercises/historySelectors';
 import { HistoryGuard } from '../../history/components/HistoryGuard';
 import { SessionHistoryList } from '../../history/components/SessionHistoryList';
 import { useOwnHistoryProps } from '../../history/hooks/useOwnHistoryProps';
+import { selectPersonalBestGetter } from '../../history/selectors';
 import { RecordSyncLabel } from '../../syncStatus/components/RecordSyncLabel';
 import {
   ExerciseProgressBrowser,
@@ -81,11 +81,7 @@ function renderSyncLabel(session: Session): ReactElement {
 function OwnHistory(): ReactElement {
   const viewProps = useOwnHistoryProps();
   const sessions = useAppSelector(selectSessions);
-  const history = useAppSelector(selectExerciseHistory);
-  const getPersonalBests = useCallback(
-    (session: Session) => detectSessionPersonalBests(session, history, viewProps.exercisesById),
-    [history, viewProps.exercisesById],
-  );
+  const getPersonalBests = useAppSelector(selectPersonalBestGetter);
   if (sessions.length === 0) {
     return <NoSessionsState section="history" />;
   }
