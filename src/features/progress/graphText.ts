@@ -1,4 +1,4 @@
-import { differenceInYears, format } from 'date-fns';
+import { differenceInMonths, format } from 'date-fns';
 
 import type { GraphRange, ProgressMetric, WeightUnit } from '../../api/generated';
 import { getSessionDate, parseCalendarDate } from '../../domain/dates';
@@ -12,6 +12,8 @@ import { formatQuantity } from '../../domain/numbers';
 import type { ProgressGraph } from '../../domain/progressGraph';
 import type { BestSet } from '../../domain/progressMetric';
 
+const MAX_MONTHS_WITHOUT_YEAR = 3;
+
 export function formatBestValue(best: BestSet, metric: ProgressMetric, unit: WeightUnit): string {
   return formatMetricValue(best.value, metric, unit, best.set.enteredUnit);
 }
@@ -21,7 +23,8 @@ export function formatTrend(graph: ProgressGraph, unit: WeightUnit, today: Date)
   const [first] = graph.points;
   if (first === undefined || graph.gain === null) return null;
   const date = parseCalendarDate(getSessionDate(first.session));
-  const dateText = format(date, differenceInYears(today, date) > 0 ? 'MMM yyyy' : 'd MMM');
+  const isDistant = differenceInMonths(today, date) > MAX_MONTHS_WITHOUT_YEAR;
+  const dateText = format(date, isDistant ? 'MMM yyyy' : 'd MMM');
   return `${formatMetricGain(graph.gain, graph.metric, unit)} since ${dateText}`;
 }
 

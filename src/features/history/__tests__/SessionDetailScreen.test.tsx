@@ -33,6 +33,12 @@ it('derives personal bests from history instead of the stored copy', async () =>
   expect(screen.getByText('+2.9 kg')).toBeOnTheScreen();
 });
 
+it('labels the first session of an exercise', async () => {
+  await renderDetail(buildSingleSetRecord('2027-01-04'), [buildSingleSetRecord('2027-01-06')]);
+
+  expect(screen.getByText('First time')).toBeOnTheScreen();
+});
+
 it('opens the graph of an exercise', async () => {
   await renderDetail();
 

@@ -1,21 +1,15 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { MeasurementType, SetLog, SetType, WeightUnit } from '../../../api/generated';
+import type { MeasurementType, SetLog, WeightUnit } from '../../../api/generated';
 import { AchievementBadge } from '../../../components/AchievementBadge';
 import { AppText } from '../../../components/AppText';
+import { SET_TYPE_MARKERS } from '../../../components/setTypeMarkers';
 import { calculateSetEstimatedMax } from '../../../domain/estimatedMax';
 import { formatRpe } from '../../../domain/reps';
 import { formatSet } from '../../../domain/setText';
 import { formatEstimate } from '../../../domain/weight';
-import { sizes, spacing, type Tone } from '../../../theme';
-
-const SET_TYPE_MARKERS: Record<SetType, { name: string; letter?: string; tone: Tone }> = {
-  normal: { name: 'Set', tone: 'secondary' },
-  warmup: { name: 'Warm-up', letter: 'W', tone: 'streak' },
-  drop: { name: 'Drop set', letter: 'D', tone: 'accent' },
-  failure: { name: 'To failure', letter: 'F', tone: 'destructive' },
-};
+import { sizes, spacing } from '../../../theme';
 
 interface LoggedSetRowProps {
   set: SetLog;

@@ -4,17 +4,19 @@ import { StyleSheet } from 'react-native';
 
 import type { Session } from '../../../api/generated';
 import { Button } from '../../../components/Button';
-import { EmptyState } from '../../../components/EmptyState';
 import { IconButton } from '../../../components/IconButton';
 import { Screen } from '../../../components/Screen';
 import { ScreenFooter } from '../../../components/ScreenFooter';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { DetailSkeleton } from '../../../components/Skeleton';
+import { listFirstTimeExerciseIds } from '../../../domain/firstTimeExercises';
 import { detectSessionPersonalBests } from '../../../domain/personalBests';
 import type { RootScreenProps } from '../../../navigation/types';
 import { useAppSelector } from '../../../store/hooks';
 import { selectRecordData } from '../../../sync/selectors';
 import { selectExerciseHistory } from '../../exercises/historySelectors';
+import { useStartSession } from '../../sessions/hooks/useStartSession';
+import { MissingSessionScreen } from '../../sessions/screens/MissingSessionScreen';
 import { RecordSyncLabel } from '../../syncStatus/components/RecordSyncLabel';
 import { HistoryGuard } from '../components/HistoryGuard';
 import { SessionContent } from '../components/SessionContent';
@@ -25,26 +27,17 @@ interface SessionProps {
   session: Session;
 }
 
-export function SessionDetailScreen({
-  route,
-  navigation,
-}: RootScreenProps<'SessionDetail'>): ReactElement {
+export function SessionDetailScreen({ route }: RootScreenProps<'SessionDetail'>): ReactElement {
   const { sessionId } = route.params;
   const session = useAppSelector((state) => selectRecordData(state, 'session', sessionId));
+  if (!session) {
+    return <MissingSessionScreen />;
+  }
   return (
     <Screen glow="accent">
-      <ScreenHeader actions={session && <HeaderActions session={session} />} />
+      <ScreenHeader actions={<HeaderActions session={session} />} />
       <HistoryGuard skeleton={<DetailSkeleton />}>
-        {session ? (
-          <OwnSession session={session} />
-        ) : (
-          <EmptyState
-            illustration="history"
-            title="Session not found"
-            message="It may have been deleted on this or another device."
-            action={{ label: 'Go back', onPress: () => navigation.goBack() }}
-          />
-        )}
+        <OwnSession session={session} />
       </HistoryGuard>
     </Screen>
   );
@@ -69,6 +62,7 @@ function OwnSession({ session }: SessionProps): ReactElement {
   const navigation = useNavigation();
   const viewProps = useOwnHistoryProps();
   const history = useAppSelector(selectExerciseHistory);
+  const { repeatSession } = useStartSession();
   const personalBests = useMemo(
     () => detectSessionPersonalBests(session, history, viewProps.exercisesById),
     [session, history, viewProps.exercisesById],
@@ -84,6 +78,7 @@ function OwnSession({ session }: SessionProps): ReactElement {
         {...viewProps}
         session={session}
         personalBests={personalBests}
+        firstTimeExerciseIds={listFirstTimeExerciseIds(session, history)}
         onOpenExercise={openExercise}
       >
         <RecordSyncLabel kind="session" id={session.id} />
@@ -94,6 +89,12 @@ function OwnSession({ session }: SessionProps): ReactElement {
           icon="create-outline"
           variant="secondary"
           onPress={() => navigation.navigate('SessionEditor', { sessionId: session.id })}
+          style={styles.action}
+        />
+        <Button
+          label="Repeat"
+          icon="repeat"
+          onPress={() => repeatSession(session)}
           style={styles.action}
         />
       </ScreenFooter>

@@ -48,7 +48,7 @@ it('shows the gain over the selected range', async () => {
 
   fireEvent.press(screen.getByRole('tab', { name: '1Y' }));
 
-  expect(screen.getByText('+35 kg since 1 Jun')).toBeOnTheScreen();
+  expect(screen.getByText('+35 kg since Jun 2026')).toBeOnTheScreen();
 });
 
 it('explains a range without sessions', async () => {
