@@ -1,19 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { WorkoutSummary } from '../../../api/generated';
 import { AppPressable } from '../../../components/AppPressable';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { IconButton } from '../../../components/IconButton';
-import { MuscleThumbnail } from '../../../components/MuscleThumbnail';
 import { useAsyncAction } from '../../../components/useAsyncAction';
 import { formatQuantity } from '../../../domain/numbers';
-import { formatWorkoutTotals } from '../../../domain/workoutText';
 import { useAppSelector } from '../../../store/hooks';
 import { spacing } from '../../../theme';
 import { selectUserId } from '../../account/accountSlice';
+import { WorkoutRowContent } from '../../workouts/components/library/WorkoutRowContent';
 import { useWorkoutCopy } from '../../workouts/hooks/useWorkoutCopy';
 
 interface WorkoutSummaryRowProps {
@@ -44,16 +43,15 @@ export const WorkoutSummaryRow = memo(function WorkoutSummaryRow({
         style={styles.summary}
         onPress={() => navigation.navigate('WorkoutDetail', { workoutId })}
       >
-        <MuscleThumbnail muscleGroup={workout.muscleGroups[0] ?? 'full_body'} size={64} />
-        <View style={styles.text}>
-          <AppText variant="bodyStrong">{title}</AppText>
-          <AppText variant="label" tone="secondary">
-            {formatWorkoutTotals(workout)}
-          </AppText>
+        <WorkoutRowContent
+          title={title}
+          muscleGroup={workout.muscleGroups[0] ?? 'full_body'}
+          totals={workout}
+        >
           <AppText variant="caption" tone="secondary">
             @{author.handle} · {formatQuantity(saveCount, 'save')}
           </AppText>
-        </View>
+        </WorkoutRowContent>
       </AppPressable>
       {author.id !== viewerId && (
         <IconButton
@@ -69,12 +67,5 @@ export const WorkoutSummaryRow = memo(function WorkoutSummaryRow({
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.md },
-  summary: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    padding: spacing.md,
-  },
-  text: { flex: 1, gap: spacing.xs / 2 },
+  summary: { flex: 1, flexDirection: 'row', padding: spacing.md, paddingRight: spacing.xs },
 });
