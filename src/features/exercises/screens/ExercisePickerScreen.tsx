@@ -1,11 +1,10 @@
-import { useDeferredValue, useEffect, useState, type ReactElement } from 'react';
+import { useDeferredValue, useState, type ReactElement } from 'react';
 import { SectionList, StyleSheet, View } from 'react-native';
 
 import type { MuscleGroup } from '../../../api/generated';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
-import { useToast } from '../../../components/OverlayProvider';
 import { Screen } from '../../../components/Screen';
 import { ScreenFooter } from '../../../components/ScreenFooter';
 import { ScreenHeader } from '../../../components/ScreenHeader';
@@ -13,49 +12,18 @@ import { SearchField } from '../../../components/SearchField';
 import { TEXT_LIMITS } from '../../../domain/limits';
 import { formatQuantity } from '../../../domain/numbers';
 import type { RootScreenProps } from '../../../navigation/types';
-import { useServices } from '../../../services/ServicesContext';
 import { colors, spacing } from '../../../theme';
 import { ExerciseOption } from '../components/ExerciseOption';
 import { MuscleGroupFilter } from '../components/MuscleGroupFilter';
-import { resolvePickerRequest } from '../hooks/useExercisePicker';
 import { useExerciseSections } from '../hooks/useExerciseSections';
+import { useExerciseSelection } from '../hooks/useExerciseSelection';
 
-export function ExercisePickerScreen({
-  navigation,
-  route,
-}: RootScreenProps<'ExercisePicker'>): ReactElement {
-  const { requestId, maxCount } = route.params;
-  const { haptics } = useServices();
-  const showToast = useToast();
+export function ExercisePickerScreen({ route }: RootScreenProps<'ExercisePicker'>): ReactElement {
   const [query, setQuery] = useState('');
   const [muscleGroup, setMuscleGroup] = useState<MuscleGroup | null>(null);
-  const [selectedIds, setSelectedIds] = useState<string[]>([]);
+  const { selectedIds, toggleExercise, confirmSelection } = useExerciseSelection(route.params);
   const deferredQuery = useDeferredValue(query);
   const sections = useExerciseSections(deferredQuery, muscleGroup);
-
-  // Unmounting covers each way to cancel: the header button, Android back and the iOS swipe.
-  useEffect(() => () => resolvePickerRequest(requestId, []), [requestId]);
-
-  function confirmSelection(exerciseIds: string[]): void {
-    // A second press during the transition would also close the screen below.
-    if (navigation.isFocused()) {
-      resolvePickerRequest(requestId, exerciseIds);
-      navigation.goBack();
-    }
-  }
-
-  function toggleExercise(exerciseId: string): void {
-    haptics.playSelection();
-    if (maxCount === 1) {
-      confirmSelection([exerciseId]);
-    } else if (selectedIds.includes(exerciseId)) {
-      setSelectedIds(selectedIds.filter((id) => id !== exerciseId));
-    } else if (selectedIds.length < maxCount) {
-      setSelectedIds([...selectedIds, exerciseId]);
-    } else {
-      showToast({ message: `There’s only room for ${maxCount} more exercises.` });
-    }
-  }
 
   function clearFilters(): void {
     setQuery('');
@@ -66,7 +34,7 @@ export function ExercisePickerScreen({
     <Screen>
       <ScreenHeader
         leading="close"
-        title={maxCount === 1 ? 'Choose an exercise' : 'Choose exercises'}
+        title={route.params.maxCount === 1 ? 'Choose an exercise' : 'Choose exercises'}
       />
       <View style={styles.filters}>
         <SearchField

@@ -21,7 +21,10 @@ interface WorkoutActions {
 }
 
 /** Returns the actions on one of the user's own workouts. All of them work offline. */
-export function useWorkoutActions(workout: Workout, onDeleted?: () => void): WorkoutActions {
+export function useWorkoutActions(
+  workout: Workout,
+  onDeleteConfirmed?: () => void,
+): WorkoutActions {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const { generateId, getCurrentTime } = useServices();
@@ -54,9 +57,9 @@ export function useWorkoutActions(workout: Workout, onDeleted?: () => void): Wor
       isDestructive: true,
     });
     if (isConfirmed) {
+      onDeleteConfirmed?.();
       await dispatch(deleteRecord('workout', workout.id));
       showToast({ message: 'Workout deleted' });
-      onDeleted?.();
     }
   });
 

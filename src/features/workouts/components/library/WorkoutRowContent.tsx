@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { MuscleGroup } from '../../../../api/generated';
 import { AppText } from '../../../../components/AppText';
@@ -7,6 +7,9 @@ import { MuscleThumbnail } from '../../../../components/MuscleThumbnail';
 import type { WorkoutTotals } from '../../../../domain/totals';
 import { formatWorkoutTotals } from '../../../../domain/workoutText';
 import { spacing } from '../../../../theme';
+
+/** Below this window width, a smaller thumbnail leaves room for the text. */
+const COMPACT_WINDOW_WIDTH = 360;
 
 interface WorkoutRowContentProps {
   title: string;
@@ -22,9 +25,10 @@ export function WorkoutRowContent({
   totals,
   children,
 }: WorkoutRowContentProps): ReactElement {
+  const isCompact = useWindowDimensions().width < COMPACT_WINDOW_WIDTH;
   return (
     <View style={styles.row}>
-      <MuscleThumbnail muscleGroup={muscleGroup} size={64} />
+      <MuscleThumbnail muscleGroup={muscleGroup} size={isCompact ? 48 : 64} />
       <View style={styles.text}>
         <AppText variant="bodyStrong">{title}</AppText>
         <AppText variant="label" tone="secondary">
