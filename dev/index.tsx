@@ -7,8 +7,13 @@ import { readAppConfig } from '../src/services/appConfig';
 import type { AppServices } from '../src/services/AppServices';
 import { createDeviceServices } from '../src/services/deviceServices';
 import { createBrowserServices } from './browser/browserServices';
+import { installPreviewStyles } from './browser/previewStyles';
 import { TestLoginChooser } from './signIn/TestLoginChooser';
 import { TestSignInService } from './signIn/TestSignInService';
+
+if (Platform.OS === 'web') {
+  installPreviewStyles();
+}
 
 const config = readAppConfig();
 const signIn = new TestSignInService(config);
