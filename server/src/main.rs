@@ -1,4 +1,4 @@
-use std::io::{IsTerminal, stdout};
+use std::io::{IsTerminal, Write, stdout};
 
 use clap::Parser;
 use knurl_server::config::Config;
@@ -22,7 +22,7 @@ async fn main() -> anyhow::Result<()> {
             initialize_logging();
             serve(config).await?;
         }
-        Command::Openapi => println!("{}", build_openapi().to_pretty_json()?),
+        Command::Openapi => writeln!(stdout(), "{}", build_openapi().to_pretty_json()?)?,
     }
     Ok(())
 }

@@ -44,6 +44,10 @@ impl<'de> Deserialize<'de> for Timestamp {
                 "year must be in {YEAR_RANGE:?}, got {year}"
             )));
         }
+        // chrono represents a leap second this way, and PostgreSQL rejects one with a fraction.
+        if date_time.timestamp_subsec_millis() >= 1000 {
+            return Err(de::Error::custom("second must be in 0..=59, got 60"));
+        }
         Ok(date_time.into())
     }
 }
@@ -69,6 +73,16 @@ mod tests {
         assert_eq!(
             result.unwrap_err().to_string(),
             "year must be in 1900..=9999, got 10000"
+        );
+    }
+
+    #[test]
+    fn rejects_leap_second() {
+        let result = serde_json::from_value::<Timestamp>(json!("2016-12-31T23:59:60.500Z"));
+
+        assert_eq!(
+            result.unwrap_err().to_string(),
+            "second must be in 0..=59, got 60"
         );
     }
 }

@@ -5,6 +5,10 @@ use crate::error::ApiResult;
 use crate::pagination::{Cursor, PAGE_QUERY_LIMIT};
 use crate::posts::queries::{FeedPostRow, query_feed_posts};
 
+// The queries below spell out the limit. With a parameter, PostgreSQL plans each execution again,
+// which takes longer than running it.
+const _: () = assert!(PAGE_QUERY_LIMIT == 21);
+
 /// A page can only hold posts of the authors whose newest posts rank within a page. The query finds
 /// those authors with one index entry per followee, then reads at most a page from each of them.
 pub async fn list_following_posts(
@@ -39,7 +43,7 @@ pub async fn list_following_posts(
                     select from visible_users($1) where id = ranked_authors.id limit 1
                 ) visible_author
                 order by created_at desc, post_id desc
-                limit $4
+                limit 21
             )
             select candidate.id
             from page_authors, lateral (
@@ -48,16 +52,15 @@ pub async fn list_following_posts(
                     and visibility <> 'private'
                     and (created_at, id) < ($2, $3)
                 order by created_at desc, id desc
-                limit $4
+                limit 21
             ) candidate
             order by candidate.created_at desc, candidate.id desc
-            limit $4
+            limit 21
         ))
         order by post.created_at desc, post.id desc
         ",
         cursor.to_date_time()?,
         cursor.id,
-        PAGE_QUERY_LIMIT,
     );
     Ok(query.fetch_all(executor).await?)
 }
@@ -72,11 +75,10 @@ pub async fn list_latest_posts(
         "
         where post.visibility = 'public' and (post.created_at, post.id) < ($2, $3)
         order by post.created_at desc, post.id desc
-        limit $4
+        limit 21
         ",
         cursor.to_date_time()?,
         cursor.id,
-        PAGE_QUERY_LIMIT,
     );
     Ok(query.fetch_all(executor).await?)
 }

@@ -50,7 +50,8 @@ fn create_request_span(request: &Request) -> Span {
         .headers()
         .get(REQUEST_ID_HEADER)
         .and_then(|value| value.to_str().ok());
-    tracing::info_span!("request", method = %request.method(), path = request.uri().path(), request_id)
+    let (method, path) = (request.method().as_str(), request.uri().path());
+    tracing::info_span!("request", method, path, request_id)
 }
 
 fn build_cors_layer(config: &HttpConfig) -> CorsLayer {

@@ -25,8 +25,8 @@ pub async fn find_foreign_media_ids(
     Ok(HashSet::from_iter(foreign_ids))
 }
 
-/// Creates the missing rows of `media_ids` for `owner_id`. Fails if a concurrent transaction created
-/// one for another user.
+/// Creates the missing rows of `media_ids` for `owner_id`. Fails if a concurrent transaction
+/// created one for another user.
 pub async fn claim_media(
     connection: &mut PgConnection,
     owner_id: Uuid,

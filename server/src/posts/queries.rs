@@ -88,8 +88,8 @@ pub async fn require_visible_post(
     row.map(FeedPost::from).ok_or(ApiError::NotFound)
 }
 
-/// Returns the author's whole record. Only [`Session::list_posted_exercises`] and the personal bests
-/// may reach the viewer.
+/// Returns the author's whole record. Only [`Session::list_posted_exercises`] and the personal
+/// bests may reach the viewer.
 pub async fn require_posted_session(
     executor: impl PgExecutor<'_>,
     viewer_id: Uuid,

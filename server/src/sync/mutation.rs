@@ -24,7 +24,8 @@ pub struct MalformedRecord {
 
 pub type ParsedMutation = Result<RecordMutation, MalformedRecord>;
 
-/// Deserializing [`SyncRecord`] directly would lose the path of an error when `data` precedes `kind`.
+/// Deserializing [`SyncRecord`] directly would lose the path of an error when `data` precedes
+/// `kind`.
 #[derive(Deserialize)]
 struct RawRecord<'a> {
     kind: RecordKind,

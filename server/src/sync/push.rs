@@ -219,8 +219,8 @@ impl PushBatch {
     }
 }
 
-/// A stored exercise is archived instead of deleted, because another device may hold unsent sessions
-/// that use it.
+/// A stored exercise is archived instead of deleted, because another device may hold unsent
+/// sessions that use it.
 fn prepare_deletion(record: SyncRecord, stored: Option<&SyncRecord>) -> SyncRecord {
     match stored {
         Some(SyncRecord::Exercise(exercise)) if !exercise.deleted => {

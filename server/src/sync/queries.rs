@@ -113,8 +113,8 @@ pub async fn list_dependent_ids(
     .await
 }
 
-/// Stores `records` and `conflicts`, and sets the owner's counter to `version`. Fails if a concurrent
-/// transaction created one of the records for another user.
+/// Stores `records` and `conflicts`, and sets the owner's counter to `version`. Fails if a
+/// concurrent transaction created one of the records for another user.
 pub async fn store_changes(
     connection: &mut PgConnection,
     owner_id: Uuid,
@@ -198,8 +198,8 @@ pub async fn store_last_mutation_ids(
     Ok(())
 }
 
-/// Gives the conflict a new version, so that the owner's other devices pull it. Returns false if the
-/// owner has no such conflict.
+/// Gives the conflict a new version, so that the owner's other devices pull it. Returns false if
+/// the owner has no such conflict.
 pub async fn mark_conflict_resolved(
     executor: impl PgExecutor<'_>,
     owner_id: Uuid,

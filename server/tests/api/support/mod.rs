@@ -1,0 +1,30 @@
+mod app;
+mod device;
+mod issuer;
+mod records;
+mod user;
+
+pub use axum::http::StatusCode;
+pub use serde_json::{Value, json};
+pub use sqlx::PgPool;
+pub use uuid::Uuid;
+
+pub use self::app::TestApp;
+pub use self::device::{TestDevice, build_mutation};
+pub use self::issuer::{CLIENT_ID, FakeIssuer, generate_signing_key, sign_claims};
+pub use self::records::*;
+pub use self::user::TestUser;
+
+/// Returns the value at the JSON `pointer` of each element of `array`.
+pub fn select_each(array: &Value, pointer: &str) -> Value {
+    let elements = array.as_array().unwrap().iter();
+    elements
+        .map(|element| element.pointer(pointer).unwrap().clone())
+        .collect()
+}
+
+#[track_caller]
+pub fn assert_error(response: &axum_test::TestResponse, status: StatusCode, code: &str) {
+    response.assert_status(status);
+    assert_eq!(response.json::<Value>()["code"], code);
+}
