@@ -12,8 +12,8 @@ import type { DemoLifter } from './types';
 const SKIP_PROBABILITY = 0.08;
 const YEARLY_GAIN = 0.24;
 const DAILY_VARIATION = 0.025;
-const DELOAD_INTERVAL_WEEKS = 10;
-const DELOAD_RATIO = 0.94;
+/** A training block, newest week first: it starts with a deload and ends with a peak. */
+const BLOCK_WEEK_RATIOS = [1.012, 1, 1, 1, 1, 1, 1, 1, 0.99, 0.95];
 const SET_DURATION_SEC = 45;
 
 /** Generates a session on each scheduled day of the lifter's history, in chronological order. */
@@ -49,8 +49,8 @@ export function generateSessions(
 function calculateProgress(sessionId: string, ageDays: number): number {
   const trend = 1 - (YEARLY_GAIN * ageDays) / 365;
   const variation = (getSeededFraction(sessionId, 'variation') - 0.5) * DAILY_VARIATION;
-  const isDeloadWeek = (Math.floor(ageDays / 7) + 1) % DELOAD_INTERVAL_WEEKS === 0;
-  return (trend + variation) * (isDeloadWeek ? DELOAD_RATIO : 1);
+  const blockWeekIndex = Math.floor(ageDays / 7) % BLOCK_WEEK_RATIOS.length;
+  return (trend + variation) * (BLOCK_WEEK_RATIOS[blockWeekIndex] ?? 1);
 }
 
 function generateExercises(
