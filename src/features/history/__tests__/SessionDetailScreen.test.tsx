@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
 
 import type { SyncRecord } from '../../../api/generated';
 import { selectSessions } from '../../../sync/selectors';
@@ -45,6 +45,15 @@ it('opens the graph of an exercise', async () => {
   await pressButton('Bench Press progress');
 
   expect(await screen.findByLabelText(/1 session: 116.7 kg/)).toBeOnTheScreen();
+});
+
+it('opens the share screen while offline', async () => {
+  const { services } = await renderDetail();
+  await act(async () => services.network.setOnline(false));
+
+  await pressButton('Share session');
+
+  expect(await screen.findByRole('button', { name: 'Post' })).toBeOnTheScreen();
 });
 
 it('deletes the session after confirmation', async () => {

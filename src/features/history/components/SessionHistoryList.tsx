@@ -20,6 +20,9 @@ import { MonthCalendar } from './MonthCalendar';
 import { SessionCard, type SessionCardProps } from './SessionCard';
 import { WeeklyVolumeCard } from './WeeklyVolumeCard';
 
+/** The header fills most of the first screen. */
+const INITIAL_ROW_COUNT = 4;
+
 interface SessionHistoryListProps extends HistoryViewProps, Omit<SessionCardProps, 'session'> {
   /** Newest first. */
   sessions: readonly Session[];
@@ -69,6 +72,7 @@ export function SessionHistoryList({
     <PagedList
       data={listedSessions}
       renderItem={renderSession}
+      initialNumToRender={INITIAL_ROW_COUNT}
       ListHeaderComponent={
         <View style={styles.section}>
           <WeeklyVolumeCard

@@ -41,7 +41,7 @@ export function GraphHeadline({ graph, unit, today }: GraphHeadlineProps): React
           ) : null}
         </AppText>
         <AppText variant="labelStrong" tone={hasImproved ? 'gain' : 'secondary'}>
-          {formatTrend(graph, unit, today)}
+          {points.length === 1 ? '1 session in this period' : formatTrend(graph, unit, today)}
         </AppText>
       </View>
     </View>
