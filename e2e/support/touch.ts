@@ -5,6 +5,8 @@ import type { Locator, Page } from '@playwright/test';
 const MOVE_COUNT = 20;
 const MOVE_INTERVAL_MS = 16;
 const DRAG_HOLD_MS = 300;
+/** Chromium treats a release in motion as a fling, and suppresses the next tap. */
+const RELEASE_DELAY_MS = 300;
 const SWIPE_DISTANCE = 160;
 
 interface Point {
@@ -15,6 +17,9 @@ interface Point {
 /** Presses and holds `source`, moves to the centre of `target`, and releases there. */
 export async function dragByTouch(source: Locator, target: Locator): Promise<void> {
   await waitUntilTappable(source);
+  // A phone disables scrolling when the drag starts. Chromium decides at touch start, and would
+  // cancel the pointer in order to scroll.
+  await source.evaluate((element) => element.style.setProperty('touch-action', 'none'));
   await sendTouchMove(
     source.page(),
     await getCenter(source),
@@ -41,7 +46,7 @@ async function getCenter(element: Locator): Promise<Point> {
   return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
 }
 
-/** Sends one touch from `start` to `end` that is stationary for `holdMs` at both points. */
+/** Sends one touch that stays at `start` for `holdMs` and then moves to `end`. */
 async function sendTouchMove(page: Page, start: Point, end: Point, holdMs: number): Promise<void> {
   const cdp = await page.context().newCDPSession(page);
   await cdp.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [start] });
@@ -54,7 +59,7 @@ async function sendTouchMove(page: Page, start: Point, end: Point, holdMs: numbe
     await cdp.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: [point] });
     await setTimeout(MOVE_INTERVAL_MS);
   }
-  await setTimeout(holdMs);
+  await setTimeout(RELEASE_DELAY_MS);
   await cdp.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
   await cdp.detach();
 }
