@@ -2,7 +2,6 @@
 // for the preview and for a post that is still queued.
 import type {
   BodyEntry,
-  PersonalBestKind,
   PersonalBestPreview,
   Session,
   SessionContent,
@@ -14,21 +13,12 @@ import type {
 } from '../api/generated';
 import type { ExercisesById } from './exercises';
 import { getTrainedMuscles } from './muscles';
+import { compareBySignificance } from './personalBests';
 import { findBestSet, getProgressMetric } from './progressMetric';
 import { isWorkingSet, type LoggedExercise } from './sets';
 import { calculateSessionTotals, calculateWorkoutTotals } from './totals';
 
 const PREVIEW_EXERCISE_COUNT = 2;
-
-const KINDS_BY_PROMINENCE: readonly PersonalBestKind[] = [
-  'estimated_max',
-  'reps',
-  'assistance',
-  'duration',
-  'distance',
-  'weight',
-  'reps_at_weight',
-];
 
 export function buildWorkoutContent(
   { title, items }: Workout,
@@ -97,9 +87,7 @@ function buildPersonalBestPreview(
   { personalBests }: Session,
   exercisesById: ExercisesById,
 ): PersonalBestPreview | null {
-  const [personalBest] = KINDS_BY_PROMINENCE.flatMap((kind) =>
-    personalBests.filter((candidate) => candidate.kind === kind),
-  );
+  const [personalBest] = [...personalBests].sort(compareBySignificance);
   const exercise = personalBest && exercisesById.get(personalBest.exerciseId);
   return exercise ? { ...personalBest, exerciseName: exercise.name } : null;
 }

@@ -8,6 +8,8 @@ import { spacing } from '../../../theme';
 
 /** Below this window width, divided by the font scale, three figures do not fit beside the map. */
 const COMPACT_WINDOW_WIDTH = 385;
+/** A longer title uses a smaller font, so that it does not dominate the card. */
+const MAX_LARGE_TITLE_LENGTH = 24;
 
 interface TrainingOverviewProps {
   content: WorkoutContent | SessionContent;
@@ -33,13 +35,15 @@ export function TrainingOverview({
       <View style={styles.header}>
         <View style={styles.summary}>
           {label}
-          <AppText variant="title">{content.title}</AppText>
+          <AppText variant={content.title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title'}>
+            {content.title}
+          </AppText>
           {!isCompact && figures}
         </View>
         <MuscleMap
           primary={content.muscleGroups}
           secondary={content.secondaryMuscles}
-          size={isCompact ? 64 : 84}
+          size={isCompact ? 64 : 76}
         />
       </View>
       {isCompact && figures}
@@ -64,7 +68,7 @@ export function TrainingOverview({
 
 const styles = StyleSheet.create({
   overview: { gap: spacing.xs + 2 },
-  header: { flexDirection: 'row', alignItems: 'center', marginBottom: spacing.xs },
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, marginBottom: spacing.xs },
   summary: { flex: 1 },
   row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
   name: { flexGrow: 1, flexShrink: 1 },

@@ -51,7 +51,7 @@ export function PostDetailScreen({
         <EmptyState
           illustration="hidden"
           title="This post isn’t available"
-          message="It was deleted, or it isn’t shared with you."
+          message="It may have been deleted, or its author hasn’t shared it with you."
           action={{ label: 'Go back', onPress: () => navigation.goBack() }}
         />
       )}

@@ -8,14 +8,12 @@ import { SegmentedControl } from '../../../components/SegmentedControl';
 import { SettingsCard } from '../../../components/SettingsCard';
 import { SettingsRow } from '../../../components/SettingsRow';
 import { spacing } from '../../../theme';
+import { VISIBILITY_OPTIONS } from '../../workouts/visibilityOptions';
 import { FollowerApprovalOffer } from './FollowerApprovalOffer';
 
 const FIELD_LABEL = 'Who can see this';
 
-const AUDIENCE_OPTIONS = [
-  { value: 'followers', label: 'Followers', icon: 'people-outline' },
-  { value: 'public', label: 'Public', icon: 'globe-outline' },
-] as const;
+const AUDIENCE_OPTIONS = [VISIBILITY_OPTIONS.followers, VISIBILITY_OPTIONS.public];
 
 interface FixedAudienceProps {
   visibility: Visibility;
@@ -46,10 +44,10 @@ export function AudiencePicker({ visibility, hint, onChange }: AudiencePickerPro
 }
 
 export function FixedAudience({ visibility, hint }: FixedAudienceProps): ReactElement {
-  const option = AUDIENCE_OPTIONS.find(({ value }) => value === visibility);
+  const { icon, label } = VISIBILITY_OPTIONS[visibility];
   return (
     <SettingsCard title={FIELD_LABEL}>
-      {option && <SettingsRow icon={option.icon} label={option.label} description={hint} />}
+      <SettingsRow icon={icon} label={label} description={hint} />
     </SettingsCard>
   );
 }

@@ -4,6 +4,7 @@ import type { Visibility } from '../../../api/generated';
 import type { RootScreenProps } from '../../../navigation/types';
 import { useAppSelector } from '../../../store/hooks';
 import { selectRecordData } from '../../../sync/selectors';
+import { LOCKED_VISIBILITY_EXPLANATION } from '../../workouts/visibilityOptions';
 import { PostComposer } from '../components/PostComposer';
 import { ShareUnavailable } from '../components/ShareUnavailable';
 
@@ -28,10 +29,7 @@ export function ShareWorkoutScreen({ route }: RootScreenProps<'ShareWorkout'>): 
   }
   if (workout.visibilityLocked) {
     return (
-      <ShareUnavailable
-        title="This copy stays private"
-        message="Its author shared it with their followers only, so you can train it but not post it."
-      />
+      <ShareUnavailable title="This copy stays private" message={LOCKED_VISIBILITY_EXPLANATION} />
     );
   }
   return (
