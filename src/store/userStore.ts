@@ -56,7 +56,7 @@ export async function openUserStore(
   let stopFunctions: (() => void)[] = [];
   let isClosed = false;
 
-  function closeStore(): void {
+  function stopStore(): void {
     isClosed = true;
     stopFunctions.splice(0).forEach((stopTask) => stopTask());
     userStorage.close();
@@ -65,7 +65,7 @@ export async function openUserStore(
   function handleSignOut(reason: SignOutReason): void {
     // A late 401 for a closed store must not sign out the next user.
     if (!isClosed) {
-      closeStore();
+      stopStore();
       onSignOut(reason);
     }
   }
@@ -93,7 +93,11 @@ export async function openUserStore(
     startBackgroundTasks() {
       stopFunctions = BACKGROUND_TASKS.map((createTask) => store.dispatch(createTask()));
     },
-    close: closeStore,
+    close() {
+      stopStore();
+      // Aborts running queries and clears the cache's eviction timers.
+      store.dispatch(baseApi.util.resetApiState());
+    },
   };
 }
 

@@ -21,10 +21,12 @@ jest.mock('@react-native-community/netinfo', () =>
 // The first render of a test file loads React Native's modules, which is slow on a busy machine.
 configure({ asyncUtilTimeout: 15_000 });
 
-// React Navigation's tab view sets private state on a 32 ms timer, which no test can wrap in act().
+// These library components set private state on a timer, which no test can wrap in act().
+const TIMER_DRIVEN_COMPONENTS = ['BottomTabView', 'VirtualizedList'];
 const logError = console.error;
 console.error = (message, ...parameters) => {
-  if (!(String(message).includes('not wrapped in act') && parameters[0] === 'BottomTabView')) {
+  const isActWarning = String(message).includes('not wrapped in act');
+  if (!(isActWarning && TIMER_DRIVEN_COMPONENTS.includes(parameters[0]))) {
     logError(message, ...parameters);
   }
 };
