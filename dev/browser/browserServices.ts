@@ -3,15 +3,19 @@ import { fakeHaptics } from '../fakes/fakeHaptics';
 import { FakeKeepAwakeService } from '../fakes/FakeKeepAwakeService';
 import { FakeNotificationService } from '../fakes/FakeNotificationService';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
+import { browserDocuments } from './browserDocuments';
+import { browserSharing } from './browserSharing';
 import { browserTokenStorage } from './browserTokenStorage';
 
 /** Returns stand-ins for the device services that a browser lacks. */
 export function createBrowserServices(): Partial<AppServices> {
   return {
     DateTimePicker: BrowserDateTimePicker,
+    documents: browserDocuments,
     haptics: fakeHaptics,
     keepAwake: new FakeKeepAwakeService(),
     notifications: new FakeNotificationService(),
+    sharing: browserSharing,
     tokenStorage: browserTokenStorage,
   };
 }

@@ -4,19 +4,23 @@ import type { AppServices } from '../../src/services/AppServices';
 import { FakeApi } from './api/FakeApi';
 import { FakeAppStateService } from './FakeAppStateService';
 import { FakeDateTimePicker } from './FakeDateTimePicker';
+import { FakeDocumentService } from './FakeDocumentService';
 import { fakeHaptics } from './fakeHaptics';
 import { FakeKeepAwakeService } from './FakeKeepAwakeService';
 import { FakeKeyValueStorage } from './FakeKeyValueStorage';
 import { FakeNetworkService } from './FakeNetworkService';
 import { FakeNotificationService } from './FakeNotificationService';
+import { FakeSharingService } from './FakeSharingService';
 import { FakeTokenStorage } from './FakeTokenStorage';
 
 export interface FakeServices extends AppServices {
   api: FakeApi;
   appState: FakeAppStateService;
+  documents: FakeDocumentService;
   keepAwake: FakeKeepAwakeService;
   network: FakeNetworkService;
   notifications: FakeNotificationService;
+  sharing: FakeSharingService;
   storage: FakeKeyValueStorage;
   tokenStorage: FakeTokenStorage;
 }
@@ -37,10 +41,12 @@ export function createFakeServices(api: FakeApi = new FakeApi()): FakeServices {
     getCurrentTime: () => new Date(),
     appState: new FakeAppStateService(),
     DateTimePicker: FakeDateTimePicker,
+    documents: new FakeDocumentService(),
     haptics: { ...fakeHaptics },
     keepAwake: new FakeKeepAwakeService(),
     network,
     notifications: new FakeNotificationService(),
+    sharing: new FakeSharingService(),
     signIn: { requestIdToken: async () => 'fake-id-token' },
     storage: new FakeKeyValueStorage(),
     tokenStorage: new FakeTokenStorage(),

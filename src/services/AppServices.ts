@@ -2,11 +2,13 @@ import type { ComponentType } from 'react';
 
 import type { AppStateService } from './appState';
 import type { DateTimePickerProps } from './DeviceDateTimePicker';
+import type { DocumentService } from './documents';
 import type { HapticsService } from './haptics';
 import type { KeepAwakeService } from './keepAwake';
 import type { KeyValueStorage } from './keyValueStorage';
 import type { NetworkService } from './network';
 import type { NotificationService } from './notifications';
+import type { SharingService } from './sharing';
 import type { SignInService } from './signIn';
 import type { TokenStorage } from './tokenStorage';
 
@@ -19,10 +21,12 @@ export interface AppServices {
   getCurrentTime: () => Date;
   appState: AppStateService;
   DateTimePicker: ComponentType<DateTimePickerProps>;
+  documents: DocumentService;
   haptics: HapticsService;
   keepAwake: KeepAwakeService;
   network: NetworkService;
   notifications: NotificationService;
+  sharing: SharingService;
   signIn: SignInService;
   storage: KeyValueStorage;
   tokenStorage: TokenStorage;

@@ -7,10 +7,12 @@ import type { AppConfig } from './appConfig';
 import type { AppServices } from './AppServices';
 import { deviceAppState } from './appState';
 import { AndroidDateTimePicker, IosDateTimePicker } from './DeviceDateTimePicker';
+import { deviceDocuments } from './documents';
 import { deviceHaptics } from './haptics';
 import { deviceKeepAwake } from './keepAwake';
 import { createNetworkService } from './network';
 import { createNotificationService } from './notifications';
+import { deviceSharing } from './sharing';
 import { createOidcSignInService } from './signIn';
 import { secureTokenStorage } from './tokenStorage';
 
@@ -22,10 +24,12 @@ export function createDeviceServices(config: AppConfig): AppServices {
     getCurrentTime: () => new Date(),
     appState: deviceAppState,
     DateTimePicker: Platform.OS === 'ios' ? IosDateTimePicker : AndroidDateTimePicker,
+    documents: deviceDocuments,
     haptics: deviceHaptics,
     keepAwake: deviceKeepAwake,
     network: createNetworkService(`${config.apiUrl}/health`),
     notifications: createNotificationService(),
+    sharing: deviceSharing,
     signIn: createOidcSignInService(config.oidcIssuer, config.oidcClientId),
     storage: AsyncStorage,
     tokenStorage: secureTokenStorage,
