@@ -1,0 +1,46 @@
+import { createAction } from '@reduxjs/toolkit';
+
+import type { WatchService } from '../../services/watch';
+import { addStateListener } from '../../store/listeners';
+import type { AppThunk, BackgroundTask } from '../../store/types';
+import { startRetryingTask } from '../../sync/retryingTask';
+import { PROTOCOL_VERSION, type Snapshot, type SnapshotUser } from './protocol';
+import { createSnapshotUser, selectSnapshotSource } from './snapshotContent';
+
+export const snapshotRequested = createAction('watch/snapshotRequested');
+
+/** Returns a function that sends snapshots with increasing revisions. */
+export function createSnapshotSender(
+  watch: WatchService,
+  senderId: string,
+): (user: SnapshotUser | null) => Promise<void> {
+  let revision = 0;
+  return (user) => {
+    revision += 1;
+    const snapshot: Snapshot = { version: PROTOCOL_VERSION, senderId, revision, user };
+    return watch.sendSnapshot(JSON.stringify(snapshot));
+  };
+}
+
+/** Sends a snapshot at once, whenever its content changes, and on `snapshotRequested`. */
+export function startSnapshotSender(watch: WatchService): BackgroundTask {
+  return (dispatch, getState, { services }) => {
+    const sendSnapshot = createSnapshotSender(watch, services.generateId());
+
+    function sendCurrentSnapshot(): AppThunk {
+      return async () => {
+        const source = selectSnapshotSource(getState());
+        if (source) await sendSnapshot(createSnapshotUser(source, services.getCurrentTime()));
+      };
+    }
+
+    const stopTask = dispatch(startRetryingTask(sendCurrentSnapshot, snapshotRequested.match));
+    const removeListener = dispatch(
+      addStateListener(selectSnapshotSource, () => void dispatch(snapshotRequested())),
+    );
+    return () => {
+      removeListener();
+      stopTask();
+    };
+  };
+}
