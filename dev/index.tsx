@@ -10,6 +10,8 @@ import { createBrowserServices } from './browser/browserServices';
 import { installPreviewStyles } from './browser/previewStyles';
 import { TestLoginChooser } from './signIn/TestLoginChooser';
 import { TestSignInService } from './signIn/TestSignInService';
+import { FakeWatch } from './watch/FakeWatch';
+import { FakeWatchPanel } from './watch/FakeWatchPanel';
 
 if (Platform.OS === 'web') {
   installPreviewStyles();
@@ -17,10 +19,12 @@ if (Platform.OS === 'web') {
 
 const config = readAppConfig();
 const signIn = new TestSignInService(config);
+const fakeWatch = Platform.OS === 'web' ? new FakeWatch() : null;
 
 const services: AppServices = {
   ...createDeviceServices(config),
   ...(Platform.OS === 'web' ? createBrowserServices() : {}),
+  ...(fakeWatch && { watch: fakeWatch }),
   signIn,
 };
 
@@ -28,6 +32,7 @@ function DevApp(): ReactElement {
   return (
     <>
       <App services={services} />
+      {fakeWatch && <FakeWatchPanel watch={fakeWatch} />}
       <TestLoginChooser signIn={signIn} />
     </>
   );

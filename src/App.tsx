@@ -9,6 +9,7 @@ import { OverlayProvider } from './components/OverlayProvider';
 import { useAuthentication } from './features/auth/hooks/useAuthentication';
 import { LaunchErrorScreen, LaunchScreen } from './features/auth/screens/LaunchScreen';
 import { SignInScreen } from './features/auth/screens/SignInScreen';
+import { useWatchSignOut } from './features/watch/hooks/useWatchSignOut';
 import { RootNavigator } from './navigation/RootNavigator';
 import type { AppServices } from './services/AppServices';
 import { fontAssets } from './theme';
@@ -36,6 +37,7 @@ export function App({ services }: AppProps): ReactElement {
 function AppContent(): ReactElement {
   const [areFontsLoaded, fontError] = useFonts(fontAssets);
   const { state, reloadState } = useAuthentication();
+  useWatchSignOut(state.status === 'signed_out');
   // LaunchScreen continues the native splash screen.
   useEffect(() => SplashScreen.hide(), []);
 

@@ -12,6 +12,10 @@ const BACKGROUND = `
   <rect width="100" height="100" fill="${colors.background}"/>
   <rect width="100" height="100" fill="url(#gradient)"/>`;
 
+const WEIGHT_PLATE = `
+  <rect width="100" height="100" fill="${colors.accent}"/>
+  <circle cx="50" cy="50" r="39" fill="${colors.surface}"/>`;
+
 function drawMark(scale: number, highlightColor: string): string {
   return `
     <g transform="translate(50 50) scale(${scale}) translate(-50 -50)">
@@ -25,6 +29,8 @@ export function createAppIcons(): Artwork[] {
     { path: 'icon.png', sizePx: 1024, content: BACKGROUND + drawMark(0.7, colors.accent) },
     // Android may crop an adaptive icon to a circle of 61% of its width.
     { path: 'adaptive-icon.png', sizePx: 1024, content: drawMark(0.52, colors.accent) },
+    // watchOS crops an icon to a circle, and shows it on black.
+    { path: 'watch-icon.png', sizePx: 1024, content: WEIGHT_PLATE + drawMark(0.56, colors.accent) },
     { path: 'splash-icon.png', sizePx: 1024, content: drawMark(0.9, colors.accent) },
     // Android uses only the alpha channel of a notification icon.
     { path: 'notification-icon.png', sizePx: 96, content: drawMark(0.92, colors.primary) },

@@ -50,5 +50,6 @@ export function createFakeServices(api: FakeApi = new FakeApi()): FakeServices {
     signIn: { requestIdToken: async () => 'fake-id-token' },
     storage: new FakeKeyValueStorage(),
     tokenStorage: new FakeTokenStorage(),
+    watch: null,
   };
 }

@@ -8,6 +8,7 @@ import type { ReactElement } from 'react';
 
 import { selectAccount } from '../features/account/accountSlice';
 import { ProfileSetupScreen } from '../features/account/screens/ProfileSetupScreen';
+import { OrphanedSetsOffer } from '../features/watch/components/OrphanedSetsOffer';
 import { useAppSelector } from '../store/hooks';
 import { colors } from '../theme';
 import { postScreens } from './postRoutes';
@@ -52,6 +53,7 @@ export function RootNavigator({ initialState }: RootNavigatorProps): ReactElemen
         {settingsScreens}
         {workoutScreens}
       </RootStack.Navigator>
+      <OrphanedSetsOffer />
     </NavigationContainer>
   );
 }

@@ -11,6 +11,7 @@ import type { NotificationService } from './notifications';
 import type { SharingService } from './sharing';
 import type { SignInService } from './signIn';
 import type { TokenStorage } from './tokenStorage';
+import type { WatchService } from './watch';
 
 /** The platform capabilities that an entry point passes to the app. */
 export interface AppServices {
@@ -30,4 +31,6 @@ export interface AppServices {
   signIn: SignInService;
   storage: KeyValueStorage;
   tokenStorage: TokenStorage;
+  /** Null on a platform that has no watch app. */
+  watch: WatchService | null;
 }

@@ -3,6 +3,7 @@ import { getRandomBytes } from 'expo-crypto';
 import { Platform } from 'react-native';
 import { v7 as generateUuidV7 } from 'uuid';
 
+import { watchConnectivityModule } from '../../modules/watch-connectivity';
 import type { AppConfig } from './appConfig';
 import type { AppServices } from './AppServices';
 import { deviceAppState } from './appState';
@@ -15,6 +16,7 @@ import { createNotificationService } from './notifications';
 import { deviceSharing } from './sharing';
 import { createOidcSignInService } from './signIn';
 import { secureTokenStorage } from './tokenStorage';
+import { createWatchService } from './watch';
 
 export function createDeviceServices(config: AppConfig): AppServices {
   return {
@@ -33,5 +35,6 @@ export function createDeviceServices(config: AppConfig): AppServices {
     signIn: createOidcSignInService(config.oidcIssuer, config.oidcClientId),
     storage: AsyncStorage,
     tokenStorage: secureTokenStorage,
+    watch: watchConnectivityModule && createWatchService(watchConnectivityModule),
   };
 }

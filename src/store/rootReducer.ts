@@ -4,6 +4,7 @@ import { baseApi } from '../api/baseApi';
 import { accountSlice } from '../features/account/accountSlice';
 import { catalogueSlice } from '../features/exercises/catalogueSlice';
 import { activeSessionSlice } from '../features/sessions/activeSessionSlice';
+import { watchSlice } from '../features/watch/watchSlice';
 import { recordsSlice } from '../sync/recordsSlice';
 import { syncSlice } from '../sync/syncSlice';
 
@@ -14,4 +15,5 @@ export const rootReducer = combineSlices(
   catalogueSlice,
   recordsSlice,
   syncSlice,
+  watchSlice,
 );

@@ -13,6 +13,8 @@ import { loadCatalogue, startCatalogueRefresh } from '../features/exercises/cata
 import { startSharedContentRefresh } from '../features/feed/postThunks';
 import { loadActiveSession } from '../features/sessions/activeSessionStorage';
 import { startRestAlerts } from '../features/sessions/restAlerts';
+import { loadWatchState } from '../features/watch/watchStorage';
+import { startWatchSync } from '../features/watch/watchSync';
 import type { AppServices } from '../services/AppServices';
 import { ScopedStorage } from '../services/scopedStorage';
 import { startConnectivityMonitor } from '../sync/connectivity';
@@ -27,6 +29,7 @@ const LOADERS: (() => AppThunk)[] = [
   loadCatalogue,
   loadLocalRecords,
   loadActiveSession,
+  loadWatchState,
 ];
 
 const BACKGROUND_TASKS: (() => BackgroundTask)[] = [
@@ -36,6 +39,7 @@ const BACKGROUND_TASKS: (() => BackgroundTask)[] = [
   startCatalogueRefresh,
   startSharedContentRefresh,
   startRestAlerts,
+  startWatchSync,
 ];
 
 /** The state of one signed-in user. No state is shared with the next user's store. */
