@@ -18,6 +18,8 @@ function printAddresses(settings: StackSettings): void {
   Browser preview   http://localhost:${getServicePort(settings, 'app')}
   API               ${getServiceUrl(settings, 'api')}
   OIDC stand-in     ${getServiceUrl(settings, 'oidc')}
+  S3 stand-in       ${getServiceUrl(settings, 's3')}
+  SMTP stand-in     prints each mail here
 `);
 }
 

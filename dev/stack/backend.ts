@@ -1,10 +1,13 @@
-import { startApiServer, waitUntilHealthy } from './apiServer';
+import { startApiServer } from './apiServer';
 import { buildServerBinaries } from './cargo';
 import { prepareDatabase } from './database';
+import { waitUntilHealthy } from './health';
 import { requireFreePorts, type RunningService } from './listeners';
 import { startOidcStandIn } from './oidcStandIn';
 import type { RunningProcess } from './processes';
-import type { StackSettings } from './settings';
+import { startS3StandIn } from './s3StandIn';
+import { getServiceUrl, type StackSettings } from './settings';
+import { startSmtpStandIn } from './smtpStandIn';
 
 /**
  * Starts the stand-ins and the API server, and resolves when the server is healthy. In the result,
@@ -19,9 +22,13 @@ export async function startBackend(settings: StackSettings): Promise<RunningProc
   const services: RunningService[] = [];
   try {
     services.push(await startOidcStandIn(settings));
+    services.push(await startSmtpStandIn(settings));
+    const s3StandIn = await startS3StandIn(settings, binaryDirectory);
+    services.push(s3StandIn);
+    await waitUntilHealthy(getServiceUrl(settings, 's3'), s3StandIn);
     const apiServer = startApiServer(settings, binaryDirectory);
     services.push(apiServer);
-    await waitUntilHealthy(settings, apiServer);
+    await waitUntilHealthy(getServiceUrl(settings, 'api'), apiServer);
     return { exit: apiServer.exit, stop: () => stopServices(services) };
   } catch (error) {
     await stopServices(services);

@@ -8,7 +8,7 @@ const MIN_BASE_PORT = 1024;
 const MAX_BASE_PORT = 65_000;
 
 /** Each service listens on the base port plus its index in this list. */
-export const SERVICE_NAMES = ['app', 'api', 'oidc'] as const;
+export const SERVICE_NAMES = ['app', 'api', 'oidc', 's3', 'smtp'] as const;
 
 export type ServiceName = (typeof SERVICE_NAMES)[number];
 
