@@ -13,7 +13,12 @@ export type WorkoutValues = Pick<
 export const ITEM_LIMIT_MESSAGE = `A workout can have up to ${LIMITS.exercisesPerWorkout.max} exercises.`;
 
 export const workoutFormSchema = v.object({
-  title: titleSchema,
+  // The title input is multiline so that it wraps, which lets pasted text contain line breaks.
+  title: v.pipe(
+    v.string(),
+    v.transform((title) => title.replace(/[\r\n]+/g, ' ')),
+    titleSchema,
+  ),
   description: descriptionSchema,
   visibility: v.picklist(['private', 'followers', 'public']),
   shouldShare: v.boolean(),

@@ -55,6 +55,15 @@ describe('saving', () => {
     expect(screen.getByLabelText('Title')).toHaveDisplayValue('Upper B');
   });
 
+  test('a line break in the title is saved as a space', async () => {
+    const { services } = await renderEditor();
+    await typeText('Title', 'Upper\nB');
+
+    await pressButton('Save');
+
+    expect(await waitForPushedWorkout(services)).toMatchObject({ title: 'Upper B' });
+  });
+
   test('an offline save leads to Library, where the workout is pending', async () => {
     const { services } = await renderEditor();
     act(() => services.network.setOnline(false));

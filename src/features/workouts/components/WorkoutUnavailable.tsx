@@ -14,7 +14,7 @@ export function WorkoutUnavailable(): ReactElement {
       <EmptyState
         illustration="hidden"
         title="Workout unavailable"
-        message="It was deleted, or it isn’t shared with you."
+        message="It was deleted, or its author hasn’t shared it with you."
         action={{ label: 'Go back', onPress: () => navigation.goBack() }}
       />
     </Screen>

@@ -70,11 +70,6 @@ export function ItemSheet({ item, exercise, initialField, onClose }: ItemSheetPr
           </View>
         ))}
       </View>
-      <Controller
-        control={control}
-        name="restSec"
-        render={({ field }) => <RestField value={field.value} onChange={field.onChange} />}
-      />
       <FormTextField
         control={control}
         name="note"
@@ -83,6 +78,11 @@ export function ItemSheet({ item, exercise, initialField, onClose }: ItemSheetPr
         hint="Anyone who can see this workout can read its notes."
         autoFocus={initialField === 'note'}
         multiline
+      />
+      <Controller
+        control={control}
+        name="restSec"
+        render={({ field }) => <RestField value={field.value} onChange={field.onChange} />}
       />
     </BottomSheet>
   );
