@@ -1,5 +1,8 @@
-//! Search over public workouts.
+//! Search over public workouts and users.
 
-mod queries;
+mod planning;
 pub mod routes;
+mod suggestions;
 pub mod types;
+mod users;
+pub mod workouts;

@@ -17,7 +17,7 @@ pub enum ExerciseCountFilter {
 }
 
 impl ExerciseCountFilter {
-    pub fn to_range(self) -> RangeInclusive<i32> {
+    fn to_range(self) -> RangeInclusive<i32> {
         match self {
             Self::OneToThree => 1..=3,
             Self::FourToSix => 4..=6,
@@ -28,15 +28,35 @@ impl ExerciseCountFilter {
 
 #[derive(Debug, Deserialize, IntoParams)]
 #[into_params(parameter_in = Query)]
-pub struct ExploreParams {
+pub struct WorkoutSearchParams {
     /// Each word must be a prefix of a word in the title or in an exercise name.
     pub q: Option<String>,
     /// A primary muscle group of one of the exercises.
     pub muscle: Option<MuscleGroup>,
     pub count: Option<ExerciseCountFilter>,
-    /// `nextCursor` of the previous page.
-    #[param(value_type = Option<String>)]
-    pub cursor: Option<Cursor>,
+}
+
+impl WorkoutSearchParams {
+    pub fn get_exercise_count_bounds(&self) -> (Option<i32>, Option<i32>) {
+        let bounds = self.count.map(|filter| filter.to_range().into_inner());
+        bounds.unzip()
+    }
+}
+
+#[derive(Debug, Deserialize, IntoParams)]
+#[into_params(parameter_in = Query)]
+pub struct UserSearchParams {
+    /// Each word must be a prefix of a word in the handle, display name or gym. Empty text matches
+    /// nobody.
+    pub q: Option<String>,
+}
+
+#[derive(Debug, Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct SearchSuggestions {
+    pub terms: Vec<String>,
+    /// True if `terms` are spelled like `q`, and false if they are popular exercise names.
+    pub is_correction: bool,
 }
 
 #[derive(Debug, Serialize, ToSchema)]

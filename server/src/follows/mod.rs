@@ -1,5 +1,7 @@
 //! Follows and follow requests.
 
-mod queries;
+mod lists;
+pub mod queries;
+pub mod requests;
 pub mod routes;
 pub mod types;

@@ -4,6 +4,8 @@
 use sqlx::PgConnection;
 use uuid::Uuid;
 
+use crate::activity::queries::record_activity;
+use crate::activity::types::{ActivityKind, NewActivity};
 use crate::cards::types::PostContent;
 use crate::error::{ApiError, ApiResult};
 use crate::exercises::copy::copy_missing_exercises;
@@ -152,5 +154,12 @@ async fn write_copy(
     // A session can have more exercises than a workout may, or no working set.
     copy.normalize_and_validate()?;
     writer.write_as_server(copy);
+
+    let activity = NewActivity {
+        workout_id: source.workout_id,
+        post_id: source.post_id,
+        ..NewActivity::new(ActivityKind::Save, writer.owner_id(), source.author.id)
+    };
+    record_activity(connection, activity).await?;
     Ok(id)
 }

@@ -1,0 +1,5 @@
+//! What other users did that concerns the viewer.
+
+pub mod queries;
+pub mod routes;
+pub mod types;

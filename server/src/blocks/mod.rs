@@ -1,0 +1,5 @@
+//! Blocks, which hide two users from each other.
+
+mod queries;
+pub mod routes;
+mod types;

@@ -1,0 +1,5 @@
+//! Comments on posts.
+
+mod queries;
+pub mod routes;
+pub mod types;

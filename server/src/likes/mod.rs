@@ -1,0 +1,4 @@
+//! Likes of posts.
+
+mod queries;
+pub mod routes;
