@@ -1,3 +1,5 @@
+create extension if not exists fuzzystrmatch;
+create extension if not exists pg_trgm;
 create extension if not exists unaccent;
 
 create type weight_unit as enum ('kg', 'lb');

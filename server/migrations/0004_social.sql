@@ -18,6 +18,7 @@ create table follows (
     constraint follows_distinct_users check (follower_id <> followee_id)
 );
 
+create index follows_by_follower on follows (follower_id, created_at desc, followee_id desc);
 create index follows_by_followee on follows (followee_id, created_at desc, follower_id desc);
 
 create function update_follow_counts() returns trigger language plpgsql as $$
@@ -54,6 +55,19 @@ language sql stable parallel safe as $$
             then 'requested'
         else 'none'
     end::follow_state
+$$;
+
+-- The UserListEntry of the API.
+create function build_user_list_entry(viewer_id uuid, user_id uuid) returns json
+language sql stable parallel safe as $$
+    select json_build_object(
+        'user', build_user_summary(users),
+        'followerCount', follower_count,
+        'approvesFollowers', approves_followers,
+        'followState', get_follow_state(viewer_id, user_id),
+        'followsViewer', get_follow_state(user_id, viewer_id) = 'following'
+    )
+    from users where id = user_id
 $$;
 
 create table blocks (
@@ -124,6 +138,7 @@ create table likes (
     primary key (post_id, user_id)
 );
 
+create index likes_by_post on likes (post_id, created_at desc, user_id desc);
 create index likes_by_user on likes (user_id);
 
 create function update_like_count() returns trigger language plpgsql as $$

@@ -14,15 +14,20 @@ create table activities (
     post_id uuid references posts on delete cascade,
     comment_id uuid references comments on delete cascade,
     workout_id uuid references workouts on delete cascade,
+    -- Replaces workout_id for a withdrawn assignment, whose workout is deleted.
+    workout_title text,
     feedback_id uuid references session_feedback on delete cascade,
-    created_at timestamptz not null default now(),
+    -- The precision of the API, because a client marks activities as read by this value.
+    created_at timestamptz(3) not null default now(),
     read_at timestamptz,
+    constraint activities_one_per_action unique nulls not distinct (
+        actor_id, recipient_id, kind, post_id, comment_id, workout_id, workout_title, feedback_id
+    ),
     constraint activities_distinct_users check (recipient_id <> actor_id)
 );
 
 create index activities_by_recipient on activities (recipient_id, created_at desc, id desc);
 create index activities_unread on activities (recipient_id) where read_at is null;
-create index activities_by_actor on activities (actor_id, recipient_id);
 create index activities_by_post on activities (post_id) where post_id is not null;
 create index activities_by_comment on activities (comment_id) where comment_id is not null;
 create index activities_by_workout on activities (workout_id) where workout_id is not null;

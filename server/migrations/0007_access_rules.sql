@@ -54,6 +54,19 @@ language sql stable parallel safe as $$
         ))
 $$;
 
+-- The workouts that Explore covers. A null filter matches all of them.
+create function searchable_workouts(
+    viewer_id uuid, muscle muscle_group, min_exercise_count integer, max_exercise_count integer
+) returns setof workouts
+language sql stable parallel safe as $$
+    select * from visible_workouts(viewer_id)
+    where visibility = 'public'
+        and removed_at is null
+        and (muscle is null or muscle = any(muscle_groups))
+        and (min_exercise_count is null or exercise_count >= min_exercise_count)
+        and (max_exercise_count is null or exercise_count <= max_exercise_count)
+$$;
+
 create function visible_posts(viewer_id uuid) returns setof posts
 language sql stable parallel safe as $$
     select * from posts post
@@ -92,6 +105,24 @@ language sql stable parallel safe as $$
     select feedback.* from session_feedback feedback
     join visible_sessions(viewer_id) session on session.id = feedback.session_id
     where viewer_id in (session.user_id, feedback.trainer_id)
+$$;
+
+-- An activity is visible to its recipient while its actor and its subject are. The subqueries are
+-- scalar because PostgreSQL may run an EXISTS under OR by hashing the whole table.
+create function visible_activities(viewer_id uuid) returns setof activities
+language sql stable parallel safe as $$
+    select * from activities activity
+    where recipient_id = viewer_id
+        and actor_id in (select id from visible_users(viewer_id))
+        and (post_id is null or (
+            select true from visible_posts(viewer_id) where id = activity.post_id
+        ))
+        and (workout_id is null or (
+            select true from visible_workouts(viewer_id) where id = activity.workout_id
+        ))
+        and (feedback_id is null or (
+            select true from visible_session_feedback(viewer_id) where id = activity.feedback_id
+        ))
 $$;
 
 -- Omits the photo and the note, which another user reads only through a post.

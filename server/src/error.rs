@@ -174,6 +174,13 @@ impl From<sqlx::Error> for ApiError {
             .and_then(|error| error.constraint())
         {
             Some("users_handle_unique") => Self::HandleTaken,
+            // The referenced row was deleted after the request's visibility check.
+            Some(
+                "likes_post_id_fkey"
+                | "comments_post_id_fkey"
+                | "activities_post_id_fkey"
+                | "activities_workout_id_fkey",
+            ) => Self::NotFound,
             _ => Self::Internal(error.into()),
         }
     }

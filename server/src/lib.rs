@@ -1,18 +1,23 @@
 //! The HTTP API of Knurl. Each resource has a module with its routes, queries and types.
 
 mod accounts;
+mod activity;
 pub mod auth;
+mod blocks;
 mod body_entries;
 mod cards;
+mod comments;
 pub mod config;
 pub mod database;
 mod error;
+pub mod events;
 mod exercises;
 mod explore;
 mod feed;
 mod follows;
 mod health;
 pub mod http;
+mod likes;
 mod limits;
 mod media;
 mod pagination;

@@ -13,6 +13,7 @@ pub const TITLE_LENGTH: RangeInclusive<u32> = 1..=60;
 pub const DESCRIPTION_LENGTH: RangeInclusive<u32> = 0..=2000;
 pub const NOTE_LENGTH: RangeInclusive<u32> = 0..=2000;
 pub const CAPTION_LENGTH: RangeInclusive<u32> = 0..=500;
+pub const COMMENT_LENGTH: RangeInclusive<u32> = 1..=500;
 pub const SEARCH_TEXT_LENGTH: RangeInclusive<u32> = 0..=100;
 
 pub const EXERCISES_PER_WORKOUT: RangeInclusive<u32> = 1..=40;

@@ -2,6 +2,7 @@
 
 use chrono::{DateTime, Datelike, Utc};
 use serde::{Deserialize, Serialize};
+use utoipa::IntoParams;
 use uuid::Uuid;
 
 use crate::error::{ApiError, ApiResult};
@@ -11,6 +12,20 @@ const PAGE_SIZE: usize = 20;
 
 /// The `LIMIT` of a page query. The extra row shows whether another page exists.
 pub const PAGE_QUERY_LIMIT: i64 = PAGE_SIZE as i64 + 1;
+
+#[derive(Debug, Deserialize, IntoParams)]
+#[into_params(parameter_in = Query)]
+pub struct PageParams {
+    /// `nextCursor` of the previous page.
+    #[param(value_type = Option<String>)]
+    pub cursor: Option<Cursor>,
+}
+
+impl PageParams {
+    pub fn cursor(&self) -> Cursor {
+        self.cursor.unwrap_or(Cursor::START)
+    }
+}
 
 /// The position of the last row of a page. Clients treat its string form as opaque.
 #[derive(Clone, Copy, Debug, Serialize, Deserialize)]

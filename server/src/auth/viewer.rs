@@ -50,17 +50,21 @@ pub async fn authenticate_request(
     next: Next,
 ) -> ApiResult<Response> {
     let access_token = get_bearer_token(request.headers()).ok_or(ApiError::Unauthorized)?;
+    let viewer = authenticate_token(&pool, access_token).await?;
+    request.extensions_mut().insert(viewer);
+    Ok(next.run(request).await)
+}
+
+pub async fn authenticate_token(pool: &PgPool, access_token: &str) -> ApiResult<Viewer> {
     let token_hash = hash_access_token(access_token);
-    let status = queries::find_account_status(&pool, &token_hash)
+    let status = queries::find_account_status(pool, &token_hash)
         .await?
         .ok_or(ApiError::Unauthorized)?;
-    let viewer = Viewer {
+    Ok(Viewer {
         id: status.require_usable_account()?,
         token_hash,
         has_handle: status.has_handle,
-    };
-    request.extensions_mut().insert(viewer);
-    Ok(next.run(request).await)
+    })
 }
 
 fn get_bearer_token(headers: &HeaderMap) -> Option<&str> {

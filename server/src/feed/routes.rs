@@ -6,8 +6,7 @@ use super::types::{FeedPage, FeedParams, FeedScope};
 use crate::auth::viewer::Viewer;
 use crate::error::ApiResult;
 use crate::http::extract::{Json, Query};
-use crate::pagination::{Cursor, truncate_to_page};
-use crate::posts::types::FeedPost;
+use crate::pagination::Cursor;
 
 /// List posts, newest first, 20 per page.
 #[utoipa::path(
@@ -23,14 +22,9 @@ pub async fn list_feed_posts(
     Query(params): Query<FeedParams>,
 ) -> ApiResult<Json<FeedPage>> {
     let cursor = params.cursor.unwrap_or(Cursor::START);
-    let mut rows = match params.scope.unwrap_or_default() {
+    let rows = match params.scope.unwrap_or_default() {
         FeedScope::Following => list_following_posts(&pool, viewer.id, cursor).await?,
         FeedScope::Latest => list_latest_posts(&pool, viewer.id, cursor).await?,
     };
-
-    let next_cursor = truncate_to_page(&mut rows, |row| {
-        Cursor::from_date_time(row.created_at, row.id)
-    });
-    let posts = rows.into_iter().map(FeedPost::from).collect();
-    Ok(Json(FeedPage { posts, next_cursor }))
+    Ok(Json(rows.into()))
 }

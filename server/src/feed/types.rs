@@ -1,7 +1,8 @@
 use serde::{Deserialize, Serialize};
 use utoipa::{IntoParams, ToSchema};
 
-use crate::pagination::Cursor;
+use crate::pagination::{Cursor, truncate_to_page};
+use crate::posts::queries::FeedPostRow;
 use crate::posts::types::FeedPost;
 
 /// `following` is the viewer and their followees; `latest` is every public post.
@@ -30,4 +31,14 @@ pub struct FeedPage {
     /// Null on the last page.
     #[schema(required, value_type = Option<String>)]
     pub next_cursor: Option<Cursor>,
+}
+
+impl From<Vec<FeedPostRow>> for FeedPage {
+    fn from(mut rows: Vec<FeedPostRow>) -> Self {
+        let next_cursor = truncate_to_page(&mut rows, |row| {
+            Cursor::from_date_time(row.created_at, row.id)
+        });
+        let posts = rows.into_iter().map(FeedPost::from).collect();
+        Self { posts, next_cursor }
+    }
 }

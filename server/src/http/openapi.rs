@@ -5,15 +5,16 @@ use utoipa::openapi::{Content, OpenApi, Ref, ResponseBuilder};
 use utoipa::{OpenApi as _, ToSchema};
 
 use crate::error::ErrorBody;
+use crate::events::types::{PushMessage, SocketAuthentication};
 use crate::explore::types::ExerciseCountFilter;
 use crate::feed::types::FeedScope;
 
-// utoipa does not collect a schema that only a query parameter uses, so those are listed here.
+// utoipa does not collect the schemas of query parameters and WebSocket messages.
 #[derive(utoipa::OpenApi)]
 #[openapi(
     info(title = "Knurl API"),
     security(("accessToken" = [])),
-    components(schemas(ErrorBody, ExerciseCountFilter, FeedScope))
+    components(schemas(ErrorBody, ExerciseCountFilter, FeedScope, PushMessage, SocketAuthentication))
 )]
 struct BaseDocument;
 

@@ -13,13 +13,15 @@ use crate::auth::viewer::authenticate_request;
 use crate::config::HttpConfig;
 use crate::error::ApiError;
 use crate::{
-    accounts, auth, exercises, explore, feed, follows, health, posts, saves, sync, users, workouts,
+    accounts, activity, auth, blocks, comments, events, exercises, explore, feed, follows, health,
+    likes, posts, saves, sync, users, workouts,
 };
 
 fn build_public_routes() -> OpenApiRouter<AppState> {
     OpenApiRouter::new()
         .routes(routes!(health::get_health))
         .routes(routes!(auth::routes::sign_in))
+        .routes(routes!(events::routes::open_event_socket))
 }
 
 /// Every route here requires an access token, whether or not its handler reads the viewer.
@@ -38,9 +40,32 @@ fn build_protected_routes() -> OpenApiRouter<AppState> {
         .routes(routes!(saves::routes::save_workout))
         .routes(routes!(saves::routes::save_post))
         .routes(routes!(posts::routes::get_post))
+        .routes(routes!(likes::routes::like_post))
+        .routes(routes!(likes::routes::unlike_post))
+        .routes(routes!(likes::routes::list_likes))
+        .routes(routes!(comments::routes::list_comments))
+        .routes(routes!(comments::routes::create_comment))
+        .routes(routes!(comments::routes::delete_comment))
         .routes(routes!(feed::routes::list_feed_posts))
         .routes(routes!(explore::routes::search_workouts))
+        .routes(routes!(explore::routes::suggest_search_terms))
+        .routes(routes!(explore::routes::search_users))
+        .routes(routes!(explore::routes::list_suggested_users))
         .routes(routes!(users::routes::get_user_profile))
+        .routes(routes!(users::routes::list_user_posts))
+        .routes(routes!(users::routes::list_user_workouts))
+        .routes(routes!(activity::routes::list_activities))
+        .routes(routes!(activity::routes::count_activities))
+        .routes(routes!(activity::routes::mark_activities_read))
+        .routes(routes!(blocks::routes::block_user))
+        .routes(routes!(blocks::routes::unblock_user))
+        .routes(routes!(blocks::routes::list_blocked_users))
+        .routes(routes!(follows::routes::list_followers))
+        .routes(routes!(follows::routes::list_followees))
+        .routes(routes!(follows::routes::list_follow_requests))
+        .routes(routes!(follows::routes::accept_follow_request))
+        .routes(routes!(follows::routes::decline_follow_request))
+        .routes(routes!(follows::routes::remove_follower))
         .routes(routes!(follows::routes::follow_user))
         .routes(routes!(follows::routes::unfollow_user))
 }

@@ -9,12 +9,17 @@ use super::state::AppState;
 use crate::auth::id_token::IdTokenVerifier;
 use crate::config::Config;
 use crate::database::open_database;
+use crate::events::hub::EventHub;
+use crate::events::listener::start_event_listener;
 
 /// Serves the API until SIGINT or SIGTERM, then completes the requests in progress.
 pub async fn serve(config: Config) -> anyhow::Result<()> {
     let pool = open_database(&config.database).await?;
+    let event_hub = EventHub::default();
+    start_event_listener(&pool, event_hub.clone()).await?;
     let state = AppState {
         pool: pool.clone(),
+        event_hub: event_hub.clone(),
         id_token_verifier: Arc::new(IdTokenVerifier::new(config.oidc)?),
     };
     let shutdown_signal = listen_for_shutdown()?;
@@ -26,6 +31,7 @@ pub async fn serve(config: Config) -> anyhow::Result<()> {
     axum::serve(listener, build_router(state, &config.http))
         .with_graceful_shutdown(shutdown_signal)
         .await?;
+    event_hub.close_sockets().await;
     pool.close().await;
     Ok(())
 }

@@ -4,10 +4,12 @@ use axum::extract::FromRef;
 use sqlx::PgPool;
 
 use crate::auth::id_token::IdTokenVerifier;
+use crate::events::hub::EventHub;
 
 /// The dependencies of the handlers. Each handler extracts only the fields that it needs.
 #[derive(Clone, FromRef)]
 pub struct AppState {
     pub pool: PgPool,
+    pub event_hub: EventHub,
     pub id_token_verifier: Arc<IdTokenVerifier>,
 }

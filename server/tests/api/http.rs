@@ -24,14 +24,14 @@ fn list_operations() -> Vec<Operation> {
 }
 
 #[test]
-fn only_sign_in_and_health_are_public() {
+fn only_sign_in_events_and_health_need_no_bearer_token() {
     let public_operations = list_operations()
         .into_iter()
         .filter(|operation| operation.is_public);
 
     let paths: Vec<_> = public_operations.map(|operation| operation.path).collect();
 
-    assert_eq!(paths, ["/auth/signin", "/health"]);
+    assert_eq!(paths, ["/auth/signin", "/events", "/health"]);
 }
 
 #[sqlx::test]

@@ -6,6 +6,7 @@ use axum_test::{TestResponse, TestServer};
 use knurl_server::auth::id_token::IdTokenVerifier;
 use knurl_server::config::{AllowedOrigins, HttpConfig, OidcConfig};
 use knurl_server::database::migrate_database;
+use knurl_server::events::hub::EventHub;
 use knurl_server::http::router::build_router;
 use knurl_server::http::state::AppState;
 
@@ -13,6 +14,8 @@ use super::*;
 
 pub struct TestApp {
     pub pool: PgPool,
+    pub state: AppState,
+    pub http_config: HttpConfig,
     pub issuer: FakeIssuer,
     pub server: Rc<TestServer>,
 }
@@ -33,6 +36,7 @@ impl TestApp {
         };
         let state = AppState {
             pool: pool.clone(),
+            event_hub: EventHub::default(),
             id_token_verifier: Arc::new(IdTokenVerifier::new(oidc).unwrap()),
         };
         let origin = HeaderValue::from_static("https://app.example");
@@ -40,9 +44,11 @@ impl TestApp {
             cors_allowed_origins: AllowedOrigins(vec![origin]),
             request_timeout_sec,
         };
-        let server = Rc::new(TestServer::new(build_router(state, &config)));
+        let server = Rc::new(TestServer::new(build_router(state.clone(), &config)));
         Self {
             pool,
+            state,
+            http_config: config,
             issuer,
             server,
         }
