@@ -13,7 +13,7 @@ import { selectExercisesById } from '../exercises/catalogueSlice';
 import { selectExerciseHistory } from '../exercises/historySelectors';
 import { activeSessionReplaced, selectActiveDraft, setCompleted } from './activeSessionSlice';
 import { clearFinishedSession, writeActiveSession } from './activeSessionStorage';
-import { listCompletedExercises } from './draft/sessionDraft';
+import { listCompletedExercises, type SessionDraft } from './draft/sessionDraft';
 import { createDraftFromPlan, type SessionPlan } from './draft/sessionPlan';
 
 /** Applies `action` at once, and resolves when the write of the result has settled. */
@@ -59,20 +59,16 @@ export function saveSession(
   };
 }
 
-/** Stores the done sets of the active session as a record, and then removes the active session. */
-export function finishActiveSession(endTime: Date): AppThunk {
-  return async (dispatch, getState, { services }) => {
-    const state = getState();
-    const draft = selectActiveDraft(state);
-    if (draft === null) return;
-
-    const exercisesById = selectExercisesById(state);
+/** Stores the done sets of `draft` as a new session. */
+export function saveDraftAsSession(draft: SessionDraft, endTime: Date): AppThunk {
+  return (dispatch, getState, { services }) => {
+    const exercisesById = selectExercisesById(getState());
     const exercises = listCompletedExercises(draft, exercisesById);
-    await dispatch(
+    return dispatch(
       saveSession({
         ...draft,
         ...createRecordBase(draft.id, services.getCurrentTime()),
-        userId: selectUserId(state),
+        userId: selectUserId(getState()),
         importId: null,
         title: draft.title || createDefaultTitle(exercises, exercisesById),
         // The clock can be set back during a session.
@@ -80,6 +76,18 @@ export function finishActiveSession(endTime: Date): AppThunk {
         exercises,
       }),
     );
+  };
+}
+
+/** Stores the active session as a record, and only then removes it. */
+export function finishActiveSession(endTime: Date): AppThunk {
+  return async (dispatch, getState) => {
+    // Waiting before the draft is read keeps a set that is completed while history loads.
+    await dispatch(loadHistory());
+    const draft = selectActiveDraft(getState());
+    if (draft === null) return;
+
+    await dispatch(saveDraftAsSession(draft, endTime));
     await dispatch(clearFinishedSession());
   };
 }

@@ -12,13 +12,12 @@ import { AppText } from '../../../components/AppText';
 import { IconButton } from '../../../components/IconButton';
 import { IconLabel } from '../../../components/IconLabel';
 import { MuscleThumbnail } from '../../../components/MuscleThumbnail';
-import { formatDuration } from '../../../domain/duration';
 import { isWorkingSet } from '../../../domain/sets';
 import { formatSetList } from '../../../domain/setText';
-import { formatSuperset } from '../../../domain/supersets';
-import { formatItemTarget } from '../../../domain/workoutText';
 import { spacing } from '../../../theme';
 import { getExerciseName } from '../../history/historyText';
+import { SupersetLabel } from '../../workouts/components/SupersetLabel';
+import { formatRest, formatTargetWithWeight } from '../../workouts/itemDisplay';
 import type { DraftExercise } from '../draft/sessionDraft';
 
 interface ExerciseHeaderProps {
@@ -74,13 +73,14 @@ export function ExerciseHeader({
       </View>
       {hasDetails && (
         <View style={styles.details}>
-          {supersetGroup !== null && (
-            <IconLabel icon="link" label={formatSuperset(supersetGroup)} tone="accent" />
-          )}
+          <SupersetLabel supersetGroup={supersetGroup} />
           {workoutItem && (
-            <IconLabel icon="flag-outline" label={`Target ${formatItemTarget(workoutItem)}`} />
+            <IconLabel
+              icon="flag-outline"
+              label={`Target ${formatTargetWithWeight(workoutItem, measurementType, unit)}`}
+            />
           )}
-          {restSec !== null && <IconLabel icon="timer-outline" label={formatDuration(restSec)} />}
+          {restSec !== null && <IconLabel icon="timer-outline" label={formatRest(restSec)} />}
         </View>
       )}
       {workoutItem?.note ? (

@@ -12,17 +12,21 @@ import { spacing } from '../../../theme';
 import { selectWeightUnit } from '../../account/accountSlice';
 import { selectExercisesById } from '../../exercises/catalogueSlice';
 import { getExerciseName } from '../../history/historyText';
+import { SwipeableRow } from '../../workouts/components/library/SwipeableRow';
 import { canAddSet, draftActions } from '../draft/draftReducer';
 import { findPreviousEntry } from '../draft/prefill';
 import type { DraftExercise, DraftSet, SessionDraft } from '../draft/sessionDraft';
 import { getMeasurementType } from '../draft/setFields';
 import { getSetNumber } from '../draft/setLabels';
+import { useSetRemoval } from '../hooks/useSetRemoval';
 import { useWeightConfirmation } from '../hooks/useWeightConfirmation';
 import { selectEarlierHistory, selectSessionWorkout } from '../selectors';
 import type { DraftCommands } from './draftCommands';
 import { ExerciseHeader } from './ExerciseHeader';
 import { SetColumnHeadings } from './SetColumnHeadings';
 import { SetRow } from './SetRow';
+
+const REMOVE_ACTION = { label: 'Remove', icon: 'trash-outline', isDestructive: true } as const;
 
 interface ExerciseSectionProps {
   draftExercise: DraftExercise;
@@ -39,6 +43,7 @@ export const ExerciseSection = memo(function ExerciseSection({
   const { id: sessionExerciseId, exerciseId, workoutItemId, sets } = draftExercise;
   const { generateId, haptics } = useServices();
   const confirmWeight = useWeightConfirmation(commands.editDraft);
+  const removeSet = useSetRemoval(commands.editDraft);
   const unit = useAppSelector(selectWeightUnit);
   const exercisesById = useAppSelector(selectExercisesById);
   const isHistoryLoaded = useAppSelector((state) => selectHistoryStatus(state) === 'loaded');
@@ -86,20 +91,26 @@ export const ExerciseSection = memo(function ExerciseSection({
         unit={unit}
         onOpenMenu={() => commands.openSheet({ kind: 'exercise_menu', sessionExerciseId })}
       />
-      <SetColumnHeadings measurementType={measurementType} />
-      {sets.map((set, index) => (
-        <SetRow
-          key={set.id}
-          set={set}
-          setNumber={getSetNumber(sets, index)}
-          exerciseName={exerciseName}
-          measurementType={measurementType}
-          unit={unit}
-          personalBests={personalBests.filter(({ setLogId }) => setLogId === set.id)}
-          commands={commands}
-          onComplete={() => completeSet(set)}
-        />
-      ))}
+      <View style={styles.table}>
+        <SetColumnHeadings measurementType={measurementType} unit={unit} />
+        {sets.map((set, index) => (
+          <SwipeableRow
+            key={set.id}
+            actions={[{ ...REMOVE_ACTION, onPress: () => removeSet(draftExercise, set) }]}
+          >
+            <SetRow
+              set={set}
+              setNumber={getSetNumber(sets, index)}
+              exerciseName={exerciseName}
+              measurementType={measurementType}
+              unit={unit}
+              personalBests={personalBests.filter(({ setLogId }) => setLogId === set.id)}
+              commands={commands}
+              onComplete={() => completeSet(set)}
+            />
+          </SwipeableRow>
+        ))}
+      </View>
       <Button
         label={canAddSet(draftExercise) ? 'Add set' : `Up to ${LIMITS.setsPerExercise.max} sets`}
         aria-label={`Add set to ${exerciseName}`}
@@ -110,7 +121,6 @@ export const ExerciseSection = memo(function ExerciseSection({
         onPress={() =>
           commands.editDraft(draftActions.setAdded({ sessionExerciseId, setId: generateId() }))
         }
-        style={styles.addButton}
       />
     </View>
   );
@@ -118,5 +128,6 @@ export const ExerciseSection = memo(function ExerciseSection({
 
 const styles = StyleSheet.create({
   section: { gap: spacing.sm, paddingBottom: spacing.xl },
-  addButton: { marginTop: spacing.xs },
+  // The touch target of the set number extends into the screen margin.
+  table: { marginLeft: -spacing.md },
 });

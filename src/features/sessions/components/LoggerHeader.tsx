@@ -34,7 +34,7 @@ export function LoggerHeader({ draft, isSaving, onFinish }: LoggerHeaderProps): 
             <AppText variant="caption" tone="secondary" numberOfLines={1} style={styles.title}>
               {getDisplayTitle(draft)}
             </AppText>
-            <AppText variant="caption" tone="secondary">
+            <AppText variant="caption" tone="secondary" style={styles.progress}>
               {` · ${progress.text}`}
             </AppText>
           </View>
@@ -52,4 +52,5 @@ const styles = StyleSheet.create({
   status: { flex: 1 },
   subtitle: { flexDirection: 'row' },
   title: { flexShrink: 1 },
+  progress: { flexShrink: 0, maxWidth: '100%' },
 });

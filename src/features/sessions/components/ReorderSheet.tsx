@@ -1,27 +1,19 @@
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
-import ReorderableList, { useReorderableDrag } from 'react-native-reorderable-list';
+import { StyleSheet, View } from 'react-native';
+import ReorderableList from 'react-native-reorderable-list';
 
 import type { ExerciseSummary } from '../../../api/generated';
 import { AppText } from '../../../components/AppText';
 import { BottomSheet } from '../../../components/BottomSheet';
 import { Button } from '../../../components/Button';
-import { Icon } from '../../../components/Icon';
 import { MuscleThumbnail } from '../../../components/MuscleThumbnail';
-import { useServices } from '../../../services/ServicesContext';
 import { useAppSelector } from '../../../store/hooks';
 import { colors, spacing } from '../../../theme';
 import { selectExercisesById } from '../../exercises/catalogueSlice';
 import { getExerciseName } from '../../history/historyText';
+import { DragHandle } from '../../workouts/components/builder/DragHandle';
 import { draftActions, type EditDraft } from '../draft/draftReducer';
 import type { DraftExercise } from '../draft/sessionDraft';
-
-const DRAG_DELAY_MS = 150;
-
-const MOVE_ACTIONS = [
-  { name: 'moveUp', label: 'Move up' },
-  { name: 'moveDown', label: 'Move down' },
-];
 
 interface ReorderSheetProps {
   exercises: DraftExercise[];
@@ -45,7 +37,7 @@ export function ReorderSheet({ exercises, editDraft, onClose }: ReorderSheetProp
 
   return (
     <BottomSheet
-      title="Hold and drag to reorder"
+      title="Reorder exercises"
       isScrollable={false}
       onClose={onClose}
       footer={<Button label="Done" onPress={onClose} />}
@@ -66,30 +58,21 @@ export function ReorderSheet({ exercises, editDraft, onClose }: ReorderSheetProp
 }
 
 function ReorderRow({ exercise, onMove }: ReorderRowProps): ReactElement {
-  const { haptics } = useServices();
-  const startDrag = useReorderableDrag();
   const name = getExerciseName(exercise);
   return (
-    <Pressable
-      role="button"
-      aria-label={`Reorder ${name}`}
-      accessibilityActions={MOVE_ACTIONS}
-      onAccessibilityAction={({ nativeEvent }) =>
-        onMove(nativeEvent.actionName === 'moveUp' ? -1 : 1)
-      }
-      delayLongPress={DRAG_DELAY_MS}
-      onLongPress={() => {
-        haptics.playImpact();
-        startDrag();
-      }}
-      style={({ pressed }) => [styles.row, pressed && styles.pressed]}
-    >
+    <View style={styles.row}>
       <MuscleThumbnail muscleGroup={exercise?.muscleGroup ?? 'full_body'} />
       <AppText variant="bodyStrong" style={styles.name}>
         {name}
       </AppText>
-      <Icon name="reorder-three" tone="secondary" />
-    </Pressable>
+      <DragHandle
+        label={`Reorder ${name}`}
+        actions={[
+          { label: 'Move up', onPress: () => onMove(-1) },
+          { label: 'Move down', onPress: () => onMove(1) },
+        ]}
+      />
+    </View>
   );
 }
 
@@ -102,6 +85,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
     backgroundColor: colors.surface,
   },
-  pressed: { backgroundColor: colors.surfaceElevated },
   name: { flex: 1 },
 });

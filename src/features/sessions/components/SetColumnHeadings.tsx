@@ -1,13 +1,15 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import type { MeasurementType } from '../../../api/generated';
+import type { MeasurementType, WeightUnit } from '../../../api/generated';
 import { AppText } from '../../../components/AppText';
 import { maxFontScales, sizes, spacing } from '../../../theme';
-import { SET_COLUMNS } from '../draft/setFields';
+import { getFieldUnit, SET_COLUMNS, type SetColumn } from '../draft/setFields';
+import { useHasNarrowColumns } from '../hooks/useHasNarrowColumns';
 
 interface SetColumnHeadingsProps {
   measurementType: MeasurementType;
+  unit: WeightUnit;
 }
 
 interface HeadingProps {
@@ -15,12 +17,23 @@ interface HeadingProps {
   style: StyleProp<ViewStyle>;
 }
 
-export function SetColumnHeadings({ measurementType }: SetColumnHeadingsProps): ReactElement {
+export function SetColumnHeadings({ measurementType, unit }: SetColumnHeadingsProps): ReactElement {
+  const hasNarrowColumns = useHasNarrowColumns();
+
+  function formatHeading({ field, label }: SetColumn): string {
+    const showsUnit = hasNarrowColumns && (field === 'weight' || field === 'distance');
+    return showsUnit ? `${label} (${getFieldUnit(field, unit)})` : label;
+  }
+
   return (
     <View aria-hidden style={columnStyles.row}>
       <Heading label="Set" style={columnStyles.marker} />
-      {SET_COLUMNS[measurementType].map(({ field, label }) => (
-        <Heading key={field} label={label} style={columnStyles[field]} />
+      {SET_COLUMNS[measurementType].map((column) => (
+        <Heading
+          key={column.field}
+          label={formatHeading(column)}
+          style={columnStyles[column.field]}
+        />
       ))}
       {measurementType === 'weight_reps' && (
         <Heading label="Est. max" style={columnStyles.estimate} />
@@ -47,8 +60,7 @@ function Heading({ label, style }: HeadingProps): ReactElement {
 
 /** The column widths that the headings and the set rows share. */
 export const columnStyles = StyleSheet.create({
-  // The marker's touch target extends into the screen margin.
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs + 2, marginLeft: -spacing.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs + 2 },
   marker: { width: sizes.touchTarget, marginRight: -spacing.xs - 2 },
   weight: { flex: 10 },
   distance: { flex: 10 },

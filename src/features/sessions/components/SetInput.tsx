@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
 
 import type { WeightUnit } from '../../../api/generated';
@@ -14,16 +14,20 @@ import {
   maskDurationText,
   type SetField,
 } from '../draft/setFields';
+import { useHasNarrowColumns } from '../hooks/useHasNarrowColumns';
 import { columnStyles } from './SetColumnHeadings';
 
 const MAX_TEXT_LENGTH = 8;
-
-/** The unit is omitted after longer text, and in a narrower window at the current font scale. */
 const MAX_TEXT_LENGTH_WITH_UNIT = 6;
-const MIN_WINDOW_WIDTH_WITH_UNIT = 350;
 const UNIT_CHARACTER_WIDTH = 8;
 
 const MARK_FILLS = { accent: colors.accentMuted, gain: colors.gainMuted } as const;
+
+interface TypedInput {
+  text: string;
+  /** `text` expires when this changes, because a completion on the watch replaces the values. */
+  completedAt: string | null;
+}
 
 interface SetInputProps {
   set: DraftSet;
@@ -45,24 +49,23 @@ export function SetInput({
   mark,
   onChangeText,
 }: SetInputProps): ReactElement {
-  const { width: windowWidth, fontScale } = useWindowDimensions();
+  const hasNarrowColumns = useHasNarrowColumns();
   const [isFocused, setIsFocused] = useState(false);
   // Keeps text such as "42," as typed, where the draft holds only the number.
-  const [typedText, setTypedText] = useState<string | null>(null);
+  const [typedInput, setTypedInput] = useState<TypedInput | null>(null);
+  const typedText = typedInput?.completedAt === set.completedAt ? typedInput.text : null;
 
   const invalidText = set.invalidInputs.find((input) => input.field === field)?.text;
   const text = typedText ?? invalidText ?? formatFieldValue(set, field, unit);
   const placeholder = field === 'duration' ? '0:00' : '–';
   const isPrefilled = !set.done && !set.editedFields.includes(field);
-  const hasRoomForUnit =
-    text.length <= MAX_TEXT_LENGTH_WITH_UNIT &&
-    windowWidth / fontScale >= MIN_WINDOW_WIDTH_WITH_UNIT;
+  const hasRoomForUnit = text.length <= MAX_TEXT_LENGTH_WITH_UNIT && !hasNarrowColumns;
   const unitText = hasRoomForUnit ? getFieldUnit(field, unit) : '';
   const unitWidth = unitText === '' ? 0 : spacing.xs + unitText.length * UNIT_CHARACTER_WIDTH;
 
   function handleChangeText(rawText: string): void {
     const changedText = field === 'duration' ? maskDurationText(rawText) : rawText;
-    setTypedText(changedText);
+    setTypedInput({ text: changedText, completedAt: set.completedAt });
     onChangeText(changedText);
   }
 
@@ -108,7 +111,7 @@ export function SetInput({
         onFocus={() => setIsFocused(true)}
         onBlur={() => {
           setIsFocused(false);
-          setTypedText(null);
+          setTypedInput(null);
         }}
         style={[styles.input, { paddingRight: unitWidth }, isPrefilled && styles.prefilled]}
       />
@@ -140,7 +143,7 @@ const styles = StyleSheet.create({
   prefilled: { color: colors.textSecondary },
   mark: {
     position: 'absolute',
-    top: -spacing.sm,
+    top: -spacing.xs - 1,
     right: -spacing.xs,
     paddingHorizontal: spacing.sm - 2,
     borderRadius: radii.pill,

@@ -13,6 +13,7 @@ import { draftActions } from '../draft/draftReducer';
 import type { SetLocation } from '../draft/sessionDraft';
 import { formatSetName, getSetNumber, SET_TYPE_OPTIONS } from '../draft/setLabels';
 import type { ExerciseEdits } from '../hooks/useExerciseEdits';
+import { useSetRemoval } from '../hooks/useSetRemoval';
 import type { DraftCommands } from './draftCommands';
 
 const RPE_OPTIONS = [5, 6, 6.5, 7, 7.5, 8, 8.5, 9, 9.5, 10];
@@ -37,6 +38,7 @@ export function SetOptionsSheet({
   edits,
   onClose,
 }: SetOptionsSheetProps): ReactElement {
+  const removeSet = useSetRemoval(editDraft);
   const { set, setIndex } = location;
   const { sets } = location.exercise;
   const setId = set.id;
@@ -64,7 +66,7 @@ export function SetOptionsSheet({
       icon: 'trash-outline',
       isDestructive: true,
       onPress: () =>
-        isOnlySet ? edits.removeExercise(location.exercise) : edits.removeSet(location),
+        isOnlySet ? edits.removeExercise(location.exercise) : removeSet(location.exercise, set),
     },
   ];
 
@@ -119,5 +121,5 @@ function RpePicker({ rpe, onChange }: RpePickerProps): ReactElement {
 const styles = StyleSheet.create({
   rpe: { gap: spacing.xs },
   rpeOptions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs },
-  rpeOption: { flexGrow: 1, minWidth: '18%' },
+  rpeOption: { flexGrow: 1, flexBasis: '18%' },
 });

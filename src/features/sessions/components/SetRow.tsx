@@ -76,7 +76,7 @@ export function SetRow({
   }
 
   return (
-    <View>
+    <View style={styles.container}>
       <View style={columnStyles.row}>
         <SetMarker
           set={set}
@@ -171,6 +171,8 @@ function EstimateText({ estimateKg, unit, isPersonalBest }: EstimateTextProps): 
 }
 
 const styles = StyleSheet.create({
+  // The top padding holds the part of a personal best mark that is above its input.
+  container: { paddingVertical: spacing.xs },
   marker: { minHeight: sizes.input, alignItems: 'center', justifyContent: 'center' },
   checkbox: {
     height: sizes.input,

@@ -17,7 +17,7 @@ type SetAction<Payload = unknown> = PayloadAction<{ setId: string } & Payload>;
 type ExerciseAction<Payload = unknown> = PayloadAction<{ sessionExerciseId: string } & Payload>;
 
 type DetailChanges = Partial<Omit<SessionDraft, 'id' | 'exercises'>>;
-type ExerciseChanges = Partial<Omit<DraftExercise, 'id' | 'supersetGroup'>>;
+type ExerciseChanges = Partial<Pick<DraftExercise, 'note' | 'restSec' | 'confirmedWeightKg'>>;
 
 /** Required by `createSlice`. Every caller of the reducer passes its own draft. */
 const initialState: SessionDraft = {
@@ -76,6 +76,13 @@ const draftSlice = createSlice({
     exerciseChanged(draft, { payload }: ExerciseAction<{ changes: ExerciseChanges }>) {
       const exercise = findExercise(draft, payload.sessionExerciseId);
       if (exercise) Object.assign(exercise, payload.changes);
+    },
+    /** The replacement keeps the note, rest and superset of the exercise that it replaces. */
+    exerciseReplaced(draft, { payload }: ExerciseAction<{ replacement: DraftExercise }>) {
+      const exercise = findExercise(draft, payload.sessionExerciseId);
+      if (!exercise) return;
+      const { note, restSec, supersetGroup } = exercise;
+      Object.assign(exercise, payload.replacement, { note, restSec, supersetGroup });
     },
     exerciseMoved(draft, { payload }: PayloadAction<{ fromIndex: number; toIndex: number }>) {
       moveItem(draft.exercises, payload.fromIndex, payload.toIndex);

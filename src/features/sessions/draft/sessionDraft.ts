@@ -78,7 +78,7 @@ export function listCompletedExercises(
   draft: SessionDraft,
   exercisesById: ExercisesById,
 ): SessionExercise[] {
-  return draft.exercises
+  const exercises = draft.exercises
     .map(({ workoutItemId, confirmedWeightKg, ...exercise }) => {
       const measurementType = getMeasurementType(exercise, exercisesById);
       const sets = exercise.sets
@@ -91,6 +91,7 @@ export function listCompletedExercises(
       return { ...exercise, sets };
     })
     .filter(({ sets }) => sets.length > 0);
+  return normalizeSupersets(exercises);
 }
 
 export function findHeaviestDoneSet<Item extends SetLog>(sets: readonly Item[]): Item | undefined {

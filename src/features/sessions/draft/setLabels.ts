@@ -24,7 +24,7 @@ export function formatSetName(setType: SetType, setNumber: number): string {
 /** Returns "3 of 17 sets" and its fraction. Like every set count, it omits warm-ups. */
 export function getSetProgress(draft: SessionDraft): { text: string; fraction: number } {
   const totalCount = listSetLocations(draft).filter(({ set }) => set.setType !== 'warmup').length;
-  if (totalCount === 0) return { text: 'No sets yet', fraction: 0 };
+  if (totalCount === 0) return { text: '0 sets', fraction: 0 };
   const doneCount = countWorkingSets(draft.exercises);
   return {
     text: `${doneCount} of ${formatQuantity(totalCount, 'set')}`,

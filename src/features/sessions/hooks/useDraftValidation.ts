@@ -61,9 +61,13 @@ export function useDraftValidation(editDraft: EditDraft): DraftValidation {
 
     const { doneCount, totalCount } = countSets(draft);
     if (doneCount === totalCount) return true;
+    const omitsNote = draft.exercises.some(
+      ({ note, sets }) => note !== null && !sets.some((set) => set.done),
+    );
+    const noteWarning = omitsNote ? ' An exercise with no ticked set also loses its note.' : '';
     return requestConfirmation({
       title: `${formatQuantity(totalCount - doneCount, 'set isn’t', 'sets aren’t')} ticked`,
-      message: `Only the ${formatQuantity(doneCount, 'set')} you ticked will be saved.`,
+      message: `Only the ${formatQuantity(doneCount, 'set')} you ticked will be saved.${noteWarning}`,
       confirmLabel,
       cancelLabel: 'Go back',
     });

@@ -11,7 +11,7 @@ import { useExercisePicker } from '../../exercises/hooks/useExercisePicker';
 import { getExerciseName } from '../../history/historyText';
 import { draftActions, type EditDraft } from '../draft/draftReducer';
 import { planAddedExercise } from '../draft/prefill';
-import type { DraftExercise, SessionDraft, SetLocation } from '../draft/sessionDraft';
+import type { DraftExercise, SessionDraft } from '../draft/sessionDraft';
 import { createDraftExercise } from '../draft/sessionPlan';
 import { selectEarlierHistory } from '../selectors';
 
@@ -19,10 +19,9 @@ export interface ExerciseEdits {
   addExercises: () => Promise<void>;
   replaceExercise: (exercise: DraftExercise) => Promise<void>;
   removeExercise: (exercise: DraftExercise) => Promise<void>;
-  removeSet: (location: SetLocation) => void;
 }
 
-/** The edits of `draft` that involve the exercise picker, a confirmation or an undo. */
+/** The edits of `draft` that involve the exercise picker or a confirmation. */
 export function useExerciseEdits(draft: SessionDraft, editDraft: EditDraft): ExerciseEdits {
   const store = useStore<RootState>();
   const { generateId } = useServices();
@@ -68,28 +67,14 @@ export function useExerciseEdits(draft: SessionDraft, editDraft: EditDraft): Exe
       if (!(await confirmSetDeletion(exercise, 'Replace'))) return;
       const [exerciseId] = await pickExercises({ maxCount: 1 });
       if (exerciseId === undefined || exerciseId === exercise.exerciseId) return;
-      const { sets } = createPrefilledExercise(exerciseId, exercise.sets.length);
-      const changes = { exerciseId, sets, workoutItemId: null, confirmedWeightKg: null };
-      editDraft(draftActions.exerciseChanged({ sessionExerciseId: exercise.id, changes }));
+      const replacement = createPrefilledExercise(exerciseId, exercise.sets.length);
+      editDraft(draftActions.exerciseReplaced({ sessionExerciseId: exercise.id, replacement }));
     },
 
     async removeExercise(exercise) {
       if (await confirmSetDeletion(exercise, 'Remove')) {
         editDraft(draftActions.exerciseRemoved({ sessionExerciseId: exercise.id }));
       }
-    },
-
-    removeSet({ exercise, set, setIndex }) {
-      editDraft(draftActions.setRemoved({ setId: set.id }));
-      const undoAction = draftActions.setInserted({
-        sessionExerciseId: exercise.id,
-        set,
-        index: setIndex,
-      });
-      showToast({
-        message: 'Set removed',
-        action: { label: 'Undo', onPress: () => editDraft(undoAction) },
-      });
     },
   };
 }

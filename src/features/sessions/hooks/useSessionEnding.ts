@@ -40,7 +40,10 @@ export function useSessionEnding(
   const [finishSession, isSaving] = useAsyncAction(async (endTime: Date) => {
     await dispatch(finishActiveSession(endTime));
     haptics.playSuccess();
-    navigation.dispatch(StackActions.replace('SessionSummary', { sessionId: draft.id }));
+    // If the logger was minimized during the save, `replace` would remove the tabs.
+    if (navigation.isFocused()) {
+      navigation.dispatch(StackActions.replace('SessionSummary', { sessionId: draft.id }));
+    }
   });
 
   const [requestDiscard] = useAsyncAction(async () => {

@@ -55,7 +55,7 @@ export function useStartSession(): SessionStarter {
         actions: [
           { label: 'Resume it', icon: 'play', onPress: openLogger },
           {
-            label: 'Discard it and start a new one',
+            label: 'Discard it and start',
             icon: 'trash-outline',
             isDestructive: true,
             onPress: () => replaceSession(plan),

@@ -27,11 +27,8 @@ export function SummaryHeadline({
   const { getCurrentTime } = useServices();
   const { personalBestCount, firstTimeExerciseIds, streakWeekCount, volumeGainKg } = achievements;
   const hasMainBadge = personalBestCount > 0 || firstTimeExerciseIds.length > 0;
-  const details = [
-    session.title,
-    formatDateWithWeekday(getSessionDate(session), getCurrentTime()),
-    `${streakWeekCount}-week streak`,
-  ];
+  const details = [session.title, formatDateWithWeekday(getSessionDate(session), getCurrentTime())];
+  if (streakWeekCount > 1) details.push(`${streakWeekCount}-week streak`);
 
   return (
     <View style={styles.headline}>

@@ -1,6 +1,7 @@
 import type { Session } from '../../../api/generated';
-import { listEntriesBefore, type ExerciseHistory } from '../../../domain/exerciseHistory';
+import type { ExerciseHistory } from '../../../domain/exerciseHistory';
 import type { ExercisesById } from '../../../domain/exercises';
+import { listFirstTimeExerciseIds } from '../../../domain/firstTimeExercises';
 import { calculateWeeklyStreak } from '../../../domain/streaks';
 import { calculateVolumeKg } from '../../../domain/totals';
 
@@ -37,12 +38,9 @@ export function calculateAchievements(
   history: ExerciseHistory,
   exercisesById: ExercisesById,
 ): SessionAchievements {
-  const exerciseIds = new Set(session.exercises.map(({ exerciseId }) => exerciseId));
   return {
     personalBestCount: session.personalBests.length,
-    firstTimeExerciseIds: [...exerciseIds].filter(
-      (exerciseId) => listEntriesBefore(history, exerciseId, session).length === 0,
-    ),
+    firstTimeExerciseIds: listFirstTimeExerciseIds(session, history),
     streakWeekCount: calculateWeeklyStreak(sessions, new Date(session.startedAt)),
     volumeGainKg: calculateVolumeGainKg(session, sessions, exercisesById),
   };
