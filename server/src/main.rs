@@ -9,8 +9,8 @@ use tracing_subscriber::EnvFilter;
 #[derive(Parser)]
 #[command(version, about)]
 enum Command {
-    /// Migrate the database, then serve the API until SIGINT or SIGTERM
-    Serve(Config),
+    /// Migrate the database, then serve the API and run jobs until SIGINT or SIGTERM
+    Serve(Box<Config>),
     /// Print the OpenAPI document as JSON
     Openapi,
 }
@@ -20,7 +20,7 @@ async fn main() -> anyhow::Result<()> {
     match Command::parse() {
         Command::Serve(config) => {
             initialize_logging();
-            serve(config).await?;
+            serve(*config).await?;
         }
         Command::Openapi => writeln!(stdout(), "{}", build_openapi().to_pretty_json()?)?,
     }

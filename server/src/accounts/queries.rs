@@ -3,13 +3,15 @@ use uuid::Uuid;
 
 use super::types::{Account, AccountUpdate};
 use crate::exercises::catalogue::CATALOGUE;
+use crate::media::url::MediaUrl;
 use crate::weight::WeightUnit;
 
 pub async fn fetch_account(executor: impl PgExecutor<'_>, user_id: Uuid) -> sqlx::Result<Account> {
     let row = sqlx::query!(
         r#"
         select handle, display_name, avatar_media_id, gym, unit as "unit: WeightUnit",
-            default_rest_sec, is_trainer, trainer_bio, approves_followers, created_at
+            default_rest_sec, is_trainer, trainer_bio, approves_followers, created_at,
+            find_ready_image_id(avatar_media_id) as "avatar_url: MediaUrl"
         from users
         where id = $1
         "#,
@@ -23,7 +25,7 @@ pub async fn fetch_account(executor: impl PgExecutor<'_>, user_id: Uuid) -> sqlx
         handle: row.handle,
         display_name: row.display_name,
         avatar_media_id: row.avatar_media_id,
-        avatar_url: None,
+        avatar_url: row.avatar_url,
         gym: row.gym,
         unit: row.unit,
         default_rest_sec: row.default_rest_sec,
@@ -49,7 +51,8 @@ pub async fn update_account(
             gym = nullif(coalesce($4, gym), ''),
             unit = coalesce($5, unit),
             default_rest_sec = coalesce($6, default_rest_sec),
-            approves_followers = coalesce($7, approves_followers)
+            approves_followers = coalesce($7, approves_followers),
+            avatar_media_id = case when $8 then $9 else avatar_media_id end
         where id = $1
         ",
         user_id,
@@ -59,6 +62,8 @@ pub async fn update_account(
         update.unit as Option<WeightUnit>,
         update.default_rest_sec,
         update.approves_followers,
+        update.avatar_media_id.is_some(),
+        update.avatar_media_id.flatten(),
     )
     .execute(executor)
     .await?;

@@ -5,8 +5,10 @@ use super::queries;
 use super::types::{Account, AccountUpdate};
 use crate::auth::viewer::Viewer;
 use crate::error::{ApiResult, FieldErrorCode};
+use crate::follows::requests::accept_all_requests;
 use crate::http::extract::Json;
 use crate::limits;
+use crate::media::queries::claim_media_id;
 use crate::validation::{Validator, trim_text};
 
 /// Get the viewer's account.
@@ -26,7 +28,15 @@ pub async fn update_account(
 ) -> ApiResult<Json<Account>> {
     normalize_update(&mut update);
     validate_update(&update)?;
-    queries::update_account(&pool, viewer.id, &update).await?;
+    let mut transaction = pool.begin().await?;
+    if let Some(media_id) = update.avatar_media_id.flatten() {
+        claim_media_id(&mut transaction, viewer.id, "avatarMediaId", media_id).await?;
+    }
+    queries::update_account(&mut *transaction, viewer.id, &update).await?;
+    transaction.commit().await?;
+    if update.approves_followers == Some(false) {
+        accept_all_requests(&pool, viewer.id).await?;
+    }
     Ok(Json(queries::fetch_account(&pool, viewer.id).await?))
 }
 

@@ -2,6 +2,7 @@ use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 use uuid::Uuid;
 
+use crate::media::url::MediaUrl;
 use crate::timestamp::Timestamp;
 use crate::weight::WeightUnit;
 
@@ -16,8 +17,9 @@ pub struct Account {
     pub display_name: String,
     #[schema(required)]
     pub avatar_media_id: Option<Uuid>,
+    /// Null until the image is ready.
     #[schema(required)]
-    pub avatar_url: Option<String>,
+    pub avatar_url: Option<MediaUrl>,
     #[schema(required)]
     pub gym: Option<String>,
     pub unit: WeightUnit,
@@ -39,6 +41,10 @@ pub struct AccountUpdate {
     pub handle: Option<String>,
     #[schema(nullable = false)]
     pub display_name: Option<String>,
+    /// An image of the viewer, which need not be uploaded yet. Null clears the avatar.
+    #[serde(default, with = "serde_with::rust::double_option")]
+    #[schema(value_type = Option<Uuid>)]
+    pub avatar_media_id: Option<Option<Uuid>>,
     /// An empty string clears the gym.
     #[schema(nullable = false)]
     pub gym: Option<String>,
