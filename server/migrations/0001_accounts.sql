@@ -5,6 +5,10 @@ create extension if not exists unaccent;
 create type weight_unit as enum ('kg', 'lb');
 create type media_kind as enum ('image', 'video');
 create type media_status as enum ('uploading', 'processing', 'ready', 'failed');
+create type media_failure_reason as enum (
+    'upload_missing', 'unsupported_format', 'file_too_large', 'dimensions_too_large',
+    'video_too_long', 'unknown_duration'
+);
 
 -- Lower case, without accents or apostrophes, and with one space between words. The app
 -- normalizes exercise names the same way.
@@ -65,18 +69,6 @@ create index users_by_follower_count on users (follower_count desc, id desc) whe
 create index users_by_avatar on users (avatar_media_id) where avatar_media_id is not null;
 create index users_awaiting_removal on users (deleted_at) where deleted_at is not null;
 
--- The UserSummary of the API, without its presigned avatar URL.
-create function build_user_summary(profile users) returns json
-language sql stable parallel safe
-return json_build_object(
-    'id', profile.id,
-    'handle', profile.handle,
-    'displayName', profile.display_name,
-    'avatarMediaId', profile.avatar_media_id,
-    'gym', profile.gym,
-    'isTrainer', profile.is_trainer
-);
-
 create table access_tokens (
     token_hash bytea primary key,
     -- A token outlives its user, so that a device that was offline learns of the deletion.
@@ -92,20 +84,35 @@ create table media (
     owner_id uuid not null references users on delete cascade,
     status media_status not null default 'uploading',
     kind media_kind,
-    content_type text,
-    byte_count bigint,
     duration_sec integer,
-    failure_reason text,
+    failure_reason media_failure_reason,
     created_at timestamptz not null default now(),
-    last_referenced_at timestamptz not null default now(),
-    constraint media_ready_has_metadata check (
-        status <> 'ready' or num_nulls(kind, content_type, byte_count) = 0
-    ),
+    -- Set by the cleanup job when it finds no reference, and cleared by a new reference.
+    unreferenced_since timestamptz,
+    constraint media_uploaded_has_kind check (status = 'uploading' or kind is not null),
     constraint media_failed_has_reason check ((status = 'failed') = (failure_reason is not null))
 );
 
 create index media_by_owner on media (owner_id);
-create index media_by_last_reference on media (last_referenced_at);
+create index media_unreferenced on media (unreferenced_since) where unreferenced_since is not null;
 create index media_in_processing on media (created_at) where status = 'processing';
 
 alter table users add foreign key (avatar_media_id) references media on delete set null;
+
+-- Returns media_id if it names an image that can be served, and otherwise null.
+create function find_ready_image_id(media_id uuid) returns uuid
+language sql stable strict parallel safe
+return (select id from media where id = media_id and status = 'ready' and kind = 'image');
+
+-- The UserSummary of the API. avatarUrl is a media id until the server presigns it.
+create function build_user_summary(profile users) returns json
+language sql stable parallel safe
+return json_build_object(
+    'id', profile.id,
+    'handle', profile.handle,
+    'displayName', profile.display_name,
+    'avatarMediaId', profile.avatar_media_id,
+    'avatarUrl', find_ready_image_id(profile.avatar_media_id),
+    'gym', profile.gym,
+    'isTrainer', profile.is_trainer
+);

@@ -5,6 +5,7 @@ use std::net::SocketAddr;
 use anyhow::ensure;
 use axum::http::HeaderValue;
 use clap::{Args, builder::NonEmptyStringValueParser, value_parser};
+use lettre::message::Mailbox;
 use url::Url;
 
 #[derive(Args)]
@@ -18,6 +19,10 @@ pub struct Config {
     pub oidc: OidcConfig,
     #[command(flatten)]
     pub http: HttpConfig,
+    #[command(flatten)]
+    pub storage: StorageConfig,
+    #[command(flatten)]
+    pub mail: MailConfig,
 }
 
 #[derive(Args)]
@@ -50,6 +55,49 @@ pub struct HttpConfig {
     pub request_timeout_sec: u64,
 }
 
+#[derive(Args, Clone)]
+pub struct StorageConfig {
+    /// Origin of the S3-compatible store, as the server reaches it
+    #[arg(long, env, value_parser = parse_origin_url)]
+    pub s3_endpoint: Url,
+    /// Origin of the store as devices reach it [default: S3_ENDPOINT]
+    #[arg(long, env, value_parser = parse_origin_url)]
+    pub s3_public_endpoint: Option<Url>,
+    /// Region of the bucket
+    #[arg(long, env, default_value = "us-east-1")]
+    pub s3_region: String,
+    /// Name of an existing private bucket
+    #[arg(long, env, value_parser = NonEmptyStringValueParser::new())]
+    pub s3_bucket: String,
+    /// Access key that may get, put, list and delete the bucket's objects
+    #[arg(long, env, value_parser = NonEmptyStringValueParser::new())]
+    pub s3_access_key_id: String,
+    /// Secret of the access key
+    #[arg(long, env, hide_env_values = true, value_parser = NonEmptyStringValueParser::new())]
+    pub s3_secret_access_key: String,
+}
+
+impl StorageConfig {
+    pub fn public_endpoint(&self) -> &Url {
+        self.s3_public_endpoint
+            .as_ref()
+            .unwrap_or(&self.s3_endpoint)
+    }
+}
+
+#[derive(Args)]
+pub struct MailConfig {
+    /// SMTP server, such as smtps://user:password@host
+    #[arg(long, env, hide_env_values = true)]
+    pub smtp_url: String,
+    /// The From address of each mail
+    #[arg(long, env)]
+    pub mail_sender: Mailbox,
+    /// The address that receives reports
+    #[arg(long, env)]
+    pub moderator_email: Mailbox,
+}
+
 #[derive(Clone, Debug)]
 pub struct AllowedOrigins(pub Vec<HeaderValue>);
 
@@ -80,9 +128,14 @@ fn parse_origins(text: &str) -> anyhow::Result<AllowedOrigins> {
 }
 
 fn parse_origin(text: &str) -> anyhow::Result<HeaderValue> {
+    let origin = parse_origin_url(text)?.origin();
+    Ok(origin.ascii_serialization().parse()?)
+}
+
+fn parse_origin_url(text: &str) -> anyhow::Result<Url> {
     let url = parse_http_url(text)?;
     ensure!(url.path() == "/", "origin must have no path, got {text}");
-    Ok(url.origin().ascii_serialization().parse()?)
+    Ok(url)
 }
 
 #[cfg(test)]

@@ -3,6 +3,7 @@
 use std::time::Duration;
 
 use anyhow::Context;
+use apalis_postgres::PostgresStorage;
 use sqlx::postgres::{PgConnectOptions, PgPoolOptions};
 use sqlx::{Connection, PgConnection, PgPool};
 
@@ -46,6 +47,10 @@ pub async fn migrate_database(connection: &mut PgConnection) -> anyhow::Result<(
         .run(&mut *connection)
         .await
         .context("failed to apply migrations")?;
+    PostgresStorage::migrations()
+        .run(&mut *connection)
+        .await
+        .context("failed to apply the migrations of the job queue")?;
     store_catalogue(connection)
         .await
         .context("failed to store the exercise catalogue")

@@ -36,3 +36,8 @@ pub const UTC_OFFSET_MINUTES: RangeInclusive<i32> = -1080..=1080;
 /// A value of any progress metric. Distance has the largest range.
 pub const METRIC_VALUE: RangeInclusive<u32> = 0..=1_000_000;
 pub const METRIC_GAIN: RangeInclusive<i32> = -1_000_000..=1_000_000;
+
+pub const IMAGE_BYTES: RangeInclusive<u32> = 1..=10 * 1024 * 1024;
+pub const MAX_IMAGE_SIDE_PIXELS: u32 = 4096;
+pub const VIDEO_BYTES: RangeInclusive<u32> = 1..=100 * 1024 * 1024;
+pub const VIDEO_DURATION_SEC: RangeInclusive<u32> = 0..=60;

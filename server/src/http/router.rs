@@ -12,9 +12,10 @@ use super::state::AppState;
 use crate::auth::viewer::authenticate_request;
 use crate::config::HttpConfig;
 use crate::error::ApiError;
+use crate::media::url::provide_url_signer;
 use crate::{
     accounts, activity, auth, blocks, comments, events, exercises, explore, feed, follows, health,
-    likes, posts, saves, sync, users, workouts,
+    likes, media, posts, saves, sync, users, workouts,
 };
 
 fn build_public_routes() -> OpenApiRouter<AppState> {
@@ -31,6 +32,9 @@ fn build_protected_routes() -> OpenApiRouter<AppState> {
         .routes(routes!(accounts::routes::get_account))
         .routes(routes!(accounts::routes::update_account))
         .routes(routes!(exercises::routes::get_catalogue))
+        .routes(routes!(media::routes::request_upload))
+        .routes(routes!(media::routes::complete_upload))
+        .routes(routes!(media::routes::get_media))
         .routes(routes!(sync::routes::push_records))
         .routes(routes!(sync::routes::pull_records))
         .routes(routes!(sync::routes::get_record))
@@ -74,6 +78,10 @@ pub fn build_router(state: AppState, config: &HttpConfig) -> Router {
     let authentication = from_fn_with_state(state.clone(), authenticate_request);
     let routes = build_public_routes().merge(build_protected_routes().route_layer(authentication));
     let router = Router::from(routes)
+        .route_layer(from_fn_with_state(
+            state.url_signer.clone(),
+            provide_url_signer,
+        ))
         .fallback(async || ApiError::NotFound)
         .method_not_allowed_fallback(async || ApiError::MethodNotAllowed)
         .with_state(state);

@@ -11,8 +11,11 @@ use crate::config::Config;
 use crate::database::open_database;
 use crate::events::hub::EventHub;
 use crate::events::listener::start_event_listener;
+use crate::jobs::{JobContext, create_worker_pool, run_workers};
+use crate::mail::Mailer;
+use crate::storage::{DownloadUrlSigner, ObjectStorage};
 
-/// Serves the API until SIGINT or SIGTERM, then completes the requests in progress.
+/// Serves the API and runs jobs until SIGINT or SIGTERM, then completes the work in progress.
 pub async fn serve(config: Config) -> anyhow::Result<()> {
     let pool = open_database(&config.database).await?;
     let event_hub = EventHub::default();
@@ -21,6 +24,13 @@ pub async fn serve(config: Config) -> anyhow::Result<()> {
         pool: pool.clone(),
         event_hub: event_hub.clone(),
         id_token_verifier: Arc::new(IdTokenVerifier::new(config.oidc)?),
+        storage: ObjectStorage::new(&config.storage),
+        url_signer: Arc::new(DownloadUrlSigner::new(config.storage)),
+    };
+    let job_context = JobContext {
+        pool: create_worker_pool(&pool),
+        storage: state.storage.clone(),
+        mailer: Mailer::new(config.mail)?,
     };
     let shutdown_signal = listen_for_shutdown()?;
     let listener = TcpListener::bind(config.listen_address)
@@ -28,9 +38,13 @@ pub async fn serve(config: Config) -> anyhow::Result<()> {
         .with_context(|| format!("failed to bind LISTEN_ADDRESS {}", config.listen_address))?;
 
     tracing::info!("listening on http://{}", listener.local_addr()?);
-    axum::serve(listener, build_router(state, &config.http))
-        .with_graceful_shutdown(shutdown_signal)
-        .await?;
+    let workers = run_workers(job_context, listen_for_shutdown()?);
+    let server =
+        axum::serve(listener, build_router(state, &config.http)).with_graceful_shutdown(async {
+            shutdown_signal.await;
+            tracing::info!("shutting down");
+        });
+    tokio::try_join!(workers, async { Ok(server.await?) })?;
     event_hub.close_sockets().await;
     pool.close().await;
     Ok(())
@@ -44,6 +58,5 @@ fn listen_for_shutdown() -> std::io::Result<impl Future<Output = ()>> {
             _ = interrupt.recv() => {}
             _ = terminate.recv() => {}
         }
-        tracing::info!("shutting down");
     })
 }

@@ -6,6 +6,7 @@ use uuid::Uuid;
 use super::types::FeedPost;
 use crate::cards::types::PostContent;
 use crate::error::{ApiError, ApiResult};
+use crate::media::url::MediaUrl;
 use crate::sessions::types::Session;
 use crate::sync::types::SyncRecord;
 use crate::users::types::UserSummary;
@@ -18,6 +19,7 @@ pub struct FeedPostRow {
     pub visibility: Visibility,
     pub caption: Option<String>,
     pub media_id: Option<Uuid>,
+    pub image_url: Option<MediaUrl>,
     pub workout_id: Option<Uuid>,
     pub saved_copy_id: Option<Uuid>,
     pub like_count: i32,
@@ -39,6 +41,7 @@ macro_rules! query_feed_posts {
                 post.visibility as "visibility!: _",
                 post.caption,
                 post.media_id,
+                find_ready_image_id(post.media_id) as "image_url: _",
                 post.workout_id,
                 (select id from saved_copy($1, coalesce(post.workout_id, post.id))) as saved_copy_id,
                 post.like_count as "like_count!",
@@ -66,7 +69,7 @@ impl From<FeedPostRow> for FeedPost {
             visibility: row.visibility,
             caption: row.caption,
             media_id: row.media_id,
-            image_url: None,
+            image_url: row.image_url,
             workout_id: row.workout_id,
             saved_copy_id: row.saved_copy_id,
             like_count: row.like_count,

@@ -4,6 +4,7 @@ use uuid::Uuid;
 
 use crate::cards::types::PostContent;
 use crate::exercises::types::ExerciseSummary;
+use crate::media::url::MediaUrl;
 use crate::sessions::types::{PersonalBest, SessionExercise};
 use crate::timestamp::Timestamp;
 use crate::users::types::UserSummary;
@@ -96,8 +97,9 @@ pub struct FeedPost {
     /// The graph image, session photo or body photo.
     #[schema(required)]
     pub media_id: Option<Uuid>,
+    /// Null until the image is ready.
     #[schema(required)]
-    pub image_url: Option<String>,
+    pub image_url: Option<MediaUrl>,
     /// The workout of a workout post, or the workout that a session post links to.
     #[schema(required)]
     pub workout_id: Option<Uuid>,

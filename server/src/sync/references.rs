@@ -11,7 +11,7 @@ use super::writer::RecordWriter;
 use crate::error::{ApiError, ApiResult};
 use crate::exercises::queries::list_exercises;
 use crate::exercises::types::MeasurementType;
-use crate::media::queries::find_foreign_media_ids;
+use crate::media::queries::{find_foreign_media_ids, reject_foreign_media};
 use crate::posts::types::{Post, PostType};
 use crate::validation::reject_field;
 
@@ -99,10 +99,7 @@ impl References {
             .unwrap_or_default();
         for (field, id) in record.data().list_media_references() {
             if self.foreign_media_ids.contains(&id) && !stored_ids.contains(&id) {
-                return Err(reject_field(
-                    field,
-                    format!("must not name another user's media, got {id}"),
-                ));
+                return Err(reject_foreign_media(field, id));
             }
         }
         Ok(())

@@ -3,6 +3,7 @@ use utoipa::ToSchema;
 use uuid::Uuid;
 
 use crate::follows::types::FollowState;
+use crate::media::url::MediaUrl;
 
 /// How a user appears on a card or in a list.
 #[derive(Debug, Serialize, Deserialize, ToSchema)]
@@ -13,8 +14,9 @@ pub struct UserSummary {
     pub display_name: String,
     #[schema(required)]
     pub avatar_media_id: Option<Uuid>,
+    /// Null until the image is ready.
     #[schema(required)]
-    pub avatar_url: Option<String>,
+    pub avatar_url: Option<MediaUrl>,
     #[schema(required)]
     pub gym: Option<String>,
     pub is_trainer: bool,

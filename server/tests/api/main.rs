@@ -15,4 +15,5 @@ mod saves;
 mod support;
 mod sync;
 mod users;
+mod workers;
 mod workouts;

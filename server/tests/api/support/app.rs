@@ -9,6 +9,7 @@ use knurl_server::database::migrate_database;
 use knurl_server::events::hub::EventHub;
 use knurl_server::http::router::build_router;
 use knurl_server::http::state::AppState;
+use knurl_server::storage::{DownloadUrlSigner, ObjectStorage};
 
 use super::*;
 
@@ -18,6 +19,8 @@ pub struct TestApp {
     pub http_config: HttpConfig,
     pub issuer: FakeIssuer,
     pub server: Rc<TestServer>,
+    pub bucket: TestBucket,
+    pub smtp_server: FakeSmtpServer,
 }
 
 impl TestApp {
@@ -30,6 +33,7 @@ impl TestApp {
             .await
             .unwrap();
         let issuer = FakeIssuer::start().await;
+        let bucket = TestBucket::create().await;
         let oidc = OidcConfig {
             oidc_issuer: issuer.url.clone(),
             oidc_client_id: CLIENT_ID.to_owned(),
@@ -38,6 +42,8 @@ impl TestApp {
             pool: pool.clone(),
             event_hub: EventHub::default(),
             id_token_verifier: Arc::new(IdTokenVerifier::new(oidc).unwrap()),
+            storage: ObjectStorage::new(&bucket.config),
+            url_signer: Arc::new(DownloadUrlSigner::new(bucket.config.clone())),
         };
         let origin = HeaderValue::from_static("https://app.example");
         let config = HttpConfig {
@@ -51,6 +57,8 @@ impl TestApp {
             http_config: config,
             issuer,
             server,
+            bucket,
+            smtp_server: FakeSmtpServer::start().await,
         }
     }
 

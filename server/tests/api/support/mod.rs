@@ -1,7 +1,11 @@
 mod app;
+mod bucket;
 mod device;
 mod issuer;
+mod jobs;
+mod media;
 mod records;
+mod smtp;
 mod user;
 
 pub use axum::http::StatusCode;
@@ -10,9 +14,12 @@ pub use sqlx::PgPool;
 pub use uuid::Uuid;
 
 pub use self::app::TestApp;
+pub use self::bucket::TestBucket;
 pub use self::device::{TestDevice, build_mutation};
 pub use self::issuer::{CLIENT_ID, FakeIssuer, generate_signing_key, sign_claims};
+pub use self::media::*;
 pub use self::records::*;
+pub use self::smtp::FakeSmtpServer;
 pub use self::user::TestUser;
 
 /// Returns the value at the JSON `pointer` of each element of `array`.
