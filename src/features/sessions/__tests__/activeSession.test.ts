@@ -1,5 +1,8 @@
 import { createFakeServices, type FakeServices } from '../../../../dev/fakes/fakeServices';
+import { getSessionDate } from '../../../domain/dates';
+import { ScopedStorage } from '../../../services/scopedStorage';
 import type { UserStore } from '../../../store/userStore';
+import { clearSyncedData } from '../../../sync/clearSyncedData';
 import { saveRecord } from '../../../sync/editRecords';
 import { selectSessions } from '../../../sync/selectors';
 import { openTestStore } from '../../../testing/openTestStore';
@@ -79,6 +82,14 @@ describe('storage', () => {
     expect(await loadDraftAfterRestart(services)).toBeNull();
   });
 
+  test('sign-out keeps the active session', async () => {
+    const { services } = await startSession();
+
+    await clearSyncedData(new ScopedStorage(services.storage, services.api.account.id));
+
+    expect(await loadDraftAfterRestart(services)).toMatchObject({ title: 'Heavy Push' });
+  });
+
   test('sign-out counts the active session as unsent', async () => {
     const { store } = await startSession();
 
@@ -117,6 +128,18 @@ describe('finishing', () => {
 
     const [session] = selectSessions(store.getState());
     expect(session?.exercises.map(({ sets }) => sets.length)).toEqual([2, 4]);
+  });
+
+  test('a session started at 00:20 in UTC+5:30 is dated by that local day', async () => {
+    const startTime = new Date('2027-01-08T00:20:00+05:30');
+    jest.spyOn(startTime, 'getTimezoneOffset').mockReturnValue(-330);
+    const services = { ...createFakeServices(), getCurrentTime: () => startTime };
+    const { store } = await startSession(undefined, services);
+    await completeSets(store);
+
+    await store.dispatch(finishActiveSession(startTime));
+
+    expect(selectSessions(store.getState()).map(getSessionDate)).toEqual(['2027-01-08']);
   });
 
   test('personal bests use history that had not loaded, without the network', async () => {

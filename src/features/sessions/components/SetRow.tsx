@@ -184,5 +184,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.control,
   },
   checked: { borderColor: colors.primary, backgroundColor: colors.primary },
-  error: { paddingTop: spacing.xs, paddingLeft: spacing.xxl },
+  error: { paddingTop: spacing.xs, paddingLeft: sizes.touchTarget },
 });
