@@ -67,7 +67,7 @@ function PanelContent({ watch, onClose }: PanelContentProps): ReactElement {
       </View>
       <View style={styles.controls}>
         <AppText variant="heading">Fake watch</AppText>
-        <AppText variant="label" tone="secondary">
+        <AppText variant="caption" tone="secondary">
           Phone reachable
         </AppText>
         <Switch

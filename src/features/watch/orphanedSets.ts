@@ -1,22 +1,17 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { max, min } from 'date-fns';
+import { min } from 'date-fns';
 
-import { createDefaultTitle } from '../../domain/muscles';
 import type { AppThunk } from '../../store/types';
 import { loadHistory } from '../../sync/loadRecords';
-import { createRecordBase } from '../../sync/localRecord';
 import { selectLocalRecord } from '../../sync/selectors';
-import { selectUserId } from '../account/accountSlice';
-import { selectExercisesById } from '../exercises/catalogueSlice';
 import { draftReducer } from '../sessions/draft/draftReducer';
 import {
   createDraftFromSession,
   findLastCompletionTime,
-  listCompletedExercises,
   type SessionDraft,
 } from '../sessions/draft/sessionDraft';
 import { createDraftFromPlan } from '../sessions/draft/sessionPlan';
-import { saveSession } from '../sessions/sessionThunks';
+import { saveDraftAsSession } from '../sessions/sessionThunks';
 import type { WatchSet } from './protocol';
 import { listSetEdits } from './setEdits';
 import { selectOrphanedSets } from './watchSlice';
@@ -65,19 +60,8 @@ export function keepOrphanedSets(group: OrphanedSetGroup): AppThunk {
       );
     }
 
-    const exercisesById = selectExercisesById(getState());
-    const exercises = listCompletedExercises(draft, exercisesById);
-    await dispatch(
-      saveSession({
-        ...draft,
-        ...createRecordBase(draft.id, services.getCurrentTime()),
-        userId: selectUserId(getState()),
-        importId: null,
-        title: draft.title || createDefaultTitle(exercises, exercisesById),
-        endedAt: max([draft.startedAt, findLastCompletionTime(draft) ?? 0]).toISOString(),
-        exercises,
-      }),
-    );
+    const endTime = findLastCompletionTime(draft) ?? new Date(draft.startedAt);
+    await dispatch(saveDraftAsSession(draft, endTime));
     await dispatch(removeOrphanedSets(group));
   };
 }

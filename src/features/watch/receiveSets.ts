@@ -9,7 +9,7 @@ import { selectUserId } from '../account/accountSlice';
 import { setBatchSchema, watchSetSchema, type Acknowledgement, type SetBatch } from './protocol';
 import { snapshotRequested } from './sendSnapshots';
 import { storeWatchSet, type SetOutcome } from './storeWatchSet';
-import { selectAcknowledgements } from './watchSlice';
+import { editedSessionChanged, selectAcknowledgements } from './watchSlice';
 import { updateWatchState } from './watchStorage';
 
 /** Each paired watch and each installation of the watch app has its own queue. */
@@ -33,7 +33,10 @@ export function startSetReceiver(watch: WatchService): BackgroundTask {
     }
 
     const stopTask = dispatch(
-      startRetryingTask(processPendingMessages, isAnyOf(messageReceived, pullProgressStored)),
+      startRetryingTask(
+        processPendingMessages,
+        isAnyOf(messageReceived, pullProgressStored, editedSessionChanged),
+      ),
     );
     const removeListener = watch.onMessage((json) => {
       pendingMessages.add(json);

@@ -23,6 +23,7 @@ import { saveSession } from '../sessions/sessionThunks';
 import { addOrphanedSet } from './orphanedSets';
 import type { WatchSet } from './protocol';
 import { listSetEdits } from './setEdits';
+import { selectEditedSessionId } from './watchSlice';
 
 /** A deferred set is not acknowledged, so it stays on the watch. */
 export type SetOutcome = 'stored' | 'rejected' | 'deferred';
@@ -85,6 +86,9 @@ function storeInFinishedSession(
   watchSet: WatchSet,
 ): AppThunk<Promise<SetOutcome>> {
   return async (dispatch, getState, { services }) => {
+    // Saving the editor's copy of the session would overwrite the set.
+    if (selectEditedSessionId(getState()) === session.id) return 'deferred';
+
     const draft = createDraftFromSession(session);
     const edits = listSetEdits(draft, watchSet, services.generateId);
     if (edits === null) return 'rejected';

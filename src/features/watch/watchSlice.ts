@@ -9,20 +9,36 @@ export interface WatchState {
   orphanedSets: WatchSet[];
 }
 
-const initialState: WatchState = { acknowledgements: [], orphanedSets: [] };
+interface WatchSliceState {
+  stored: WatchState;
+  /** The finished session that is open in the editor. */
+  editedSessionId: string | null;
+}
+
+const initialState: WatchSliceState = {
+  stored: { acknowledgements: [], orphanedSets: [] },
+  editedSessionId: null,
+};
 
 export const watchSlice = createSlice({
   name: 'watch',
   initialState,
   reducers: {
-    watchStateStored: (_state, { payload }: PayloadAction<WatchState>) => payload,
+    watchStateStored(state, { payload }: PayloadAction<WatchState>) {
+      state.stored = payload;
+    },
+    editedSessionChanged(state, { payload }: PayloadAction<string | null>) {
+      state.editedSessionId = payload;
+    },
   },
   selectors: {
-    selectAcknowledgements: (state) => state.acknowledgements,
-    selectOrphanedSets: (state) => state.orphanedSets,
+    selectAcknowledgements: (state) => state.stored.acknowledgements,
+    selectOrphanedSets: (state) => state.stored.orphanedSets,
+    selectEditedSessionId: (state) => state.editedSessionId,
   },
 });
 
-export const { watchStateStored } = watchSlice.actions;
+export const { watchStateStored, editedSessionChanged } = watchSlice.actions;
 
-export const { selectAcknowledgements, selectOrphanedSets } = watchSlice.selectors;
+export const { selectAcknowledgements, selectOrphanedSets, selectEditedSessionId } =
+  watchSlice.selectors;

@@ -22,8 +22,8 @@ export function loadWatchState(): AppThunk {
 export function updateWatchState(getChanges: (state: WatchState) => Partial<WatchState>): AppThunk {
   return (dispatch, getState, { recordMutex, userStorage }) =>
     recordMutex.runExclusive(async () => {
-      const { watch } = getState();
-      const watchState = { ...watch, ...getChanges(watch) };
+      const { stored } = getState().watch;
+      const watchState = { ...stored, ...getChanges(stored) };
       await userStorage.writeValue(WATCH_STATE_KEY, watchState);
       dispatch(watchStateStored(watchState));
     });

@@ -1,0 +1,73 @@
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+
+import { createFakeServices } from '../../../../dev/fakes/fakeServices';
+import { FakeWatch } from '../../../../dev/watch/FakeWatch';
+import snapshot from '../../../../targets/watchTests/Fixtures/snapshot.json';
+import { App } from '../../../App';
+import { renderScreen } from '../../../testing/renderScreen';
+import { buildSessionPlan } from '../../../testing/sessionPlans';
+import { discardActiveSession } from '../../sessions/activeSessionStorage';
+import { startActiveSession } from '../../sessions/sessionThunks';
+import { selectOrphanedSets } from '../watchSlice';
+import { listFinishedReps } from './helpers';
+
+async function renderOffer() {
+  const watch = new FakeWatch();
+  const services = { ...createFakeServices(), watch };
+  const { store } = await renderScreen('Tabs', { screen: 'Library' }, { services });
+  await act(() => store.dispatch(startActiveSession(buildSessionPlan())));
+  watch.setReachable(false);
+  [8, 7].forEach((reps) => watch.logSet(0, { reps }));
+  await act(() => store.dispatch(discardActiveSession()));
+  await act(async () => watch.setReachable(true));
+  await screen.findByText('100 kg × 8, 7');
+  return { services, store };
+}
+
+test('Keep saves the sets of a discarded session', async () => {
+  const { store } = await renderOffer();
+
+  fireEvent.press(screen.getByRole('button', { name: 'Keep 2 sets' }));
+
+  await screen.findByText('2 sets saved to your history.');
+  expect(listFinishedReps(store)).toEqual([[8, 7]]);
+});
+
+test('the offer stays open if the save fails', async () => {
+  const { services } = await renderOffer();
+  services.storage.shouldFailWrite = () => true;
+
+  await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Keep 2 sets' })));
+
+  expect(screen.getByRole('button', { name: 'Keep 2 sets' })).toBeEnabled();
+});
+
+test('Discard deletes the sets after a confirmation', async () => {
+  const { store } = await renderOffer();
+
+  fireEvent.press(screen.getByRole('button', { name: 'Discard' }));
+  fireEvent.press(await screen.findByRole('button', { name: 'Discard 2 sets' }));
+
+  await waitFor(() => expect(selectOrphanedSets(store.getState())).toEqual([]));
+  expect(listFinishedReps(store)).toEqual([]);
+});
+
+test('closing the offer deletes nothing', async () => {
+  const { store } = await renderOffer();
+
+  fireEvent.press(screen.getByRole('button', { name: 'Close' }));
+
+  expect(screen.queryByText('Sets from your watch')).toBeNull();
+  expect(selectOrphanedSets(store.getState())).toHaveLength(2);
+});
+
+test('a signed-out phone clears the watch and leaves its queue', async () => {
+  const watch = new FakeWatch();
+  await watch.sendSnapshot(JSON.stringify(snapshot));
+  watch.logSet(0);
+
+  render(<App services={{ ...createFakeServices(), watch }} />);
+
+  await waitFor(() => expect(watch.state.user).toBeNull());
+  expect(watch.state.queue).toHaveLength(1);
+});
