@@ -1,6 +1,6 @@
 import { registerRootComponent } from 'expo';
 import type { ReactElement } from 'react';
-import { Platform } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { App } from '../src/App';
 import { readAppConfig } from '../src/services/appConfig';
@@ -30,11 +30,11 @@ const services: AppServices = {
 
 function DevApp(): ReactElement {
   return (
-    <>
+    <View style={StyleSheet.absoluteFill}>
       <App services={services} />
       {fakeWatch && <FakeWatchPanel watch={fakeWatch} />}
       <TestLoginChooser signIn={signIn} />
-    </>
+    </View>
   );
 }
 
