@@ -1,3 +1,4 @@
+import { InvalidLinkScreen } from '../features/links/screens/InvalidLinkScreen';
 import { EditProfileScreen } from '../features/profile/screens/EditProfileScreen';
 import { UserProfileScreen } from '../features/profile/screens/UserProfileScreen';
 import { RootStack } from './RootStack';
@@ -5,6 +6,7 @@ import { RootStack } from './RootStack';
 export type ProfileRoutes = {
   UserProfile: { userId: string };
   EditProfile: undefined;
+  InvalidLink: undefined;
 };
 
 export const profileScreens = (
@@ -15,5 +17,6 @@ export const profileScreens = (
       component={EditProfileScreen}
       options={{ animation: 'slide_from_bottom' }}
     />
+    <RootStack.Screen name="InvalidLink" component={InvalidLinkScreen} />
   </RootStack.Group>
 );
