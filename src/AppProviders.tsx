@@ -5,6 +5,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { PendingLinkProvider } from './navigation/PendingLink';
 import type { AppServices } from './services/AppServices';
 import { ServicesContext } from './services/ServicesContext';
 import { colors } from './theme';
@@ -20,7 +21,9 @@ export function AppProviders({ services, children }: AppProvidersProps): ReactEl
     <GestureHandlerRootView style={styles.root}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <KeyboardProvider>
-          <ServicesContext value={services}>{children}</ServicesContext>
+          <ServicesContext value={services}>
+            <PendingLinkProvider>{children}</PendingLinkProvider>
+          </ServicesContext>
         </KeyboardProvider>
       </SafeAreaProvider>
       <StatusBar style="light" />

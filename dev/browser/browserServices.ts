@@ -4,6 +4,7 @@ import { FakeKeepAwakeService } from '../fakes/FakeKeepAwakeService';
 import { FakeNotificationService } from '../fakes/FakeNotificationService';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { browserDocuments } from './browserDocuments';
+import { browserLinks } from './browserLinks';
 import { browserSharing } from './browserSharing';
 import { browserTokenStorage } from './browserTokenStorage';
 
@@ -14,6 +15,7 @@ export function createBrowserServices(): Partial<AppServices> {
     documents: browserDocuments,
     haptics: fakeHaptics,
     keepAwake: new FakeKeepAwakeService(),
+    links: browserLinks,
     notifications: new FakeNotificationService(),
     sharing: browserSharing,
     tokenStorage: browserTokenStorage,

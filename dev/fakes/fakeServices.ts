@@ -8,8 +8,10 @@ import { FakeDocumentService } from './FakeDocumentService';
 import { fakeHaptics } from './fakeHaptics';
 import { FakeKeepAwakeService } from './FakeKeepAwakeService';
 import { FakeKeyValueStorage } from './FakeKeyValueStorage';
+import { FakeLinkService } from './FakeLinkService';
 import { FakeNetworkService } from './FakeNetworkService';
 import { FakeNotificationService } from './FakeNotificationService';
+import { FakePushService } from './FakePushService';
 import { FakeSharingService } from './FakeSharingService';
 import { FakeTokenStorage } from './FakeTokenStorage';
 
@@ -18,8 +20,10 @@ export interface FakeServices extends AppServices {
   appState: FakeAppStateService;
   documents: FakeDocumentService;
   keepAwake: FakeKeepAwakeService;
+  links: FakeLinkService;
   network: FakeNetworkService;
   notifications: FakeNotificationService;
+  push: FakePushService;
   sharing: FakeSharingService;
   storage: FakeKeyValueStorage;
   tokenStorage: FakeTokenStorage;
@@ -44,8 +48,10 @@ export function createFakeServices(api: FakeApi = new FakeApi()): FakeServices {
     documents: new FakeDocumentService(),
     haptics: { ...fakeHaptics },
     keepAwake: new FakeKeepAwakeService(),
+    links: new FakeLinkService(),
     network,
     notifications: new FakeNotificationService(),
+    push: new FakePushService(),
     sharing: new FakeSharingService(),
     signIn: { requestIdToken: async () => 'fake-id-token' },
     storage: new FakeKeyValueStorage(),

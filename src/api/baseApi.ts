@@ -9,7 +9,7 @@ type QueryError = ApiError | NetworkError;
 /** The cache of other users' data. Each feature injects its own endpoints. */
 export const baseApi = createApi({
   baseQuery: fakeBaseQuery<QueryError>(),
-  tagTypes: ['Post', 'Workout', 'User'],
+  tagTypes: ['Post', 'Workout', 'User', 'Activity'],
   refetchOnFocus: true,
   refetchOnReconnect: true,
   refetchOnMountOrArgChange: true,

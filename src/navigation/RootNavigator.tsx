@@ -11,6 +11,7 @@ import { ProfileSetupScreen } from '../features/account/screens/ProfileSetupScre
 import { OrphanedSetsOffer } from '../features/watch/components/OrphanedSetsOffer';
 import { useAppSelector } from '../store/hooks';
 import { colors } from '../theme';
+import { PendingLinkOpener } from './PendingLink';
 import { postScreens } from './postRoutes';
 import { profileScreens } from './profileRoutes';
 import { progressScreens } from './progressRoutes';
@@ -53,6 +54,7 @@ export function RootNavigator({ initialState }: RootNavigatorProps): ReactElemen
         {settingsScreens}
         {workoutScreens}
       </RootStack.Navigator>
+      <PendingLinkOpener />
       <OrphanedSetsOffer />
     </NavigationContainer>
   );

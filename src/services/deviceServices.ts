@@ -11,14 +11,17 @@ import { AndroidDateTimePicker, IosDateTimePicker } from './DeviceDateTimePicker
 import { deviceDocuments } from './documents';
 import { deviceHaptics } from './haptics';
 import { deviceKeepAwake } from './keepAwake';
+import { deviceLinks } from './links';
 import { createNetworkService } from './network';
 import { createNotificationService } from './notifications';
+import { createPushService } from './push';
 import { deviceSharing } from './sharing';
 import { createOidcSignInService } from './signIn';
 import { secureTokenStorage } from './tokenStorage';
 import { createWatchService } from './watch';
 
 export function createDeviceServices(config: AppConfig): AppServices {
+  const network = createNetworkService(`${config.apiUrl}/health`);
   return {
     apiUrl: config.apiUrl,
     sendRequest: (request, signal) => fetch(request, { signal }),
@@ -29,8 +32,10 @@ export function createDeviceServices(config: AppConfig): AppServices {
     documents: deviceDocuments,
     haptics: deviceHaptics,
     keepAwake: deviceKeepAwake,
-    network: createNetworkService(`${config.apiUrl}/health`),
+    links: deviceLinks,
+    network,
     notifications: createNotificationService(),
+    push: createPushService({ apiUrl: config.apiUrl, appState: deviceAppState, network }),
     sharing: deviceSharing,
     signIn: createOidcSignInService(config.oidcIssuer, config.oidcClientId),
     storage: AsyncStorage,

@@ -13,7 +13,7 @@ const addAppListener = addListener.withTypes<RootState, AppDispatch>();
 /** Runs `effect` after each action that satisfies `predicate`. */
 export function addActionListener(
   predicate: ActionPredicate,
-  effect: () => void | Promise<void>,
+  effect: (action: UnknownAction) => void | Promise<void>,
 ): BackgroundTask {
   // The listener middleware answers this action with an unsubscribe function, which the type of
   // a thunk's dispatch does not express.

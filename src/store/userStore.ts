@@ -4,6 +4,7 @@ import { Mutex } from 'async-mutex';
 import { createApiCaller } from '../api/apiClient';
 import { baseApi } from '../api/baseApi';
 import { loadAccount, startAccountSync } from '../features/account/accountThunks';
+import { startPushMessages } from '../features/activity/pushMessages';
 import {
   type Credentials,
   getSignOutReason,
@@ -36,6 +37,7 @@ const BACKGROUND_TASKS: (() => BackgroundTask)[] = [
   startConnectivityMonitor,
   startSyncScheduler,
   startAccountSync,
+  startPushMessages,
   startCatalogueRefresh,
   startSharedContentRefresh,
   startRestAlerts,
