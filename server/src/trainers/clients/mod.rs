@@ -1,0 +1,5 @@
+//! What a trainer reads about their clients.
+
+mod queries;
+pub mod routes;
+mod types;

@@ -1,0 +1,8 @@
+mod assignment_edits;
+mod assignments;
+mod clients;
+mod feedback;
+mod fixture;
+mod hub;
+mod invites;
+mod links;
