@@ -44,6 +44,8 @@ create table workouts (
     set_count integer not null,
     muscle_groups muscle_group[] not null,
     scheduled_weekdays integer[] not null,
+    -- The last change of scheduled_weekdays. A day before it cannot have been missed.
+    schedule_updated_at timestamptz not null,
     search_vector tsvector not null,
     save_count integer not null default 0,
     -- Not foreign keys, because a copy survives its source.

@@ -28,6 +28,10 @@ create unique index trainer_links_one_active_trainer on trainer_links (client_id
 create index trainer_links_by_trainer on trainer_links (trainer_id, state, client_id);
 create index trainer_links_by_client on trainer_links (client_id);
 
+create function is_open_invite(link trainer_links) returns boolean
+language sql stable parallel safe
+return link.state = 'invited' and link.invite_expires_at > now();
+
 -- Wrong invite codes, counted here so that the hourly limit holds across replicas.
 create table failed_invite_attempts (
     id bigint primary key generated always as identity,
@@ -36,6 +40,17 @@ create table failed_invite_attempts (
 );
 
 create index failed_invite_attempts_by_user on failed_invite_attempts (user_id, attempted_at);
+
+-- The trainer's last edit of each assigned workout, by which a losing copy is recognized as theirs.
+create table assignment_edits (
+    workout_id uuid primary key references sync_records on delete cascade,
+    trainer_id uuid not null references users on delete cascade,
+    client_id uuid not null references users on delete cascade,
+    updated_at timestamptz not null
+);
+
+create index assignment_edits_by_trainer on assignment_edits (trainer_id);
+create index assignment_edits_by_client on assignment_edits (client_id);
 
 create table session_feedback (
     id uuid primary key,

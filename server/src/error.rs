@@ -7,6 +7,8 @@ use serde::Serialize;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
+use crate::limits::MAX_WRONG_INVITE_CODES_PER_HOUR;
+
 pub type ApiResult<T> = Result<T, ApiError>;
 
 #[derive(Debug, thiserror::Error)]
@@ -31,6 +33,20 @@ pub enum ApiError {
     RequestTimeout,
     #[error("handle belongs to another user")]
     HandleTaken,
+    #[error("the viewer has not turned trainer mode on")]
+    TrainerModeOff,
+    #[error("code matches no invite")]
+    InviteNotFound,
+    #[error("code has expired or was revoked")]
+    InviteExpired,
+    #[error("code has already been used")]
+    InviteUsed,
+    #[error("code was issued by the viewer")]
+    OwnInvite,
+    #[error("the viewer already has an active trainer")]
+    AlreadyHasTrainer,
+    #[error("code may be wrong at most {MAX_WRONG_INVITE_CODES_PER_HOUR} times per hour")]
+    InviteAttemptsExceeded,
     #[error("referenced record {0} does not exist")]
     MissingReference(Uuid),
     #[error("the request body must be at most {max_bytes} bytes")]
@@ -68,6 +84,13 @@ pub enum ErrorCode {
     MethodNotAllowed,
     RequestTimeout,
     HandleTaken,
+    TrainerModeOff,
+    InviteNotFound,
+    InviteExpired,
+    InviteUsed,
+    OwnInvite,
+    AlreadyHasTrainer,
+    InviteAttemptsExceeded,
     MissingReference,
     PayloadTooLarge,
     UnsupportedMediaType,
@@ -115,6 +138,15 @@ impl ApiError {
             Self::MethodNotAllowed => (Status::METHOD_NOT_ALLOWED, Code::MethodNotAllowed),
             Self::RequestTimeout => (Status::REQUEST_TIMEOUT, Code::RequestTimeout),
             Self::HandleTaken => (Status::CONFLICT, Code::HandleTaken),
+            Self::TrainerModeOff => (Status::FORBIDDEN, Code::TrainerModeOff),
+            Self::InviteNotFound => (Status::NOT_FOUND, Code::InviteNotFound),
+            Self::InviteExpired => (Status::GONE, Code::InviteExpired),
+            Self::InviteUsed => (Status::CONFLICT, Code::InviteUsed),
+            Self::OwnInvite => (Status::CONFLICT, Code::OwnInvite),
+            Self::AlreadyHasTrainer => (Status::CONFLICT, Code::AlreadyHasTrainer),
+            Self::InviteAttemptsExceeded => {
+                (Status::TOO_MANY_REQUESTS, Code::InviteAttemptsExceeded)
+            }
             Self::MissingReference(_) => (Status::CONFLICT, Code::MissingReference),
             Self::PayloadTooLarge { .. } => (Status::PAYLOAD_TOO_LARGE, Code::PayloadTooLarge),
             Self::UnsupportedMediaType => {
@@ -174,6 +206,7 @@ impl From<sqlx::Error> for ApiError {
             .and_then(|error| error.constraint())
         {
             Some("users_handle_unique") => Self::HandleTaken,
+            Some("trainer_links_one_active_trainer") => Self::AlreadyHasTrainer,
             // The referenced row was deleted after the request's visibility check.
             Some(
                 "likes_post_id_fkey"

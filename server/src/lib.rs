@@ -29,6 +29,7 @@ mod sessions;
 pub mod storage;
 mod sync;
 mod timestamp;
+mod trainers;
 mod users;
 mod validation;
 mod visibility;

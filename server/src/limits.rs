@@ -22,6 +22,12 @@ pub const SETS_PER_EXERCISE: RangeInclusive<u32> = 1..=20;
 pub const PERSONAL_BESTS_PER_SESSION: RangeInclusive<u32> = 0..=6000;
 pub const MEDIA_PER_EXERCISE: RangeInclusive<u32> = 0..=4;
 
+pub const TRAINER_BIO_LENGTH: RangeInclusive<u32> = 1..=500;
+pub const FEEDBACK_LENGTH: RangeInclusive<u32> = 1..=500;
+pub const OPEN_INVITES_PER_TRAINER: RangeInclusive<u32> = 0..=50;
+pub const CLIENTS_PER_ASSIGNMENT: RangeInclusive<u32> = 1..=200;
+pub const MAX_WRONG_INVITE_CODES_PER_HOUR: u32 = 10;
+
 pub const WEIGHT_KG: RangeInclusive<u32> = 0..=1000;
 pub const BODY_WEIGHT_KG: RangeInclusive<f64> = 0.0001..=1000.0;
 pub const REPS: RangeInclusive<u32> = 1..=100;

@@ -13,6 +13,7 @@ use crate::auth::viewer::authenticate_request;
 use crate::config::HttpConfig;
 use crate::error::ApiError;
 use crate::media::url::provide_url_signer;
+use crate::trainers::{assignments, clients, feedback, invites, links, mode};
 use crate::{
     accounts, activity, auth, blocks, comments, events, exercises, explore, feed, follows, health,
     likes, media, posts, saves, sync, users, workouts,
@@ -39,6 +40,7 @@ fn build_protected_routes() -> OpenApiRouter<AppState> {
         .routes(routes!(sync::routes::pull_records))
         .routes(routes!(sync::routes::get_record))
         .routes(routes!(sync::routes::resolve_conflict))
+        .merge(build_trainer_routes())
         .routes(routes!(workouts::routes::get_workout))
         .routes(routes!(workouts::routes::put_workout))
         .routes(routes!(saves::routes::save_workout))
@@ -72,6 +74,30 @@ fn build_protected_routes() -> OpenApiRouter<AppState> {
         .routes(routes!(follows::routes::remove_follower))
         .routes(routes!(follows::routes::follow_user))
         .routes(routes!(follows::routes::unfollow_user))
+}
+
+fn build_trainer_routes() -> OpenApiRouter<AppState> {
+    OpenApiRouter::new()
+        .routes(routes!(mode::routes::enable_trainer_mode))
+        .routes(routes!(mode::routes::disable_trainer_mode))
+        .routes(routes!(invites::routes::create_invite))
+        .routes(routes!(invites::routes::revoke_invite))
+        .routes(routes!(invites::routes::preview_invite))
+        .routes(routes!(links::routes::join_trainer))
+        .routes(routes!(links::routes::get_own_trainer))
+        .routes(routes!(links::routes::end_trainer_link))
+        .routes(routes!(clients::routes::get_trainer_hub))
+        .routes(routes!(clients::routes::get_client))
+        .routes(routes!(clients::routes::list_client_sessions))
+        .routes(routes!(clients::routes::get_client_session))
+        .routes(routes!(clients::routes::get_client_progress))
+        .routes(routes!(clients::routes::list_client_body_weights))
+        .routes(routes!(assignments::routes::assign_workout))
+        .routes(routes!(assignments::routes::edit_assignment))
+        .routes(routes!(assignments::routes::withdraw_assignment))
+        .routes(routes!(feedback::routes::list_session_feedback))
+        .routes(routes!(feedback::routes::add_session_feedback))
+        .routes(routes!(feedback::routes::delete_session_feedback))
 }
 
 pub fn build_router(state: AppState, config: &HttpConfig) -> Router {

@@ -18,6 +18,7 @@ use super::writer::RecordWriter;
 use crate::error::{ApiError, ApiResult};
 use crate::exercises::types::Exercise;
 use crate::media::queries::claim_media;
+use crate::trainers::assignments::conflicts::report_lost_edits;
 use crate::validation::reject_field;
 
 pub struct MutationOutcome {
@@ -44,6 +45,13 @@ pub async fn apply_mutations(
         })
         .collect();
     let writer = batch.flush(connection).await?;
+    if statuses
+        .iter()
+        .flatten()
+        .any(|&status| status == PushStatus::Conflict)
+    {
+        report_lost_edits(connection, owner_id).await?;
+    }
 
     let outcomes = statuses
         .into_iter()

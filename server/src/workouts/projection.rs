@@ -21,6 +21,7 @@ struct WorkoutRow<'a> {
     set_count: i32,
     muscle_groups: Vec<MuscleGroup>,
     scheduled_weekdays: &'a [i32],
+    schedule_updated_at: Timestamp,
     source_workout_id: Option<Uuid>,
     source_post_id: Option<Uuid>,
     source_author_handle: Option<&'a str>,
@@ -51,11 +52,11 @@ pub async fn project_workouts(
         insert into workouts (
             id, owner_id, title, visibility, exercise_ids, set_count, muscle_groups,
             scheduled_weekdays, source_workout_id, source_post_id, source_author_handle,
-            assigned_by_name, created_at, assigned_by_id, search_vector
+            assigned_by_name, created_at, schedule_updated_at, assigned_by_id, search_vector
         )
         select id, $1, title, visibility, exercise_ids, set_count, muscle_groups,
             scheduled_weekdays, source_workout_id, source_post_id, source_author_handle,
-            assigned_by_name, created_at,
+            assigned_by_name, created_at, schedule_updated_at,
             (select id from users where id = input.assigned_by_id),
             build_search_vector(title || ' ' || (element ->> 'exercise_names'))
         from jsonb_array_elements($2) element, jsonb_populate_record(null::workouts, element) input
@@ -66,6 +67,10 @@ pub async fn project_workouts(
             set_count = excluded.set_count,
             muscle_groups = excluded.muscle_groups,
             scheduled_weekdays = excluded.scheduled_weekdays,
+            schedule_updated_at = case workouts.scheduled_weekdays
+                when excluded.scheduled_weekdays then workouts.schedule_updated_at
+                else excluded.schedule_updated_at
+            end,
             source_author_handle = excluded.source_author_handle,
             assigned_by_name = excluded.assigned_by_name,
             search_vector = excluded.search_vector
@@ -94,6 +99,7 @@ fn build_row<'a>(workout: &'a Workout, exercises: &ExercisesById) -> WorkoutRow<
         set_count: workout.count_sets(),
         muscle_groups: workout.list_trained_muscles(exercises).primary,
         scheduled_weekdays: &workout.scheduled_weekdays,
+        schedule_updated_at: workout.updated_at,
         source_workout_id: workout.source_workout_id,
         source_post_id: workout.source_post_id,
         source_author_handle: workout.source_author_handle.as_deref(),

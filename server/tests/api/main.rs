@@ -14,6 +14,7 @@ mod posts;
 mod saves;
 mod support;
 mod sync;
+mod trainers;
 mod users;
 mod workers;
 mod workouts;

@@ -6,6 +6,7 @@ mod jobs;
 mod media;
 mod records;
 mod smtp;
+mod statements;
 mod user;
 
 pub use axum::http::StatusCode;
@@ -20,6 +21,7 @@ pub use self::issuer::{CLIENT_ID, FakeIssuer, generate_signing_key, sign_claims}
 pub use self::media::*;
 pub use self::records::*;
 pub use self::smtp::FakeSmtpServer;
+pub use self::statements::count_statements;
 pub use self::user::TestUser;
 
 /// Returns the value at the JSON `pointer` of each element of `array`.
