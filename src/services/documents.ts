@@ -12,13 +12,13 @@ export interface DocumentService {
   pickDocument(): Promise<PickedDocument | null>;
   /** Writes `text` to `fileName` in the cache directory and resolves to the file's URI. */
   writeTemporaryFile(fileName: string, text: string): Promise<string>;
-  /** Deletes every file that `writeTemporaryFile` wrote. */
+  /** Deletes the files that `writeTemporaryFile` wrote, and the copies of picked documents. */
   deleteTemporaryFiles(): Promise<void>;
 }
 
-function getTemporaryDirectory(): Directory {
-  return new Directory(Paths.cache, 'documents');
-}
+const OUTPUT_DIRECTORY_NAME = 'documents';
+/** expo-document-picker copies each picked file to this directory of the cache. */
+const PICKER_DIRECTORY_NAME = 'DocumentPicker';
 
 export const deviceDocuments: DocumentService = {
   async pickDocument() {
@@ -33,16 +33,16 @@ export const deviceDocuments: DocumentService = {
   },
 
   async writeTemporaryFile(fileName, text) {
-    const file = new File(getTemporaryDirectory(), fileName);
+    const file = new File(Paths.cache, OUTPUT_DIRECTORY_NAME, fileName);
     file.create({ intermediates: true, overwrite: true });
     file.write(text);
     return file.uri;
   },
 
   async deleteTemporaryFiles() {
-    const directory = getTemporaryDirectory();
-    if (directory.exists) {
-      directory.delete();
-    }
+    [OUTPUT_DIRECTORY_NAME, PICKER_DIRECTORY_NAME]
+      .map((name) => new Directory(Paths.cache, name))
+      .filter((directory) => directory.exists)
+      .forEach((directory) => directory.delete());
   },
 };

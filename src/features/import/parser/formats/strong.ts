@@ -1,0 +1,120 @@
+import { secondsToMilliseconds } from 'date-fns';
+
+import type { SetType } from '../../../../api/generated';
+import { normalizeName } from '../../../../domain/names';
+import { ImportRowError } from '../errors';
+import { readMeasurements } from '../measurements';
+import { unescapeLineBreaks } from '../text';
+import { parseLocalTime } from '../times';
+import type { LocalTime, SetRow } from '../types';
+import type { ColumnDefinitions, FormatRow, ImportFormat } from './ImportFormat';
+
+const COLUMNS = {
+  date: { names: ['Date', 'Datum'], type: 'date', isRequired: true },
+  title: { names: ['Workout Name', 'Workout-Name'] },
+  sessionDuration: { names: ['Duration', 'Duration (sec)', 'Workout Duration', 'Dauer'] },
+  exercise: { names: ['Exercise Name', 'Name der Übung'] },
+  setOrder: { names: ['Set Order', 'Reihenfolge festlegen'], isRequired: true },
+  weight: {
+    names: ['Weight', 'Weight (kg)', 'Weight (lb)', 'Weight (lbs)', 'kg', 'lb', 'lbs', 'Gewicht'],
+    type: 'number',
+    isRequired: true,
+  },
+  weightUnit: { names: ['Weight Unit'] },
+  reps: { names: ['Reps', 'Wiederh.'], type: 'number', isRequired: true },
+  distance: {
+    names: [
+      'Distance',
+      'Distance (meters)',
+      'Distance (km)',
+      'Distance (miles)',
+      'km',
+      'mi',
+      'Entfernung',
+    ],
+    type: 'number',
+  },
+  distanceUnit: { names: ['Distance Unit'] },
+  duration: { names: ['Seconds', 'Sekunden'], type: 'number' },
+  note: { names: ['Notes', 'Notizen'] },
+  sessionNote: { names: ['Workout Notes', 'Workout-Notizen'] },
+  rpe: { names: ['RPE'], type: 'number' },
+} as const satisfies ColumnDefinitions;
+
+type Row = FormatRow<typeof COLUMNS>;
+
+/** Strong translates this header into many languages, and keeps its order. */
+const STANDARD_HEADER = [
+  'date',
+  'workout name',
+  'duration',
+  'exercise name',
+  'set order',
+  'weight',
+  'reps',
+  'distance',
+  'seconds',
+  'notes',
+  'workout notes',
+  'rpe',
+];
+
+const SET_TYPES = new Map<string, SetType>([
+  ['w', 'warmup'],
+  ['d', 'drop'],
+  ['f', 'failure'],
+]);
+
+function translateHeader(header: readonly string[], firstRow: readonly string[]): string[] | null {
+  const names = header.map(normalizeName);
+  const [date = '', , duration = ''] = firstRow;
+  const hasStandardShape =
+    names.findLastIndex((name) => name !== '') === STANDARD_HEADER.length - 1 &&
+    names.every(
+      (name, index) => !STANDARD_HEADER.includes(name) || name === STANDARD_HEADER[index],
+    );
+  const hasStandardValues =
+    parseLocalTime(date.trim(), 'day_first') !== null && /^\s*\d+\s?\p{L}/u.test(duration);
+  const isHeader = !header.some((cell) => /\d/.test(cell));
+  return isHeader && hasStandardShape && hasStandardValues ? STANDARD_HEADER : null;
+}
+
+function readEndTime(row: Row, startTime: LocalTime): LocalTime {
+  const endTime = startTime + secondsToMilliseconds(row.readDurationSec('sessionDuration') ?? 0);
+  if (row.isInFuture(endTime)) {
+    throw new ImportRowError(row.describeCell('sessionDuration', 'ends in the future'));
+  }
+  return endTime;
+}
+
+function readRow(row: Row): SetRow | null {
+  const setOrder = row.readText('setOrder');
+  if (setOrder.toLowerCase() === 'rest timer') {
+    return null;
+  }
+  const startTime = row.readLocalTime('date');
+  return {
+    kind: 'set',
+    session: {
+      title: row.readName('title'),
+      note: unescapeLineBreaks(row.readText('sessionNote')),
+      startTime,
+      endTime: row.readOptional(() => readEndTime(row, startTime)) ?? startTime,
+    },
+    exercise: { name: row.readName('exercise') },
+    entry: { note: unescapeLineBreaks(row.readText('note')) },
+    set: {
+      ...readMeasurements(row),
+      setType: /^\d/.test(setOrder) ? 'normal' : row.readEnum('setOrder', SET_TYPES),
+      done: true,
+    },
+  };
+}
+
+export const strongFormat: ImportFormat = {
+  source: 'Strong',
+  columns: COLUMNS,
+  identifyingColumns: ['title', 'exercise'],
+  translateHeader,
+  readRow,
+};
