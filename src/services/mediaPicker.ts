@@ -62,7 +62,7 @@ export const deviceMediaPicker: MediaPickerService = {
         ? await ImagePicker.launchCameraAsync({
             ...options,
             videoMaxDuration: FILE_LIMITS.maxVideoDurationSec,
-            // At the default quality, a recording of the maximum duration exceeds the size limit.
+            // At the default quality, a recording of the maximum duration can exceed the size limit.
             videoQuality: ImagePicker.UIImagePickerControllerQualityType.VGA640x480,
           })
         : await ImagePicker.launchImageLibraryAsync({

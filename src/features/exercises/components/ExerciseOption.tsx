@@ -5,9 +5,8 @@ import type { ExerciseSummary } from '../../../api/generated';
 import { AppPressable } from '../../../components/AppPressable';
 import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
-import { MuscleThumbnail } from '../../../components/MuscleThumbnail';
-import { EQUIPMENT_LABELS, MUSCLE_GROUP_LABELS } from '../../../domain/exercises';
 import { colors, radii, sizes, spacing } from '../../../theme';
+import { ExerciseLabel, formatExerciseDetails } from './ExerciseLabel';
 
 interface ExerciseOptionProps {
   exercise: ExerciseSummary;
@@ -22,23 +21,16 @@ export const ExerciseOption = memo(function ExerciseOption({
   onPress,
 }: ExerciseOptionProps): ReactElement {
   const isSelected = selectionIndex >= 0;
-  const details = `${MUSCLE_GROUP_LABELS[exercise.muscleGroup]} · ${EQUIPMENT_LABELS[exercise.equipment]}`;
   return (
     <AppPressable
       role="checkbox"
       aria-label={exercise.name}
       aria-checked={isSelected}
-      accessibilityHint={details}
+      accessibilityHint={formatExerciseDetails(exercise)}
       onPress={() => onPress(exercise.id)}
       style={[styles.row, isSelected && styles.selectedRow]}
     >
-      <MuscleThumbnail muscleGroup={exercise.muscleGroup} />
-      <View style={styles.text}>
-        <AppText variant="bodyStrong">{exercise.name}</AppText>
-        <AppText variant="label" tone="secondary">
-          {details}
-        </AppText>
-      </View>
+      <ExerciseLabel exercise={exercise} />
       <View style={[styles.indicator, isSelected && styles.selectedIndicator]}>
         {isSelected ? (
           <AppText variant="labelStrong" tone="inverse" isTabular allowFontScaling={false}>
@@ -61,7 +53,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   selectedRow: { backgroundColor: colors.card },
-  text: { flex: 1 },
   indicator: {
     width: spacing.xxl,
     height: spacing.xxl,

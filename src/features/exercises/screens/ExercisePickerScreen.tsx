@@ -15,6 +15,7 @@ import type { RootScreenProps } from '../../../navigation/types';
 import { colors, spacing } from '../../../theme';
 import { ExerciseOption } from '../components/ExerciseOption';
 import { MuscleGroupFilter } from '../components/MuscleGroupFilter';
+import { useExerciseCreation } from '../hooks/useExerciseCreation';
 import { useExerciseSections } from '../hooks/useExerciseSections';
 import { useExerciseSelection } from '../hooks/useExerciseSelection';
 
@@ -24,6 +25,14 @@ export function ExercisePickerScreen({ route }: RootScreenProps<'ExercisePicker'
   const { selectedIds, toggleExercise, confirmSelection } = useExerciseSelection(route.params);
   const deferredQuery = useDeferredValue(query);
   const sections = useExerciseSections(deferredQuery, muscleGroup);
+  const createExercise = useExerciseCreation((exerciseId) => {
+    clearFilters();
+    toggleExercise(exerciseId);
+  });
+
+  function createFromFilters(): void {
+    createExercise({ name: query.trim(), muscleGroup });
+  }
 
   function clearFilters(): void {
     setQuery('');
@@ -35,6 +44,16 @@ export function ExercisePickerScreen({ route }: RootScreenProps<'ExercisePicker'
       <ScreenHeader
         leading="close"
         title={route.params.maxCount === 1 ? 'Choose an exercise' : 'Choose exercises'}
+        actions={
+          <Button
+            label="New"
+            aria-label="New exercise"
+            icon="add"
+            variant="secondary"
+            size="medium"
+            onPress={createFromFilters}
+          />
+        }
       />
       <View style={styles.filters}>
         <SearchField
@@ -70,9 +89,16 @@ export function ExercisePickerScreen({ route }: RootScreenProps<'ExercisePicker'
           <EmptyState
             illustration="search"
             title="No exercises found"
-            message="Try a shorter name or another muscle."
-            action={{ label: 'Show all exercises', onPress: clearFilters }}
-          />
+            message="Try a shorter name or another muscle, or add it yourself."
+            action={{ label: 'Create this exercise', onPress: createFromFilters }}
+          >
+            <Button
+              label="Show all exercises"
+              variant="plain"
+              size="small"
+              onPress={clearFilters}
+            />
+          </EmptyState>
         }
       />
       {selectedIds.length > 0 && (

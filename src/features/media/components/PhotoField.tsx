@@ -4,34 +4,28 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { FieldMessage } from '../../../components/FieldMessage';
 import { radii, spacing } from '../../../theme';
-import { useMediaPicker } from '../hooks/useMediaPicker';
+import { type PhotoValueProps, usePhotoMenu } from '../hooks/usePhotoMenu';
 import { AddMediaCard } from './AddMediaCard';
 import { MediaImage } from './MediaImage';
-import { RemoveMediaButton } from './RemoveMediaButton';
 import { UploadOverlay } from './UploadOverlay';
 
-interface PhotoFieldProps {
-  mediaId: string | null;
-  onChange: (mediaId: string | null) => void;
+interface PhotoFieldProps extends PhotoValueProps {
   hint?: string;
-  /** The width of the preview divided by its height. */
-  aspectRatio?: number;
+  /** Width divided by height. Omit it on a screen that shows the photo elsewhere. */
+  previewAspectRatio?: number;
 }
 
-/** A form field for one optional photo. Its value is a media id. */
+/** A form field for one optional photo. */
 export function PhotoField({
   mediaId,
   onChange,
   hint,
-  aspectRatio = 1,
+  previewAspectRatio: aspectRatio,
 }: PhotoFieldProps): ReactElement {
-  const { openPicker, isPicking } = useMediaPicker({
-    title: mediaId === null ? 'Add a photo' : 'Change photo',
-    onPicked: ([pickedId]) => onChange(pickedId),
-  });
+  const { label, openPicker, isPicking } = usePhotoMenu({ mediaId, onChange });
 
-  if (mediaId === null) {
-    return <AddMediaCard label="Add a photo" hint={hint} isBusy={isPicking} onPress={openPicker} />;
+  if (mediaId === null || aspectRatio === undefined) {
+    return <AddMediaCard label={label} hint={hint} isBusy={isPicking} onPress={openPicker} />;
   }
   return (
     <View style={styles.field}>
@@ -39,14 +33,13 @@ export function PhotoField({
         <UploadOverlay mediaId={mediaId} />
         <Button
           label="Change"
-          aria-label="Change photo"
+          aria-label={label}
           size="small"
           icon="camera-outline"
           isLoading={isPicking}
           onPress={openPicker}
           style={styles.changeButton}
         />
-        <RemoveMediaButton label="Remove photo" onPress={() => onChange(null)} />
       </MediaImage>
       <FieldMessage hint={hint} />
     </View>
@@ -56,5 +49,5 @@ export function PhotoField({
 const styles = StyleSheet.create({
   field: { gap: spacing.sm },
   preview: { borderRadius: radii.card },
-  changeButton: { position: 'absolute', top: spacing.xs, left: spacing.sm },
+  changeButton: { position: 'absolute', top: spacing.sm, right: spacing.md },
 });

@@ -16,7 +16,7 @@ const CHOICES: { kind: MediaKind; source: PickerSource; label: string; icon: Ico
   { kind: 'video', source: 'camera', label: 'Record a video', icon: 'videocam-outline' },
 ];
 
-interface MediaPickerOptions {
+export interface MediaPickerOptions {
   /** The title of the menu. */
   title: string;
   kinds?: readonly MediaKind[];
@@ -30,7 +30,7 @@ interface MediaPickerOptions {
   onPicked: (mediaIds: [string, ...string[]]) => void;
 }
 
-interface MediaPicker {
+export interface MediaPicker {
   /** Opens a menu with the gallery and the camera. A denial or a rejected file shows a toast. */
   openPicker: () => void;
   /** True while the system picker is open or its files are being prepared. */

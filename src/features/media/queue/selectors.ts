@@ -5,7 +5,7 @@ import type { MediaFilePath } from '../../../services/mediaFiles';
 import type { RootState } from '../../../store/types';
 import type { LocalRecord } from '../../../sync/localRecord';
 import { selectOpenConflicts } from '../../../sync/selectors';
-import { selectHistoryStatus, selectIsAwaitingFirstPull } from '../../../sync/syncSlice';
+import { selectHasAllRecords } from '../../../sync/syncSlice';
 import { selectAccount, selectUserId } from '../../account/accountSlice';
 import type { Upload } from './upload';
 
@@ -39,7 +39,7 @@ export const selectUploads = createSelector(
       .flatMap((id) => uploadsById[id] ?? []),
 );
 
-export const selectRecordsWithMedia = createSelector(
+const selectRecordsWithMedia = createSelector(
   [
     (state: RootState) => state.records.exercise,
     (state: RootState) => state.records.body_entry,
@@ -51,6 +51,10 @@ export const selectRecordsWithMedia = createSelector(
       .filter((record) => listMediaIds(record).length > 0),
 );
 
+export function selectRecordUsingMedia(state: RootState, mediaId: string): LocalRecord | undefined {
+  return selectRecordsWithMedia(state).find((record) => listMediaIds(record).includes(mediaId));
+}
+
 /** The media that the server's copy of a record, of a conflict or of the account uses. */
 export const selectAcknowledgedMediaIds = createSelector(
   [selectRecordsWithMedia, selectOpenConflicts, selectAccount],
@@ -61,10 +65,6 @@ export const selectAcknowledgedMediaIds = createSelector(
       ...(avatarMediaId === null ? [] : [avatarMediaId]),
     ]),
 );
-
-function selectHasAllRecords(state: RootState): boolean {
-  return selectHistoryStatus(state) === 'loaded' && !selectIsAwaitingFirstPull(state);
-}
 
 /** The uploads that something saved uses, or may use through a record that is not in memory yet. */
 export const selectUnsentUploads = createSelector(
