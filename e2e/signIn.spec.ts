@@ -1,3 +1,4 @@
+import { listStoredKeys } from './support/deviceStorage';
 import { createUniqueName, expect, test } from './support/fixtures';
 import { completeProfileSetup, signInWithLogin } from './support/signIn';
 
@@ -29,10 +30,11 @@ test('signing out leaves no data on the device', async ({ createUser, openDevice
   const page = await openDevice(await createUser());
   await page.getByRole('tab', { name: 'Profile' }).tap();
   await page.getByRole('button', { name: 'Settings' }).tap();
+  expect(await listStoredKeys(page)).toContain('device/userId');
 
   await page.getByRole('button', { name: 'Sign out' }).tap();
   await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).tap();
 
   await expect(page.getByRole('button', { name: 'Sign in' })).toBeVisible();
-  expect(await page.evaluate(() => Object.keys(localStorage))).toEqual([]);
+  expect(await listStoredKeys(page)).toEqual([]);
 });

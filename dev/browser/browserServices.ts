@@ -6,6 +6,7 @@ import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { browserDocuments } from './browserDocuments';
 import { browserLinks } from './browserLinks';
 import { browserSharing } from './browserSharing';
+import { browserStorage } from './browserStorage';
 import { browserTokenStorage } from './browserTokenStorage';
 
 /** Returns stand-ins for the device services that a browser lacks. */
@@ -18,6 +19,7 @@ export function createBrowserServices(): Partial<AppServices> {
     links: browserLinks,
     notifications: new FakeNotificationService(),
     sharing: browserSharing,
+    storage: browserStorage,
     tokenStorage: browserTokenStorage,
   };
 }

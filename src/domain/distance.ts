@@ -5,7 +5,7 @@ import { formatCount, roundToDecimals } from './numbers';
 
 type DistanceUnit = 'km' | 'mi';
 
-const METERS_PER_UNIT: Record<DistanceUnit, number> = { km: 1000, mi: 1609.344 };
+export const METERS_PER_UNIT: Record<DistanceUnit, number> = { km: 1000, mi: 1609.344 };
 
 /** The distance unit follows the user's weight unit. */
 export function getDistanceUnit(unit: WeightUnit): DistanceUnit {

@@ -11,6 +11,7 @@ import { ProfileSetupScreen } from '../features/account/screens/ProfileSetupScre
 import { OrphanedSetsOffer } from '../features/watch/components/OrphanedSetsOffer';
 import { useAppSelector } from '../store/hooks';
 import { colors } from '../theme';
+import { dataScreens } from './dataRoutes';
 import { PendingLinkOpener } from './PendingLink';
 import { postScreens } from './postRoutes';
 import { profileScreens } from './profileRoutes';
@@ -47,6 +48,7 @@ export function RootNavigator({ initialState }: RootNavigatorProps): ReactElemen
     <NavigationContainer theme={NAVIGATION_THEME} initialState={initialState}>
       <RootStack.Navigator screenOptions={{ headerShown: false }}>
         <RootStack.Screen name="Tabs" component={TabNavigator} />
+        {dataScreens}
         {postScreens}
         {profileScreens}
         {progressScreens}

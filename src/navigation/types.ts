@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { DataRoutes } from './dataRoutes';
 import type { PostRoutes } from './postRoutes';
 import type { ProfileRoutes } from './profileRoutes';
 import type { ProgressRoutes } from './progressRoutes';
@@ -17,6 +18,7 @@ export type TabRoutes = {
 };
 
 export type RootRoutes = { Tabs: NavigatorScreenParams<TabRoutes> | undefined } & PostRoutes &
+  DataRoutes &
   ProfileRoutes &
   ProgressRoutes &
   SessionRoutes &

@@ -59,6 +59,13 @@ export const selectSessions = createSelector(
     ),
 );
 
+/** Newest first. Incomplete until `selectHistoryStatus` is `loaded`. */
+export const selectBodyEntries = createSelector(
+  [(state: RootState) => state.records.body_entry],
+  (table) =>
+    listLiveData(table).sort((first, second) => compareTimestamps(second.date, first.date)),
+);
+
 /** The pending and failed records, in creation order. */
 export const selectUnsentRecords = createSelector([(state: RootState) => state.records], (tables) =>
   Object.values(tables)

@@ -68,6 +68,7 @@ export async function clearCredentials(
   }
   await services.tokenStorage.deleteToken();
   await clearSyncedData(userStorage);
+  await services.documents.deleteTemporaryFiles();
   await deviceStorage.removeValues([USER_ID_KEY]);
 }
 

@@ -53,9 +53,9 @@ export function saveSession(
       selectExerciseHistory(state),
       selectExercisesById(state),
     );
-    await dispatch(
-      saveRecord({ kind: 'session', data: { ...session, personalBests } }, baseVersion),
-    );
+    // An edited session leaves its import, so that undoing the import keeps it.
+    const data = { ...session, personalBests, importId: null };
+    await dispatch(saveRecord({ kind: 'session', data }, baseVersion));
   };
 }
 

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Session } from '../../../api/generated';
+import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { Screen } from '../../../components/Screen';
 import { SegmentedControl } from '../../../components/SegmentedControl';
@@ -104,7 +105,15 @@ function NoSessionsState({ section }: { section: Section }): ReactElement {
         label: 'Choose a workout',
         onPress: () => navigation.navigate('Tabs', { screen: 'Library' }),
       }}
-    />
+    >
+      <Button
+        label="Import from another app"
+        icon="download-outline"
+        variant="plain"
+        size="medium"
+        onPress={() => navigation.navigate('Import')}
+      />
+    </EmptyState>
   );
 }
 

@@ -4,6 +4,8 @@ import { FormScrollView } from '../../../components/FormScrollView';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { SettingsCard } from '../../../components/SettingsCard';
+import { ExportRow } from '../../export/components/ExportRow';
+import { ImportRow } from '../../import/components/ImportRow';
 import { SyncStatusRow } from '../../syncStatus/components/SyncStatusRow';
 import { DefaultRestRow } from '../components/DefaultRestRow';
 import { SignOutRow } from '../components/SignOutRow';
@@ -20,6 +22,8 @@ export function SettingsScreen(): ReactElement {
         </SettingsCard>
         <SettingsCard title="Your data">
           <SyncStatusRow />
+          <ImportRow />
+          <ExportRow />
         </SettingsCard>
         <SettingsCard title="Account">
           <SignOutRow />
