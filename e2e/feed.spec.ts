@@ -1,8 +1,7 @@
-import type { Locator, Page } from '@playwright/test';
-
 import { pushRecords, requireSuccess } from '../dev/stack/apiUser';
 import type { FeedPost } from '../src/api/generated';
 import { buildPost, buildSession, buildWorkout } from '../src/testing/recordBuilders';
+import { getPostCard } from './support/actions';
 import { createUniqueName, expect, test, type TestUser } from './support/fixtures';
 
 async function postPublicWorkout(author: TestUser): Promise<string> {
@@ -16,10 +15,6 @@ async function postPublicWorkout(author: TestUser): Promise<string> {
 
 async function fetchFeedPosts(viewer: TestUser): Promise<FeedPost[]> {
   return (await requireSuccess(viewer.api.GET('/feed'))).posts;
-}
-
-function getPostCard(page: Page, title: string): Locator {
-  return page.getByRole('article').filter({ hasText: title });
 }
 
 test('check 5: a followed user’s workout, saved from Feed, is in Library with a source link', async ({

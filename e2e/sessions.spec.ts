@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import { pushRecords, requireSuccess } from '../dev/stack/apiUser';
 import type { Session, WorkoutItem } from '../src/api/generated';
 import { buildWorkout, buildWorkoutItem, getCatalogueId } from '../src/testing/recordBuilders';
+import { logBenchPressSet, tapButton } from './support/actions';
 import { test as base, expect, type TestUser } from './support/fixtures';
 import { startTapCounter } from './support/tapCounter';
 import { dragByTouch, swipeLeft } from './support/touch';
@@ -33,16 +34,6 @@ function buildItems(exerciseNames: string[], targetSets: number): WorkoutItem[] 
       targetWeightKg: 60,
     }),
   );
-}
-
-function tapButton(page: Page, name: string): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).tap();
-}
-
-async function logBenchPressSet(page: Page, weight: string, reps: string): Promise<void> {
-  await page.getByLabel('Bench Press set 1 weight').fill(weight);
-  await page.getByLabel('Bench Press set 1 reps').fill(reps);
-  await page.getByLabel('Bench Press set 1 done').tap();
 }
 
 async function listServerSessions(user: TestUser): Promise<Session[]> {

@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import { pushRecords, requireSuccess, type ApiUser } from '../dev/stack/apiUser';
 import type { Workout } from '../src/api/generated';
 import { buildWorkout, getCatalogueId } from '../src/testing/recordBuilders';
+import { draftWorkout, tapButton } from './support/actions';
 import { createUniqueName, expect, test } from './support/fixtures';
 import { startTapCounter } from './support/tapCounter';
 import { dragByTouch, swipeLeft } from './support/touch';
@@ -14,21 +15,8 @@ async function listWorkouts(user: ApiUser): Promise<Workout[]> {
   return records.flatMap(({ record }) => (record.kind === 'workout' ? [record.data] : []));
 }
 
-async function tapButton(page: Page, name: string): Promise<void> {
-  await page.getByRole('button', { name, exact: true }).tap();
-}
-
 async function openLibrary(page: Page): Promise<void> {
   await page.getByRole('tab', { name: 'Library' }).tap();
-}
-
-async function draftWorkout(page: Page, exerciseNames: string[]): Promise<void> {
-  await tapButton(page, 'Create a workout');
-  await tapButton(page, 'Add exercises');
-  for (const name of exerciseNames) {
-    await page.getByRole('checkbox', { name, exact: true }).tap();
-  }
-  await tapButton(page, `Add ${exerciseNames.length} exercises`);
 }
 
 test('check 2: dragging the third exercise to the top saves positions 0 to 2 in the new order', async ({

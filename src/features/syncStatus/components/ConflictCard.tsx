@@ -70,7 +70,7 @@ export function ConflictCard({ conflict }: ConflictCardProps): ReactElement {
         </>
       }
     >
-      <AppText variant="label">This was changed in two places. Choose the version to keep.</AppText>
+      <AppText variant="label">Choose the version to keep.</AppText>
       {current && <RecordVersion label="Current version" record={current} />}
       <RecordVersion label="Other version" record={conflict.record} />
     </RecordCard>
