@@ -4,6 +4,8 @@ import type { FeedPost, FeedScope } from '../../api/generated';
 import { CACHE_KEY_PREFIX, type ScopedStorage } from '../../services/scopedStorage';
 import { feedPostSchema } from './feedPostSchema';
 
+export const FEED_SCOPES: readonly FeedScope[] = ['following', 'latest'];
+
 function getCacheKey(scope: FeedScope): string {
   return `${CACHE_KEY_PREFIX}feed/${scope}`;
 }
@@ -31,5 +33,19 @@ export async function writeCachedPosts(
     await userStorage.writeValue(getCacheKey(scope), posts);
   } catch (error) {
     console.warn(`Writing the cached feed for scope ${scope} failed`, error);
+  }
+}
+
+/** Rewrites the stored page of each scope, unless `transformPosts` returns its argument. */
+export async function updateCachedPosts(
+  userStorage: ScopedStorage,
+  transformPosts: (posts: FeedPost[]) => FeedPost[],
+): Promise<void> {
+  for (const scope of FEED_SCOPES) {
+    const posts = await readCachedPosts(userStorage, scope);
+    const updatedPosts = posts && transformPosts(posts);
+    if (updatedPosts && updatedPosts !== posts) {
+      await writeCachedPosts(userStorage, scope, updatedPosts);
+    }
   }
 }

@@ -105,7 +105,7 @@ function getEffectiveVisibility(post: Post, workout: Workout | undefined): Post[
   return workout && hasWorkoutVisibility ? workout.visibility : post.visibility;
 }
 
-function buildAuthor(account: Account): UserSummary {
+export function buildAuthor(account: Account): UserSummary {
   const { id, handle, displayName, avatarMediaId, avatarUrl, gym, isTrainer } = account;
   return { id, handle: handle ?? '', displayName, avatarMediaId, avatarUrl, gym, isTrainer };
 }

@@ -50,3 +50,7 @@ export function selectCanSavePost(state: RootState, { author, content }: FeedPos
   const hasExercises = content.type === 'workout' || content.type === 'session';
   return hasExercises && author.id !== selectUserId(state);
 }
+
+export function selectIsPostUnsent(state: RootState, postId: string): boolean {
+  return selectUnsentPostIds(state).includes(postId);
+}

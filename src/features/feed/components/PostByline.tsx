@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { FeedPost } from '../../../api/generated';
 import { AppText } from '../../../components/AppText';
-import { Avatar } from '../../../components/Avatar';
+import { UserAvatar } from '../../../components/UserAvatar';
 import { formatRelativeTime } from '../../../domain/dates';
 import { useServices } from '../../../services/ServicesContext';
 import { sizes, spacing } from '../../../theme';
@@ -15,7 +15,7 @@ interface PostBylineProps {
 }
 
 export function PostByline({ post }: PostBylineProps): ReactElement {
-  const { displayName, avatarUrl, avatarMediaId, gym } = post.author;
+  const { displayName, gym } = post.author;
   const { getCurrentTime } = useServices();
   const [now, setNow] = useState(getCurrentTime);
   useEffect(() => {
@@ -29,10 +29,7 @@ export function PostByline({ post }: PostBylineProps): ReactElement {
   ];
   return (
     <View style={styles.row}>
-      <Avatar
-        name={displayName}
-        source={avatarUrl && avatarMediaId ? { uri: avatarUrl, cacheKey: avatarMediaId } : null}
-      />
+      <UserAvatar user={post.author} />
       <View style={styles.text}>
         <AppText variant="bodyStrong" numberOfLines={1}>
           {displayName}

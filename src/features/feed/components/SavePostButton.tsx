@@ -1,16 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ComponentProps, ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import type { FeedPost } from '../../../api/generated';
 import { Button } from '../../../components/Button';
 import { useToast } from '../../../components/OverlayProvider';
 import { useWorkoutCopy } from '../../workouts/hooks/useWorkoutCopy';
 
-interface SavePostButtonProps extends Pick<ComponentProps<typeof Button>, 'size' | 'style'> {
+interface SavePostButtonProps {
   post: FeedPost;
 }
 
-export function SavePostButton({ post, ...buttonProps }: SavePostButtonProps): ReactElement {
+export function SavePostButton({ post }: SavePostButtonProps): ReactElement {
   const { id: postId, workoutId, savedCopyId } = post;
   const navigation = useNavigation();
   const showToast = useToast();
@@ -36,10 +36,10 @@ export function SavePostButton({ post, ...buttonProps }: SavePostButtonProps): R
         label="Saved"
         icon="bookmark"
         variant="secondary"
-        {...buttonProps}
+        size="small"
         onPress={showLibraryLink}
       />
     );
   }
-  return <Button label="Save" icon="bookmark-outline" {...buttonProps} onPress={saveCopy} />;
+  return <Button label="Save" icon="bookmark-outline" size="small" onPress={saveCopy} />;
 }

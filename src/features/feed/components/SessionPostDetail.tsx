@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { PostDetail, SessionContent } from '../../../api/generated';
@@ -16,9 +16,15 @@ import { PostImage } from './PostImage';
 interface SessionPostDetailProps {
   detail: PostDetail;
   content: SessionContent;
+  /** Shown below the totals, so that a long list of sets does not hide it. */
+  reactions: ReactNode;
 }
 
-export function SessionPostDetail({ detail, content }: SessionPostDetailProps): ReactElement {
+export function SessionPostDetail({
+  detail,
+  content,
+  reactions,
+}: SessionPostDetailProps): ReactElement {
   const { post, exercises, personalBests, sessionExercises } = detail;
   const unit = useAppSelector(selectWeightUnit);
   const exercisesById = new Map(exercises.map((exercise) => [exercise.id, exercise]));
@@ -31,7 +37,7 @@ export function SessionPostDetail({ detail, content }: SessionPostDetailProps): 
         {post.caption ? <AppText>{post.caption}</AppText> : null}
         <PostImage post={post} />
         <SessionStats totals={content} unit={unit} />
-        <MuscleBreakdown exercises={sessionExercises} exercisesById={exercisesById} />
+        {reactions}
       </View>
       {personalBests.length > 0 && (
         <View style={styles.section}>
@@ -45,6 +51,7 @@ export function SessionPostDetail({ detail, content }: SessionPostDetailProps): 
       )}
       <View style={styles.section}>
         <SectionHeader title="Exercises" />
+        <MuscleBreakdown exercises={sessionExercises} exercisesById={exercisesById} />
         <SessionExerciseList
           exercises={sessionExercises}
           exercisesById={exercisesById}

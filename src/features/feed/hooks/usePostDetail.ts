@@ -3,9 +3,9 @@ import type { PostDetail } from '../../../api/generated';
 import { useAppSelector } from '../../../store/hooks';
 import { useGetPostQuery } from '../feedEndpoints';
 import { isPostHidden } from '../localPosts';
-import { selectLocalPostDetail, selectUnsentPostIds } from '../selectors';
+import { selectIsPostUnsent, selectLocalPostDetail } from '../selectors';
 
-type PostDetailState =
+export type PostDetailState =
   | { status: 'loading' }
   | { status: 'hidden' }
   | { status: 'failed'; error: unknown; retryRequest: () => void }
@@ -13,7 +13,7 @@ type PostDetailState =
 
 /** The viewer's own posts fall back to local records, so they open offline and while queued. */
 export function usePostDetail(postId: string): PostDetailState {
-  const isUnsent = useAppSelector((state) => selectUnsentPostIds(state).includes(postId));
+  const isUnsent = useAppSelector((state) => selectIsPostUnsent(state, postId));
   const { currentData, error, isError, refetch } = useGetPostQuery(postId, { skip: isUnsent });
   const detail = useAppSelector((state) => currentData ?? selectLocalPostDetail(state, postId));
   const isHidden = useAppSelector(

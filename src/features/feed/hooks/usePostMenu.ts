@@ -6,10 +6,13 @@ import type { MenuAction } from '../../../components/overlays/OverlayContext';
 import { useAsyncAction } from '../../../components/useAsyncAction';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { selectUserId } from '../../account/accountSlice';
+import { useShareLinkAction } from '../../links/hooks/useShareLinkAction';
+import { useSafetyActions } from '../../safety/hooks/useSafetyActions';
 import { deletePost } from '../postThunks';
+import { selectIsPostUnsent } from '../selectors';
 
-/** Returns a function that opens the menu of `post`. */
-export function usePostMenu(post: FeedPost, onDeleted?: () => void): () => void {
+/** Returns a function that opens the menu of `post`. `onRemoved` follows a deletion or a block. */
+export function usePostMenu(post: FeedPost, onRemoved?: () => void): () => void {
   const { author, workoutId } = post;
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
@@ -17,6 +20,13 @@ export function usePostMenu(post: FeedPost, onDeleted?: () => void): () => void 
   const requestConfirmation = useConfirmation();
   const showToast = useToast();
   const viewerId = useAppSelector(selectUserId);
+  const isUnsent = useAppSelector((state) => selectIsPostUnsent(state, post.id));
+  const title = `Post by ${author.displayName}`;
+  const shareLink = useShareLinkAction({ type: 'post', id: post.id }, title);
+  const safetyActions = useSafetyActions(
+    { target: 'post', targetId: post.id, user: author },
+    onRemoved,
+  );
 
   const [confirmDeletion] = useAsyncAction(async () => {
     const isConfirmed = await requestConfirmation({
@@ -28,12 +38,12 @@ export function usePostMenu(post: FeedPost, onDeleted?: () => void): () => void 
     if (isConfirmed) {
       await dispatch(deletePost(post.id));
       showToast({ message: 'Post deleted' });
-      onDeleted?.();
+      onRemoved?.();
     }
   });
 
   return function showPostMenu(): void {
-    const actions: MenuAction[] = [];
+    const actions: MenuAction[] = isUnsent ? [] : [shareLink];
     if (workoutId !== null) {
       actions.push({
         label: 'View workout',
@@ -55,7 +65,7 @@ export function usePostMenu(post: FeedPost, onDeleted?: () => void): () => void 
         onPress: () => navigation.navigate('UserProfile', { userId: author.id }),
       });
     }
-    showActionMenu({ title: `Post by ${author.displayName}`, actions });
+    showActionMenu({ title, actions: [...actions, ...safetyActions] });
   };
 }
 

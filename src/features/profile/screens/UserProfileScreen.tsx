@@ -5,6 +5,7 @@ import { ScreenHeader } from '../../../components/ScreenHeader';
 import type { RootScreenProps } from '../../../navigation/types';
 import { useAppSelector } from '../../../store/hooks';
 import { selectUserId } from '../../account/accountSlice';
+import { ProfileMenuButton } from '../../safety/components/ProfileMenuButton';
 import { OtherUserProfile } from '../components/OtherUserProfile';
 import { OwnProfile } from '../components/OwnProfile';
 
@@ -13,7 +14,7 @@ export function UserProfileScreen({ route }: RootScreenProps<'UserProfile'>): Re
   const viewerId = useAppSelector(selectUserId);
   return (
     <Screen glow="accent">
-      <ScreenHeader />
+      <ScreenHeader actions={<ProfileMenuButton userId={userId} />} />
       {userId === viewerId ? <OwnProfile /> : <OtherUserProfile userId={userId} />}
     </Screen>
   );

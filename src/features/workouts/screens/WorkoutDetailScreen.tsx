@@ -7,15 +7,22 @@ import { OwnWorkoutDetail } from '../components/detail/OwnWorkoutDetail';
 import { SharedWorkoutDetail } from '../components/detail/SharedWorkoutDetail';
 import { WorkoutUnavailable } from '../components/WorkoutUnavailable';
 
-export function WorkoutDetailScreen({ route }: RootScreenProps<'WorkoutDetail'>): ReactElement {
-  const { workoutId } = route.params;
+export function WorkoutDetailScreen({
+  navigation,
+  route,
+}: RootScreenProps<'WorkoutDetail'>): ReactElement {
+  const { workoutId, isComparing = false } = route.params;
   const workout = useAppSelector((state) => selectLocalRecord(state, 'workout', workoutId)?.data);
+  const compareProps = {
+    isComparing,
+    onToggleCompare: () => navigation.setParams({ isComparing: !isComparing }),
+  };
 
   if (workout === undefined) {
-    return <SharedWorkoutDetail key={workoutId} workoutId={workoutId} />;
+    return <SharedWorkoutDetail key={workoutId} workoutId={workoutId} {...compareProps} />;
   }
   if (workout.deleted) {
     return <WorkoutUnavailable />;
   }
-  return <OwnWorkoutDetail workout={workout} />;
+  return <OwnWorkoutDetail workout={workout} {...compareProps} />;
 }

@@ -15,7 +15,9 @@ import { formatWeekdays } from '../../../../domain/workoutText';
 import { useAppSelector } from '../../../../store/hooks';
 import { selectSessions } from '../../../../sync/selectors';
 import { selectHistoryStatus } from '../../../../sync/syncSlice';
+import { CompareToggle, type CompareToggleProps } from '../../../compare/components/CompareToggle';
 import { selectExercisesById } from '../../../exercises/catalogueSlice';
+import { useShareLinkAction } from '../../../links/hooks/useShareLinkAction';
 import { useStartSession } from '../../../sessions/hooks/useStartSession';
 import { RecordSyncLabel } from '../../../syncStatus/components/RecordSyncLabel';
 import { useManualSync } from '../../../syncStatus/hooks/useManualSync';
@@ -24,11 +26,14 @@ import { LOCKED_VISIBILITY_EXPLANATION, VISIBILITY_OPTIONS } from '../../visibil
 import { SourceLink } from './SourceLink';
 import { WorkoutOverview } from './WorkoutOverview';
 
-interface OwnWorkoutDetailProps {
+interface OwnWorkoutDetailProps extends CompareToggleProps {
   workout: Workout;
 }
 
-export function OwnWorkoutDetail({ workout }: OwnWorkoutDetailProps): ReactElement {
+export function OwnWorkoutDetail({
+  workout,
+  ...compareProps
+}: OwnWorkoutDetailProps): ReactElement {
   const navigation = useNavigation();
   const showActionMenu = useActionMenu();
   const exercisesById = useAppSelector(selectExercisesById);
@@ -37,13 +42,15 @@ export function OwnWorkoutDetail({ workout }: OwnWorkoutDetailProps): ReactEleme
   const { startWorkout } = useStartSession();
   const { startSync, isSyncing } = useManualSync();
   const { edit, share, duplicate, remove } = useWorkoutActions(workout, () => navigation.goBack());
+  const shareLink = useShareLinkAction({ type: 'workout', id: workout.id }, workout.title);
   const sessionCount = sessions.filter(({ workoutId }) => workoutId === workout.id).length;
 
   function showOptions(): void {
+    const actions = [workout.visibility === 'private' ? null : shareLink, duplicate, remove];
     showActionMenu({
       title: workout.title,
       message: workout.visibilityLocked ? LOCKED_VISIBILITY_EXPLANATION : undefined,
-      actions: [duplicate, remove].filter((action) => action !== null),
+      actions: actions.filter((action) => action !== null),
     });
   }
 
@@ -65,23 +72,20 @@ export function OwnWorkoutDetail({ workout }: OwnWorkoutDetailProps): ReactEleme
           label: sessionCount === 1 ? 'Session' : 'Sessions',
           value: historyStatus === 'loaded' ? formatCount(sessionCount) : '–',
         }}
+        isComparing={compareProps.isComparing}
         isRefreshing={isSyncing}
         onRefresh={startSync}
       />
       <ScreenFooter direction="row">
         <Button {...edit} variant="secondary" style={styles.editButton} />
-        <Button
-          label="Start"
-          icon="play"
-          onPress={() => startWorkout(workout)}
-          style={styles.startButton}
-        />
+        <CompareToggle {...compareProps} />
+        <Button label="Start" onPress={() => startWorkout(workout)} style={styles.startButton} />
       </ScreenFooter>
     </Screen>
   );
 }
 
-function WorkoutLabels({ workout }: OwnWorkoutDetailProps): ReactElement {
+function WorkoutLabels({ workout }: { workout: Workout }): ReactElement {
   const { id, assignedByName, scheduledWeekdays } = workout;
   const visibility = VISIBILITY_OPTIONS[workout.visibility];
   return (

@@ -10,6 +10,7 @@ import { AppText } from '../../../../components/AppText';
 import { Avatar } from '../../../../components/Avatar';
 import { Button } from '../../../../components/Button';
 import { ErrorState } from '../../../../components/ErrorState';
+import { IconButton } from '../../../../components/IconButton';
 import { OfflineBanner } from '../../../../components/OfflineBanner';
 import { Screen } from '../../../../components/Screen';
 import { ScreenFooter } from '../../../../components/ScreenFooter';
@@ -18,18 +19,28 @@ import { DetailSkeleton } from '../../../../components/Skeleton';
 import { useAsyncAction } from '../../../../components/useAsyncAction';
 import { formatCount } from '../../../../domain/numbers';
 import { sizes, spacing } from '../../../../theme';
+import { CompareToggle, type CompareToggleProps } from '../../../compare/components/CompareToggle';
+import { useShareLinkAction } from '../../../links/hooks/useShareLinkAction';
+import { SafetyMenuButton } from '../../../safety/components/SafetyMenuButton';
 import { useStartSession } from '../../../sessions/hooks/useStartSession';
 import { useWorkoutCopy } from '../../hooks/useWorkoutCopy';
 import { useGetWorkoutQuery } from '../../workoutEndpoints';
 import { WorkoutUnavailable } from '../WorkoutUnavailable';
 import { WorkoutOverview } from './WorkoutOverview';
 
-interface SharedWorkoutDetailProps {
+interface SharedWorkoutDetailProps extends CompareToggleProps {
   workoutId: string;
 }
 
+interface SharedWorkoutFooterProps extends CompareToggleProps {
+  workout: WorkoutDetail;
+}
+
 /** A workout that is not in the local store, read from the API. */
-export function SharedWorkoutDetail({ workoutId }: SharedWorkoutDetailProps): ReactElement {
+export function SharedWorkoutDetail({
+  workoutId,
+  ...compareProps
+}: SharedWorkoutDetailProps): ReactElement {
   const { currentData: workout, error, isFetching, refetch } = useGetWorkoutQuery(workoutId);
   const [refreshWorkout, isRefreshing] = useAsyncAction(refetch);
 
@@ -58,18 +69,30 @@ export function SharedWorkoutDetail({ workoutId }: SharedWorkoutDetailProps): Re
   const { author, exercises, saveCount } = workout;
   return (
     <Screen glow="accent">
-      <ScreenHeader />
+      <ScreenHeader actions={<HeaderActions workout={workout} />} />
       <WorkoutOverview
         workout={workout}
         exercisesById={new Map(exercises.map((exercise) => [exercise.id, exercise]))}
         banner={error && <OfflineBanner message="Can’t reach Knurl. This may be out of date." />}
         metadata={<AuthorLink author={author} />}
         extraStat={{ label: saveCount === 1 ? 'Save' : 'Saves', value: formatCount(saveCount) }}
+        isComparing={compareProps.isComparing}
         isRefreshing={isRefreshing}
         onRefresh={refreshWorkout}
       />
-      <SharedWorkoutFooter workout={workout} />
+      <SharedWorkoutFooter workout={workout} {...compareProps} />
     </Screen>
+  );
+}
+
+function HeaderActions({ workout }: { workout: WorkoutDetail }): ReactElement {
+  const { id, title, author } = workout;
+  const shareLink = useShareLinkAction({ type: 'workout', id }, title);
+  return (
+    <>
+      <IconButton {...shareLink} />
+      <SafetyMenuButton title={title} target="workout" targetId={id} user={author} />
+    </>
   );
 }
 
@@ -92,7 +115,7 @@ function AuthorLink({ author }: { author: UserSummary }): ReactElement {
   );
 }
 
-function SharedWorkoutFooter({ workout }: { workout: WorkoutDetail }): ReactElement {
+function SharedWorkoutFooter({ workout, ...compareProps }: SharedWorkoutFooterProps): ReactElement {
   const navigation = useNavigation();
   const { startWorkout } = useStartSession();
   const { isSaved, saveCopy } = useWorkoutCopy({
@@ -119,17 +142,12 @@ function SharedWorkoutFooter({ workout }: { workout: WorkoutDetail }): ReactElem
       <Button
         label={isSaved ? 'Saved' : 'Save'}
         icon={isSaved ? 'bookmark' : 'bookmark-outline'}
-        variant={isSaved ? 'accent' : 'secondary'}
+        variant="secondary"
         onPress={isSaved ? openCopy : saveCopy}
         style={styles.saveButton}
       />
-      <Button
-        label="Start"
-        icon="play"
-        isLoading={isStarting}
-        onPress={startCopy}
-        style={styles.startButton}
-      />
+      <CompareToggle {...compareProps} />
+      <Button label="Start" isLoading={isStarting} onPress={startCopy} style={styles.startButton} />
     </ScreenFooter>
   );
 }

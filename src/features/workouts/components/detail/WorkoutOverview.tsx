@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type ListRenderItemInfo } from 'react-native';
 
-import type { Workout } from '../../../../api/generated';
+import type { Workout, WorkoutItem } from '../../../../api/generated';
 import { AppText } from '../../../../components/AppText';
 import { MuscleMap } from '../../../../components/MuscleMap';
 import { PagedList } from '../../../../components/PagedList';
@@ -13,6 +13,7 @@ import { getTrainedMuscles } from '../../../../domain/muscles';
 import { normalizeSupersets } from '../../../../domain/supersets';
 import { calculateWorkoutTotals } from '../../../../domain/totals';
 import { spacing } from '../../../../theme';
+import { ComparedRow } from '../../../compare/components/ComparedRow';
 import { getItemExercise } from '../../itemDisplay';
 import { ItemRow } from './ItemRow';
 
@@ -28,6 +29,7 @@ interface WorkoutOverviewProps {
   metadata: ReactNode;
   /** The figure after the exercise and set counts. */
   extraStat: Stat;
+  isComparing: boolean;
   isRefreshing: boolean;
   onRefresh: () => void;
 }
@@ -39,6 +41,7 @@ export function WorkoutOverview({
   banner,
   metadata,
   extraStat,
+  isComparing,
   isRefreshing,
   onRefresh,
 }: WorkoutOverviewProps): ReactElement {
@@ -46,15 +49,19 @@ export function WorkoutOverview({
   const { exerciseCount, setCount } = calculateWorkoutTotals(items);
   const titleVariant = getTextLength(title) > MAX_LARGE_TITLE_LENGTH ? 'title' : 'largeTitle';
 
+  function renderItem({ item }: ListRenderItemInfo<WorkoutItem>): ReactElement {
+    const exercise = exercisesById.get(item.exerciseId);
+    const row = <ItemRow item={item} exercise={getItemExercise(item, exercisesById)} />;
+    return isComparing && exercise ? <ComparedRow exercise={exercise}>{row}</ComparedRow> : row;
+  }
+
   return (
     <PagedList
       data={normalizeSupersets(items)}
       emptyState={null}
       isRefreshing={isRefreshing}
       onRefresh={onRefresh}
-      renderItem={({ item }) => (
-        <ItemRow item={item} exercise={getItemExercise(item, exercisesById)} />
-      )}
+      renderItem={renderItem}
       ListHeaderComponent={
         <View style={styles.header}>
           {banner}
@@ -81,7 +88,10 @@ export function WorkoutOverview({
               extraStat,
             ]}
           />
-          <SectionHeader title="Exercises" />
+          <SectionHeader
+            title="Exercises"
+            detail={isComparing ? 'Your best est. max' : undefined}
+          />
         </View>
       }
     />
