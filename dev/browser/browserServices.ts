@@ -4,7 +4,10 @@ import { FakeKeepAwakeService } from '../fakes/FakeKeepAwakeService';
 import { FakeNotificationService } from '../fakes/FakeNotificationService';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { browserDocuments } from './browserDocuments';
+import { browserImageCache } from './browserImageCache';
 import { browserLinks } from './browserLinks';
+import { BrowserMediaFiles } from './BrowserMediaFiles';
+import { browserMediaPicker } from './browserMediaPicker';
 import { browserSharing } from './browserSharing';
 import { browserStorage } from './browserStorage';
 import { browserTokenStorage } from './browserTokenStorage';
@@ -15,8 +18,11 @@ export function createBrowserServices(): Partial<AppServices> {
     DateTimePicker: BrowserDateTimePicker,
     documents: browserDocuments,
     haptics: fakeHaptics,
+    imageCache: browserImageCache,
     keepAwake: new FakeKeepAwakeService(),
     links: browserLinks,
+    mediaFiles: new BrowserMediaFiles(),
+    mediaPicker: browserMediaPicker,
     notifications: new FakeNotificationService(),
     sharing: browserSharing,
     storage: browserStorage,

@@ -6,9 +6,12 @@ import { FakeAppStateService } from './FakeAppStateService';
 import { FakeDateTimePicker } from './FakeDateTimePicker';
 import { FakeDocumentService } from './FakeDocumentService';
 import { fakeHaptics } from './fakeHaptics';
+import { FakeImageCache } from './FakeImageCache';
 import { FakeKeepAwakeService } from './FakeKeepAwakeService';
 import { FakeKeyValueStorage } from './FakeKeyValueStorage';
 import { FakeLinkService } from './FakeLinkService';
+import { FakeMediaFiles } from './FakeMediaFiles';
+import { FakeMediaPicker } from './FakeMediaPicker';
 import { FakeNetworkService } from './FakeNetworkService';
 import { FakeNotificationService } from './FakeNotificationService';
 import { FakePushService } from './FakePushService';
@@ -19,8 +22,11 @@ export interface FakeServices extends AppServices {
   api: FakeApi;
   appState: FakeAppStateService;
   documents: FakeDocumentService;
+  imageCache: FakeImageCache;
   keepAwake: FakeKeepAwakeService;
   links: FakeLinkService;
+  mediaFiles: FakeMediaFiles;
+  mediaPicker: FakeMediaPicker;
   network: FakeNetworkService;
   notifications: FakeNotificationService;
   push: FakePushService;
@@ -47,8 +53,12 @@ export function createFakeServices(api: FakeApi = new FakeApi()): FakeServices {
     DateTimePicker: FakeDateTimePicker,
     documents: new FakeDocumentService(),
     haptics: { ...fakeHaptics },
+    imageCache: new FakeImageCache(),
+    imageEncoder: { encodeJpeg: async (uri, maxSidePixels) => `${uri}.${maxSidePixels}.jpg` },
     keepAwake: new FakeKeepAwakeService(),
     links: new FakeLinkService(),
+    mediaFiles: new FakeMediaFiles(),
+    mediaPicker: new FakeMediaPicker(),
     network,
     notifications: new FakeNotificationService(),
     push: new FakePushService(),

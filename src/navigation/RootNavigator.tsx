@@ -12,6 +12,7 @@ import { OrphanedSetsOffer } from '../features/watch/components/OrphanedSetsOffe
 import { useAppSelector } from '../store/hooks';
 import { colors } from '../theme';
 import { dataScreens } from './dataRoutes';
+import { mediaScreens } from './mediaRoutes';
 import { PendingLinkOpener } from './PendingLink';
 import { postScreens } from './postRoutes';
 import { profileScreens } from './profileRoutes';
@@ -49,6 +50,7 @@ export function RootNavigator({ initialState }: RootNavigatorProps): ReactElemen
       <RootStack.Navigator screenOptions={{ headerShown: false }}>
         <RootStack.Screen name="Tabs" component={TabNavigator} />
         {dataScreens}
+        {mediaScreens}
         {postScreens}
         {profileScreens}
         {progressScreens}

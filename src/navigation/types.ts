@@ -2,6 +2,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { DataRoutes } from './dataRoutes';
+import type { MediaRoutes } from './mediaRoutes';
 import type { PostRoutes } from './postRoutes';
 import type { ProfileRoutes } from './profileRoutes';
 import type { ProgressRoutes } from './progressRoutes';
@@ -17,7 +18,8 @@ export type TabRoutes = {
   Profile: undefined;
 };
 
-export type RootRoutes = { Tabs: NavigatorScreenParams<TabRoutes> | undefined } & PostRoutes &
+export type RootRoutes = { Tabs: NavigatorScreenParams<TabRoutes> | undefined } & MediaRoutes &
+  PostRoutes &
   DataRoutes &
   ProfileRoutes &
   ProgressRoutes &

@@ -10,8 +10,12 @@ import { deviceAppState } from './appState';
 import { AndroidDateTimePicker, IosDateTimePicker } from './DeviceDateTimePicker';
 import { deviceDocuments } from './documents';
 import { deviceHaptics } from './haptics';
+import { deviceImageCache } from './imageCache';
+import { deviceImageEncoder } from './imageEncoder';
 import { deviceKeepAwake } from './keepAwake';
 import { deviceLinks } from './links';
+import { deviceMediaFiles } from './mediaFiles';
+import { deviceMediaPicker } from './mediaPicker';
 import { createNetworkService } from './network';
 import { createNotificationService } from './notifications';
 import { createPushService } from './push';
@@ -31,8 +35,12 @@ export function createDeviceServices(config: AppConfig): AppServices {
     DateTimePicker: Platform.OS === 'ios' ? IosDateTimePicker : AndroidDateTimePicker,
     documents: deviceDocuments,
     haptics: deviceHaptics,
+    imageCache: deviceImageCache,
+    imageEncoder: deviceImageEncoder,
     keepAwake: deviceKeepAwake,
     links: deviceLinks,
+    mediaFiles: deviceMediaFiles,
+    mediaPicker: deviceMediaPicker,
     network,
     notifications: createNotificationService(),
     push: createPushService({ apiUrl: config.apiUrl, appState: deviceAppState, network }),

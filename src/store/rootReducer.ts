@@ -3,6 +3,7 @@ import { combineSlices } from '@reduxjs/toolkit';
 import { baseApi } from '../api/baseApi';
 import { accountSlice } from '../features/account/accountSlice';
 import { catalogueSlice } from '../features/exercises/catalogueSlice';
+import { uploadsSlice } from '../features/media/queue/uploadsSlice';
 import { activeSessionSlice } from '../features/sessions/activeSessionSlice';
 import { watchSlice } from '../features/watch/watchSlice';
 import { recordsSlice } from '../sync/recordsSlice';
@@ -15,5 +16,6 @@ export const rootReducer = combineSlices(
   catalogueSlice,
   recordsSlice,
   syncSlice,
+  uploadsSlice,
   watchSlice,
 );

@@ -12,6 +12,8 @@ import {
 } from '../features/auth/credentials';
 import { loadCatalogue, startCatalogueRefresh } from '../features/exercises/catalogueThunks';
 import { startSharedContentRefresh } from '../features/feed/postThunks';
+import { startUploadQueue } from '../features/media/queue/uploadQueue';
+import { loadUploads } from '../features/media/queue/uploadStorage';
 import { loadActiveSession } from '../features/sessions/activeSessionStorage';
 import { startRestAlerts } from '../features/sessions/restAlerts';
 import { loadWatchState } from '../features/watch/watchStorage';
@@ -29,6 +31,7 @@ const LOADERS: (() => AppThunk)[] = [
   loadAccount,
   loadCatalogue,
   loadLocalRecords,
+  loadUploads,
   loadActiveSession,
   loadWatchState,
 ];
@@ -36,6 +39,7 @@ const LOADERS: (() => AppThunk)[] = [
 const BACKGROUND_TASKS: (() => BackgroundTask)[] = [
   startConnectivityMonitor,
   startSyncScheduler,
+  startUploadQueue,
   startAccountSync,
   startPushMessages,
   startCatalogueRefresh,

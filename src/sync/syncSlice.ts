@@ -55,6 +55,11 @@ export const syncSlice = createSlice({
     selectSyncStatus: (state) => state.syncStatus,
     /** True on a new device until its first pull ends, when an empty list proves nothing. */
     selectIsAwaitingFirstPull: (state) => !state.pullProgress.hasReachedEnd,
+    selectIsFirstPullRunning: ({ isOnline, pullProgress, syncStatus }) =>
+      !pullProgress.hasReachedEnd && isOnline && syncStatus !== 'failed',
+    /** True once the absence of a record from memory shows that the user has no such record. */
+    selectHasAllRecords: ({ historyStatus, pullProgress }) =>
+      historyStatus === 'loaded' && pullProgress.hasReachedEnd,
   },
 });
 
@@ -73,5 +78,11 @@ export const {
   conflictsRemoved,
 } = syncSlice.actions;
 
-export const { selectIsOnline, selectHistoryStatus, selectSyncStatus, selectIsAwaitingFirstPull } =
-  syncSlice.selectors;
+export const {
+  selectIsOnline,
+  selectHistoryStatus,
+  selectSyncStatus,
+  selectIsAwaitingFirstPull,
+  selectIsFirstPullRunning,
+  selectHasAllRecords,
+} = syncSlice.selectors;

@@ -8,6 +8,7 @@ jest.mock('react-native-worklets', () =>
 jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
   jest.requireActual('react-native-gesture-handler/src/components/ReanimatedSwipeable'),
 );
+jest.mock('expo-video', () => jest.requireActual('./expoVideoMock'));
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
 );

@@ -10,6 +10,7 @@ import type {
   VersionedRecord,
 } from '../../../src/api/generated';
 import { createErrorResponse, FakeRouter } from './FakeRouter';
+import { addMediaRoutes } from './mediaRoutes';
 
 export const FAKE_USER_ID = '00000000-0000-7000-8000-000000000001';
 
@@ -41,6 +42,7 @@ export class FakeApi extends FakeRouter {
     super();
     this.addAccountRoutes();
     this.addSyncRoutes();
+    addMediaRoutes(this, FAKE_USER_ID);
     this.addEmptyListRoutes();
   }
 

@@ -5,6 +5,7 @@ import { type ApiError, hasErrorCode, hasErrorStatus } from '../../api/ApiError'
 import type { AppServices } from '../../services/AppServices';
 import { ScopedStorage } from '../../services/scopedStorage';
 import { clearSyncedData } from '../../sync/clearSyncedData';
+import { clearSentMedia } from '../media/queue/uploadStorage';
 
 export interface Credentials {
   userId: string;
@@ -67,6 +68,7 @@ export async function clearCredentials(
     await userStorage.removeValues(await userStorage.listKeys());
   }
   await services.tokenStorage.deleteToken();
+  await clearSentMedia(services, userId, userStorage);
   await clearSyncedData(userStorage);
   await services.documents.deleteTemporaryFiles();
   await deviceStorage.removeValues([USER_ID_KEY]);

@@ -2,13 +2,19 @@ import type { AppThunk, RootState } from '../../store/types';
 import { selectUnsentRecords } from '../../sync/selectors';
 import { syncRecords } from '../../sync/syncRecords';
 import { selectIsOnline } from '../../sync/syncSlice';
+import { selectUnsentUploads } from '../media/queue/selectors';
 import { selectActiveSession } from '../sessions/activeSessionSlice';
 import { selectOrphanedSets } from '../watch/watchSlice';
 
 /** Counts what sign-out keeps on the device because the server has no copy of it. */
 function countUnsentItems(state: RootState): number {
   const activeSessionCount = selectActiveSession(state) === null ? 0 : 1;
-  return selectUnsentRecords(state).length + activeSessionCount + selectOrphanedSets(state).length;
+  return (
+    selectUnsentRecords(state).length +
+    selectUnsentUploads(state).length +
+    activeSessionCount +
+    selectOrphanedSets(state).length
+  );
 }
 
 /** Tries to sync, and resolves to the number of items that remain unsent. */

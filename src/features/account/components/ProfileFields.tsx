@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
-import type { UseFormReturn } from 'react-hook-form';
+import { useController, type UseFormReturn, useWatch } from 'react-hook-form';
 
 import { FormTextField } from '../../../components/FormTextField';
 import { TEXT_LIMITS } from '../../../domain/limits';
+import { AvatarField } from '../../media/components/AvatarField';
 import type { ProfileValues } from '../hooks/useProfileForm';
 
 interface ProfileFieldsProps {
@@ -11,8 +12,14 @@ interface ProfileFieldsProps {
 
 export function ProfileFields({ form }: ProfileFieldsProps): ReactElement {
   const { min, max } = TEXT_LIMITS.handle;
+  const displayName = useWatch({ control: form.control, name: 'displayName' });
+  const { value: avatarMediaId, onChange: setAvatarMediaId } = useController({
+    control: form.control,
+    name: 'avatarMediaId',
+  }).field;
   return (
     <>
+      <AvatarField mediaId={avatarMediaId} displayName={displayName} onChange={setAvatarMediaId} />
       <FormTextField
         control={form.control}
         name="handle"

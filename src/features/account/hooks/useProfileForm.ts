@@ -13,6 +13,7 @@ const profileSchema = v.object({
   handle: handleSchema,
   displayName: displayNameSchema,
   gym: gymSchema,
+  avatarMediaId: v.nullable(v.string()),
 });
 
 export type ProfileValues = v.InferOutput<typeof profileSchema>;
@@ -25,10 +26,10 @@ interface ProfileForm {
 
 export function useProfileForm(onSaved?: () => void): ProfileForm {
   const dispatch = useAppDispatch();
-  const { handle, displayName, gym } = useAppSelector(selectAccount);
+  const { handle, displayName, gym, avatarMediaId } = useAppSelector(selectAccount);
   const form = useForm<ProfileValues>({
     resolver: valibotResolver(profileSchema),
-    defaultValues: { handle: handle ?? '', displayName, gym: gym ?? '' },
+    defaultValues: { handle: handle ?? '', displayName, gym: gym ?? '', avatarMediaId },
   });
 
   async function submitValues(values: ProfileValues): Promise<void> {

@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Account } from '../../../api/generated';
 import { AppText } from '../../../components/AppText';
-import { Avatar } from '../../../components/Avatar';
 import { IconLabel } from '../../../components/IconLabel';
 import { colors, radii, spacing } from '../../../theme';
+import { UserAvatar } from '../../media/components/UserAvatar';
 
 export const AVATAR_SIZE = 72;
 
@@ -14,7 +14,10 @@ const MAX_TITLE_LENGTH = 20;
 
 interface ProfileHeaderProps {
   /** An `Account` or a `UserSummary`. */
-  user: Pick<Account, 'handle' | 'displayName' | 'avatarUrl' | 'gym' | 'isTrainer'>;
+  user: Pick<
+    Account,
+    'handle' | 'displayName' | 'avatarMediaId' | 'avatarUrl' | 'gym' | 'isTrainer'
+  >;
   trainerBio: string | null;
   followsViewer?: boolean;
   /** A button to the right of the name. */
@@ -31,11 +34,7 @@ export function ProfileHeader({
   return (
     <View style={styles.header}>
       <View style={styles.identity}>
-        <Avatar
-          name={user.displayName}
-          source={user.avatarUrl === null ? null : { uri: user.avatarUrl }}
-          size={AVATAR_SIZE}
-        />
+        <UserAvatar user={user} size={AVATAR_SIZE} />
         <View style={styles.names}>
           <AppText role="heading" variant={hasLongName ? 'heading' : 'title'}>
             {user.displayName}

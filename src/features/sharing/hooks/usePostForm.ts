@@ -61,7 +61,10 @@ export function usePostForm(draft: PostDraft): PostForm {
     name: ['title', 'caption', 'visibility'],
   });
   const { dirtyFields } = formState;
-  const markAsSaved = useDiscardConfirmation(Boolean(dirtyFields.title || dirtyFields.caption));
+  const [initialMediaId] = useState(draft.mediaId);
+  const markAsSaved = useDiscardConfirmation(
+    Boolean(dirtyFields.title || dirtyFields.caption) || draft.mediaId !== initialMediaId,
+  );
 
   function buildPost(values: PostValues): Post {
     return {

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import type { Visibility } from '../../../api/generated';
 import { createDefaultTitle } from '../../../domain/muscles';
@@ -7,6 +7,7 @@ import { useAppSelector } from '../../../store/hooks';
 import { selectRecordData } from '../../../sync/selectors';
 import { selectExercisesById } from '../../exercises/catalogueSlice';
 import { findLinkedWorkout } from '../../feed/localPosts';
+import { PhotoField } from '../../media/components/PhotoField';
 import { PostComposer } from '../components/PostComposer';
 import { ShareUnavailable } from '../components/ShareUnavailable';
 
@@ -23,6 +24,7 @@ export function ShareSessionScreen({ route }: RootScreenProps<'ShareSession'>): 
   const session = useAppSelector((state) => selectRecordData(state, 'session', sessionId));
   const linkedWorkout = useAppSelector((state) => findLinkedWorkout(sessionId, state.records));
   const exercisesById = useAppSelector(selectExercisesById);
+  const [mediaId, setMediaId] = useState<string | null>(null);
 
   if (session === undefined) {
     return (
@@ -40,9 +42,15 @@ export function ShareSessionScreen({ route }: RootScreenProps<'ShareSession'>): 
   return (
     <PostComposer
       heading="Share session"
-      draft={{ type: 'session', refId: sessionId, title, visibility }}
+      draft={{ type: 'session', refId: sessionId, title, visibility, mediaId }}
       isAudienceFixed={visibility === 'followers'}
       audienceHint={AUDIENCE_HINTS[linkedWorkout?.visibility ?? 'private']}
-    />
+    >
+      <PhotoField
+        mediaId={mediaId}
+        hint="Optional. Its location is removed."
+        onChange={setMediaId}
+      />
+    </PostComposer>
   );
 }

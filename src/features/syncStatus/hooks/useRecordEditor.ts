@@ -13,6 +13,8 @@ export function useRecordEditor({ kind, data }: SyncRecord): (() => void) | null
       return () => navigation.navigate('WorkoutBuilder', { workoutId: data.id });
     case 'session':
       return () => navigation.navigate('SessionEditor', { sessionId: data.id });
+    case 'exercise':
+      return () => navigation.navigate('ExerciseEditor', { exerciseId: data.id });
     default:
       return null;
   }

@@ -12,10 +12,15 @@ import { useAppSelector } from '../../../store/hooks';
 import type { LocalRecord } from '../../../sync/localRecord';
 import { selectOpenConflicts, selectUnsentRecords } from '../../../sync/selectors';
 import { selectHistoryStatus, selectIsOnline, selectSyncStatus } from '../../../sync/syncSlice';
+import { UploadCard } from '../../media/components/UploadCard';
+import { selectUnsentUploads } from '../../media/queue/selectors';
+import type { Upload } from '../../media/queue/upload';
 import { ConflictCard } from '../components/ConflictCard';
 import { HistoryErrorState } from '../components/HistoryErrorState';
 import { UnsentRecordCard } from '../components/UnsentRecordCard';
 import { useManualSync } from '../hooks/useManualSync';
+
+type SyncItem = SyncConflict | LocalRecord | Upload;
 
 export function SyncStatusScreen(): ReactElement {
   const { startSync, isSyncing } = useManualSync();
@@ -36,6 +41,7 @@ function SyncRecordList(): ReactElement {
   const historyStatus = useAppSelector(selectHistoryStatus);
   const conflicts = useAppSelector(selectOpenConflicts);
   const unsentRecords = useAppSelector(selectUnsentRecords);
+  const uploads = useAppSelector(selectUnsentUploads);
   const isUnreachable = useAppSelector(
     (state) => !selectIsOnline(state) || selectSyncStatus(state) === 'failed',
   );
@@ -51,12 +57,10 @@ function SyncRecordList(): ReactElement {
   const rejectedRecords = unsentRecords.filter(({ error }) => error !== null);
   const waitingRecords = unsentRecords.filter(({ error }) => error === null);
   return (
-    <PagedList<SyncConflict | LocalRecord>
-      data={[...conflicts, ...rejectedRecords, ...waitingRecords]}
-      keyExtractor={(item) => ('record' in item ? item.id : item.data.id)}
-      renderItem={({ item }) =>
-        'record' in item ? <ConflictCard conflict={item} /> : <UnsentRecordCard record={item} />
-      }
+    <PagedList<SyncItem>
+      data={[...conflicts, ...rejectedRecords, ...uploads, ...waitingRecords]}
+      keyExtractor={(item) => ('data' in item ? item.data.id : item.id)}
+      renderItem={({ item }) => renderCard(item)}
       ListHeaderComponent={
         isUnreachable ? (
           <OfflineBanner message="Can’t reach Knurl. Your changes are safe on this phone and sync when you’re back online." />
@@ -73,4 +77,11 @@ function SyncRecordList(): ReactElement {
       onRefresh={startSync}
     />
   );
+}
+
+function renderCard(item: SyncItem): ReactElement {
+  if ('record' in item) {
+    return <ConflictCard conflict={item} />;
+  }
+  return 'data' in item ? <UnsentRecordCard record={item} /> : <UploadCard upload={item} />;
 }

@@ -1,18 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
+import { Button } from '../../../components/Button';
 import { IconButton } from '../../../components/IconButton';
 import { Screen } from '../../../components/Screen';
 import { ListSkeleton } from '../../../components/Skeleton';
 import { TabHeader } from '../../../components/TabHeader';
 import { useAppSelector } from '../../../store/hooks';
-import type { RootState } from '../../../store/types';
 import { selectWorkouts } from '../../../sync/selectors';
-import {
-  selectIsAwaitingFirstPull,
-  selectIsOnline,
-  selectSyncStatus,
-} from '../../../sync/syncSlice';
+import { selectIsFirstPullRunning } from '../../../sync/syncSlice';
 import { WorkoutList } from '../components/library/WorkoutList';
 
 export function LibraryScreen(): ReactElement {
@@ -25,11 +21,20 @@ export function LibraryScreen(): ReactElement {
       <TabHeader
         title="Library"
         actions={
-          <IconButton
-            icon="add"
-            label="New workout"
-            onPress={() => navigation.navigate('WorkoutBuilder', {})}
-          />
+          <>
+            <Button
+              label="Exercises"
+              aria-label="Your exercises"
+              variant="secondary"
+              size="medium"
+              onPress={() => navigation.navigate('CustomExercises')}
+            />
+            <IconButton
+              icon="add"
+              label="New workout"
+              onPress={() => navigation.navigate('WorkoutBuilder', {})}
+            />
+          </>
         }
       />
       {workouts.length === 0 && isFirstPullRunning ? (
@@ -38,13 +43,5 @@ export function LibraryScreen(): ReactElement {
         <WorkoutList workouts={workouts} />
       )}
     </Screen>
-  );
-}
-
-function selectIsFirstPullRunning(state: RootState): boolean {
-  return (
-    selectIsAwaitingFirstPull(state) &&
-    selectIsOnline(state) &&
-    selectSyncStatus(state) !== 'failed'
   );
 }
