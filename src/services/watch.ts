@@ -12,7 +12,7 @@ export function createWatchService(nativeModule: WatchConnectivityModule): Watch
   return {
     sendSnapshot: (json) => nativeModule.sendSnapshot(json),
     onMessage(listener) {
-      const subscription = nativeModule.addListener('onMessage', ({ json }) => listener(json));
+      const subscription = nativeModule.addListener('onWatchMessage', ({ json }) => listener(json));
       return () => subscription.remove();
     },
   };

@@ -2,22 +2,30 @@ import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-
 
 import { createFakeServices } from '../../../../dev/fakes/fakeServices';
 import { FakeWatch } from '../../../../dev/watch/FakeWatch';
+import setBatch from '../../../../targets/watchTests/Fixtures/setBatch.json';
 import snapshot from '../../../../targets/watchTests/Fixtures/snapshot.json';
 import { App } from '../../../App';
+import { buildSession } from '../../../testing/recordBuilders';
 import { renderScreen } from '../../../testing/renderScreen';
 import { buildSessionPlan } from '../../../testing/sessionPlans';
 import { discardActiveSession } from '../../sessions/activeSessionStorage';
 import { startActiveSession } from '../../sessions/sessionThunks';
 import { selectOrphanedSets } from '../watchSlice';
-import { listFinishedReps } from './helpers';
+import { listDoneReps, listFinishedReps } from './helpers';
 
-async function renderOffer() {
+/** The unreachable watch has queued two sets of the active session. */
+async function renderWithQueuedSets() {
   const watch = new FakeWatch();
   const services = { ...createFakeServices(), watch };
-  const { store } = await renderScreen('Tabs', { screen: 'Library' }, { services });
+  const { store } = await renderScreen('SessionLogger', undefined, { services });
   await act(() => store.dispatch(startActiveSession(buildSessionPlan())));
   watch.setReachable(false);
   [8, 7].forEach((reps) => watch.logSet(0, { reps }));
+  return { services, store, watch };
+}
+
+async function renderOffer() {
+  const { services, store, watch } = await renderWithQueuedSets();
   await act(() => store.dispatch(discardActiveSession()));
   await act(async () => watch.setReachable(true));
   await screen.findByText('100 kg × 8, 7');
@@ -59,6 +67,31 @@ test('closing the offer deletes nothing', async () => {
 
   expect(screen.queryByText('Sets from your watch')).toBeNull();
   expect(selectOrphanedSets(store.getState())).toHaveLength(2);
+});
+
+test('sets that arrive during the confirmation of Discard are not deleted', async () => {
+  const { store, watch } = await renderWithQueuedSets();
+  fireEvent.press(await screen.findByRole('button', { name: 'Finish' }));
+  await act(async () => watch.setReachable(true));
+
+  fireEvent.press(screen.getByRole('button', { name: 'Discard' }));
+
+  await screen.findByText('Sets just arrived from your watch, so nothing was discarded.');
+  expect(listDoneReps(store)).toEqual([8, 7]);
+});
+
+test('sets that arrive while their session is being edited survive its save', async () => {
+  const watch = new FakeWatch();
+  const services = { ...createFakeServices(), watch };
+  const sessionId = setBatch.sets[0]!.sessionId;
+  services.api.storeRecord({ kind: 'session', data: buildSession({ id: sessionId }) });
+  const { store } = await renderScreen('SessionEditor', { sessionId }, { services });
+  fireEvent.changeText(await screen.findByLabelText('Bench Press set 1 reps'), '6');
+  await act(async () => watch.sendMessage(JSON.stringify(setBatch)));
+
+  await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Save' })));
+
+  await waitFor(() => expect(listFinishedReps(store)).toEqual([[6, 12, 8]]));
 });
 
 test('a signed-out phone clears the watch and leaves its queue', async () => {
