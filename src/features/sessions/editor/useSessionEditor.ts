@@ -11,6 +11,7 @@ import { useServices } from '../../../services/ServicesContext';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { useBaseVersion } from '../../../sync/useBaseVersion';
 import { selectExercisesById } from '../../exercises/catalogueSlice';
+import { useWatchSetDeferral } from '../../watch/hooks/useWatchSetDeferral';
 import { draftReducer, type EditDraft } from '../draft/draftReducer';
 import {
   createDraftFromSession,
@@ -39,6 +40,7 @@ export function useSessionEditor(session: Session): SessionEditorState {
   const { getCurrentTime } = useServices();
   const exercisesById = useAppSelector(selectExercisesById);
   const baseVersion = useBaseVersion('session', session.id);
+  useWatchSetDeferral(session.id);
 
   const [initialDraft] = useState(() => createDraftFromSession(session));
   const [draft, editDraft] = useReducer(draftReducer, initialDraft);

@@ -1,13 +1,16 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { differenceInMinutes, differenceInSeconds } from 'date-fns';
+import { useStore } from 'react-redux';
 
-import { useActionMenu, useConfirmation } from '../../../components/OverlayProvider';
+import { useActionMenu, useConfirmation, useToast } from '../../../components/OverlayProvider';
 import { useAsyncAction } from '../../../components/useAsyncAction';
 import { formatRelativeTime } from '../../../domain/dates';
 import { formatSessionDuration } from '../../../domain/duration';
 import { formatQuantity } from '../../../domain/numbers';
 import { useServices } from '../../../services/ServicesContext';
 import { useAppDispatch } from '../../../store/hooks';
+import type { RootState } from '../../../store/types';
+import { selectActiveDraft } from '../activeSessionSlice';
 import { discardActiveSession } from '../activeSessionStorage';
 import {
   countSets,
@@ -31,10 +34,12 @@ export function useSessionEnding(
   validateDraft: () => Promise<boolean>,
 ): SessionEnding {
   const dispatch = useAppDispatch();
+  const store = useStore<RootState>();
   const navigation = useNavigation();
   const { getCurrentTime, haptics } = useServices();
   const requestConfirmation = useConfirmation();
   const showActionMenu = useActionMenu();
+  const showToast = useToast();
   const { doneCount } = countSets(draft);
 
   const [finishSession, isSaving] = useAsyncAction(async (endTime: Date) => {
@@ -57,10 +62,15 @@ export function useSessionEnding(
       cancelLabel: 'Keep training',
       isDestructive: true,
     });
-    if (isConfirmed) {
-      await dispatch(discardActiveSession());
-      navigation.goBack();
+    if (!isConfirmed) return;
+
+    // The confirmation does not cover a set that arrived while its dialog was open.
+    if (countSets(selectActiveDraft(store.getState()) ?? draft).doneCount > doneCount) {
+      showToast({ message: 'Sets just arrived from your watch, so nothing was discarded.' });
+      return;
     }
+    await dispatch(discardActiveSession());
+    navigation.goBack();
   });
 
   function offerEndTimes(lastSetTime: Date, now: Date): void {
