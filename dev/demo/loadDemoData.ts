@@ -5,6 +5,7 @@ import { markStepCompleted, readLoadState } from './loadState';
 import { generateSessions } from './sessions';
 import { loadFollows } from './steps/follows';
 import { loadPosts } from './steps/posts';
+import { loadReactions } from './steps/reactions';
 import { loadSaves } from './steps/saves';
 import { loadTraining } from './steps/training';
 import type { DemoLifter, DemoUser } from './types';
@@ -15,6 +16,7 @@ const STEPS: Record<string, (users: DemoUser[], now: Date) => Promise<void>> = {
   training: loadTraining,
   follows: loadFollows,
   posts: loadPosts,
+  reactions: loadReactions,
   saves: loadSaves,
 };
 

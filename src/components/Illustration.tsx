@@ -30,6 +30,7 @@ const COMPOSITIONS = {
     detail: shapes.bolt,
     detailHue: 'volume',
   },
+  report: { main: shapes.post, mainHue: 'streak', detail: shapes.check, detailHue: 'gain' },
   hidden: { main: shapes.lock, mainHue: 'accent', detail: shapes.diamond, detailHue: 'volume' },
   error: { main: shapes.warning, mainHue: 'streak', detail: shapes.bolt, detailHue: 'accent' },
 } as const satisfies Record<string, Composition>;

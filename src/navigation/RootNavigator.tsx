@@ -18,6 +18,7 @@ import { postScreens } from './postRoutes';
 import { profileScreens } from './profileRoutes';
 import { progressScreens } from './progressRoutes';
 import { RootStack } from './RootStack';
+import { safetyScreens } from './safetyRoutes';
 import { sessionScreens } from './sessionRoutes';
 import { settingsScreens } from './settingsRoutes';
 import { TabNavigator } from './TabNavigator';
@@ -54,6 +55,7 @@ export function RootNavigator({ initialState }: RootNavigatorProps): ReactElemen
         {postScreens}
         {profileScreens}
         {progressScreens}
+        {safetyScreens}
         {sessionScreens}
         {settingsScreens}
         {workoutScreens}

@@ -6,6 +6,7 @@ import type { MediaRoutes } from './mediaRoutes';
 import type { PostRoutes } from './postRoutes';
 import type { ProfileRoutes } from './profileRoutes';
 import type { ProgressRoutes } from './progressRoutes';
+import type { SafetyRoutes } from './safetyRoutes';
 import type { SessionRoutes } from './sessionRoutes';
 import type { SettingsRoutes } from './settingsRoutes';
 import type { WorkoutRoutes } from './workoutRoutes';
@@ -23,6 +24,7 @@ export type RootRoutes = { Tabs: NavigatorScreenParams<TabRoutes> | undefined } 
   DataRoutes &
   ProfileRoutes &
   ProgressRoutes &
+  SafetyRoutes &
   SessionRoutes &
   SettingsRoutes &
   WorkoutRoutes;

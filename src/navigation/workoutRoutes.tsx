@@ -4,7 +4,7 @@ import { WorkoutDetailScreen } from '../features/workouts/screens/WorkoutDetailS
 import { RootStack } from './RootStack';
 
 export type WorkoutRoutes = {
-  WorkoutDetail: { workoutId: string };
+  WorkoutDetail: { workoutId: string; isComparing?: boolean };
   WorkoutBuilder: { workoutId?: string; templateId?: string };
   /** Opened through `useExercisePicker`. */
   ExercisePicker: { requestId: string; maxCount: number };

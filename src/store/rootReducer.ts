@@ -3,6 +3,7 @@ import { combineSlices } from '@reduxjs/toolkit';
 import { baseApi } from '../api/baseApi';
 import { accountSlice } from '../features/account/accountSlice';
 import { catalogueSlice } from '../features/exercises/catalogueSlice';
+import { pendingLikesSlice } from '../features/feed/pendingLikesSlice';
 import { uploadsSlice } from '../features/media/queue/uploadsSlice';
 import { activeSessionSlice } from '../features/sessions/activeSessionSlice';
 import { watchSlice } from '../features/watch/watchSlice';
@@ -14,6 +15,7 @@ export const rootReducer = combineSlices(
   activeSessionSlice,
   baseApi,
   catalogueSlice,
+  pendingLikesSlice,
   recordsSlice,
   syncSlice,
   uploadsSlice,

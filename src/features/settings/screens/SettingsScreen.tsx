@@ -6,6 +6,7 @@ import { ScreenHeader } from '../../../components/ScreenHeader';
 import { SettingsCard } from '../../../components/SettingsCard';
 import { ExportRow } from '../../export/components/ExportRow';
 import { ImportRow } from '../../import/components/ImportRow';
+import { BlockedUsersRow } from '../../safety/components/BlockedUsersRow';
 import { SyncStatusRow } from '../../syncStatus/components/SyncStatusRow';
 import { DefaultRestRow } from '../components/DefaultRestRow';
 import { SignOutRow } from '../components/SignOutRow';
@@ -26,6 +27,7 @@ export function SettingsScreen(): ReactElement {
           <ExportRow />
         </SettingsCard>
         <SettingsCard title="Account">
+          <BlockedUsersRow />
           <SignOutRow />
         </SettingsCard>
       </FormScrollView>
