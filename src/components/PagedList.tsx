@@ -12,7 +12,8 @@ import { colors, spacing } from '../theme';
 import { AppText } from './AppText';
 import { Button } from './Button';
 
-interface NextPageProps {
+export interface NextPageProps {
+  hasNextPage?: boolean;
   isLoadingNextPage?: boolean;
   /** Replaces loading on scroll with a Retry button. */
   hasNextPageError?: boolean;
@@ -29,7 +30,6 @@ type ManagedListProps =
 
 interface PagedListProps<Item> extends Omit<FlatListProps<Item>, ManagedListProps>, NextPageProps {
   emptyState: ReactElement | null;
-  hasNextPage?: boolean;
   isRefreshing?: boolean;
   onRefresh?: () => void;
   ref?: Ref<FlatList<Item>>;

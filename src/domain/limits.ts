@@ -15,6 +15,7 @@ export const TEXT_LIMITS = {
   exerciseName: { min: 1, max: 80 },
   bio: { min: 1, max: 500 },
   comment: { min: 1, max: 500 },
+  feedback: { min: 1, max: 500 },
   caption: { min: 0, max: 500 },
   search: { min: 0, max: 100 },
 } as const satisfies Record<string, Limit>;

@@ -54,5 +54,9 @@ export const exerciseNameSchema = createRequiredTextSchema(
 );
 export const bioSchema = createRequiredTextSchema(TEXT_LIMITS.bio, 'Write a short bio.');
 export const commentSchema = createRequiredTextSchema(TEXT_LIMITS.comment, 'Write a comment.');
+export const feedbackSchema = createRequiredTextSchema(
+  TEXT_LIMITS.feedback,
+  'Write your feedback.',
+);
 export const captionSchema = createTextSchema(TEXT_LIMITS.caption);
 export const searchTextSchema = createTextSchema(TEXT_LIMITS.search);

@@ -22,6 +22,7 @@ import { safetyScreens } from './safetyRoutes';
 import { sessionScreens } from './sessionRoutes';
 import { settingsScreens } from './settingsRoutes';
 import { TabNavigator } from './TabNavigator';
+import { trainerScreens } from './trainerRoutes';
 import { workoutScreens } from './workoutRoutes';
 
 const NAVIGATION_THEME: Theme = {
@@ -58,6 +59,7 @@ export function RootNavigator({ initialState }: RootNavigatorProps): ReactElemen
         {safetyScreens}
         {sessionScreens}
         {settingsScreens}
+        {trainerScreens}
         {workoutScreens}
       </RootStack.Navigator>
       <PendingLinkOpener />

@@ -9,6 +9,7 @@ import type { ProgressRoutes } from './progressRoutes';
 import type { SafetyRoutes } from './safetyRoutes';
 import type { SessionRoutes } from './sessionRoutes';
 import type { SettingsRoutes } from './settingsRoutes';
+import type { TrainerRoutes } from './trainerRoutes';
 import type { WorkoutRoutes } from './workoutRoutes';
 
 export type TabRoutes = {
@@ -27,6 +28,7 @@ export type RootRoutes = { Tabs: NavigatorScreenParams<TabRoutes> | undefined } 
   SafetyRoutes &
   SessionRoutes &
   SettingsRoutes &
+  TrainerRoutes &
   WorkoutRoutes;
 
 export type RootScreenProps<Name extends keyof RootRoutes> = NativeStackScreenProps<

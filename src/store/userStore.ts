@@ -16,6 +16,7 @@ import { startUploadQueue } from '../features/media/queue/uploadQueue';
 import { loadUploads } from '../features/media/queue/uploadStorage';
 import { loadActiveSession } from '../features/sessions/activeSessionStorage';
 import { startRestAlerts } from '../features/sessions/restAlerts';
+import { startTrainerUpdates } from '../features/trainer/liveUpdates';
 import { loadWatchState } from '../features/watch/watchStorage';
 import { startWatchSync } from '../features/watch/watchSync';
 import type { AppServices } from '../services/AppServices';
@@ -45,6 +46,7 @@ const BACKGROUND_TASKS: (() => BackgroundTask)[] = [
   startCatalogueRefresh,
   startSharedContentRefresh,
   startRestAlerts,
+  startTrainerUpdates,
   startWatchSync,
 ];
 

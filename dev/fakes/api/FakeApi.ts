@@ -80,6 +80,7 @@ export class FakeApi extends FakeRouter {
     }));
     this.setRoute('post', '/auth/signout', () => undefined);
     this.setRoute('get', '/me', () => this.account);
+    this.setRoute('get', '/me/trainer', () => ({ link: null }));
     this.setRoute('patch', '/me', ({ body }) => Object.assign(this.account, body));
     this.setRoute('get', '/exercises', () => ({
       version: this.account.catalogueVersion,

@@ -1,10 +1,10 @@
-import { format, isSameYear } from 'date-fns';
+import { format, isSameYear, startOfMonth, subMonths } from 'date-fns';
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View, type ListRenderItemInfo } from 'react-native';
 
 import type { Session } from '../../../api/generated';
 import { AppText } from '../../../components/AppText';
-import { PagedList } from '../../../components/PagedList';
+import { PagedList, type NextPageProps } from '../../../components/PagedList';
 import { SectionHeader } from '../../../components/SectionHeader';
 import {
   formatRelativeDay,
@@ -19,13 +19,14 @@ import type { HistoryViewProps } from '../historyViewProps';
 import { MonthCalendar } from './MonthCalendar';
 import { SessionCard, type SessionCardProps } from './SessionCard';
 import { WeeklyVolumeCard } from './WeeklyVolumeCard';
+import type { WeeklyVolumeProps } from './WeeklyVolumeSheet';
 
 /** The header fills most of the first screen. */
 const INITIAL_ROW_COUNT = 4;
 
-interface SessionHistoryListProps extends HistoryViewProps, Omit<SessionCardProps, 'session'> {
-  /** Newest first. */
-  sessions: readonly Session[];
+interface SessionHistoryListProps
+  extends HistoryViewProps, Omit<SessionCardProps, 'session'>, WeeklyVolumeProps {
+  nextPageProps?: NextPageProps;
 }
 
 function formatMonthTitle(session: Session, today: Date): string {
@@ -38,6 +39,8 @@ export function SessionHistoryList({
   sessions,
   isRefreshing,
   onRefresh,
+  onRequireDate,
+  nextPageProps,
   ...cardProps
 }: SessionHistoryListProps): ReactElement {
   const { exercisesById, unit, today } = cardProps;
@@ -55,6 +58,7 @@ export function SessionHistoryList({
   function changeMonth(nextMonth: Date): void {
     setSelectedMonth(nextMonth);
     setSelectedDate(null);
+    onRequireDate?.(startOfMonth(subMonths(nextMonth, 1)));
   }
 
   function renderSession({ item: session, index }: ListRenderItemInfo<Session>): ReactElement {
@@ -70,6 +74,7 @@ export function SessionHistoryList({
 
   return (
     <PagedList
+      {...(selectedDate === null && nextPageProps)}
       data={listedSessions}
       renderItem={renderSession}
       initialNumToRender={INITIAL_ROW_COUNT}
@@ -80,6 +85,7 @@ export function SessionHistoryList({
             exercisesById={exercisesById}
             unit={unit}
             today={today}
+            onRequireDate={onRequireDate}
           />
           <MonthCalendar
             sessions={sessions}

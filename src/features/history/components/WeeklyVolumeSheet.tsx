@@ -25,6 +25,8 @@ export interface WeeklyVolumeProps extends Pick<
 > {
   /** Newest first. */
   sessions: readonly Session[];
+  /** For a history that loads in pages: requests every session from `date` on. */
+  onRequireDate?: (date: Date) => void;
 }
 
 interface WeeklyVolumeSheetProps extends WeeklyVolumeProps {
@@ -43,6 +45,7 @@ export function WeeklyVolumeSheet({
   exercisesById,
   unit,
   today,
+  onRequireDate,
   onClose,
 }: WeeklyVolumeSheetProps): ReactElement {
   // Offsets count weeks back from the current one.
@@ -59,6 +62,11 @@ export function WeeklyVolumeSheet({
     [sessions, exercisesById, today, weekOffset],
   );
 
+  function selectWeek(nextOffset: number): void {
+    setWeekOffset(nextOffset);
+    onRequireDate?.(subWeeks(today, nextOffset + WEEKS_PER_PAGE));
+  }
+
   return (
     // A full-height sheet keeps the controls still while the number of muscle groups changes.
     <BottomSheet title="Weekly volume" isScrollable={false} onClose={onClose}>
@@ -69,14 +77,14 @@ export function WeeklyVolumeSheet({
           detail={`${formatQuantity(week.sessionCount, 'session')} · ${formatQuantity(week.setCount, 'set')}`}
           hasPrevious={hasSessionBefore(sessions, week.period)}
           hasNext={weekOffset > 0}
-          onStep={(step) => setWeekOffset(weekOffset - step)}
+          onStep={(step) => selectWeek(weekOffset - step)}
         />
         <AppText variant="largeTitle">{formatVolume(week.volumeKg, unit)}</AppText>
         <WeeklyVolumeChart
           weeks={weeks}
           unit={unit}
           selectedIndex={firstBarOffset - weekOffset}
-          onSelectIndex={(index) => setWeekOffset(firstBarOffset - index)}
+          onSelectIndex={(index) => selectWeek(firstBarOffset - index)}
         />
         <SectionHeader title="Sets per muscle group" />
         <MuscleBreakdown exercises={week.exercises} exercisesById={exercisesById} />

@@ -18,6 +18,7 @@ import { selectExerciseHistory } from '../../exercises/historySelectors';
 import { useStartSession } from '../../sessions/hooks/useStartSession';
 import { MissingSessionScreen } from '../../sessions/screens/MissingSessionScreen';
 import { RecordSyncLabel } from '../../syncStatus/components/RecordSyncLabel';
+import { FeedbackList } from '../../trainer/components/feedback/FeedbackList';
 import { HistoryGuard } from '../components/HistoryGuard';
 import { SessionContent } from '../components/SessionContent';
 import { useOwnHistoryProps } from '../hooks/useOwnHistoryProps';
@@ -82,6 +83,7 @@ function OwnSession({ session }: SessionProps): ReactElement {
         onOpenExercise={openExercise}
       >
         <RecordSyncLabel kind="session" id={session.id} />
+        <FeedbackList sessionId={session.id} />
       </SessionContent>
       <ScreenFooter direction="row">
         <Button

@@ -8,6 +8,7 @@ import { ExportRow } from '../../export/components/ExportRow';
 import { ImportRow } from '../../import/components/ImportRow';
 import { BlockedUsersRow } from '../../safety/components/BlockedUsersRow';
 import { SyncStatusRow } from '../../syncStatus/components/SyncStatusRow';
+import { TrainerSettingsCard } from '../../trainer/components/TrainerSettingsCard';
 import { DefaultRestRow } from '../components/DefaultRestRow';
 import { SignOutRow } from '../components/SignOutRow';
 import { WeightUnitRow } from '../components/WeightUnitRow';
@@ -21,6 +22,7 @@ export function SettingsScreen(): ReactElement {
           <WeightUnitRow />
           <DefaultRestRow />
         </SettingsCard>
+        <TrainerSettingsCard />
         <SettingsCard title="Your data">
           <SyncStatusRow />
           <ImportRow />

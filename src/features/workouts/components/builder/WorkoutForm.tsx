@@ -24,6 +24,8 @@ interface WorkoutFormProps {
   exercisesById: ExercisesById;
   /** If omitted, the form has no visibility field and keeps the initial visibility. */
   visibilityRules?: VisibilityRules;
+  /** If false, the form keeps the initial weekdays. */
+  hasScheduleField?: boolean;
   /** Stores the values. If it rejects, the form shows the error and keeps its input. */
   onSave: (values: WorkoutValues) => Promise<void>;
   /** Called after `onSave`, when the screen can close without the discard confirmation. */
@@ -36,6 +38,7 @@ export function WorkoutForm({
   initialValues,
   exercisesById,
   visibilityRules,
+  hasScheduleField = true,
   onSave,
   onSaved,
 }: WorkoutFormProps): ReactElement {
@@ -96,7 +99,7 @@ export function WorkoutForm({
               )}
             </>
           }
-          footer={<ScheduleField control={form.control} />}
+          footer={hasScheduleField && <ScheduleField control={form.control} />}
         />
       </KeyboardAvoidingView>
     </Screen>
