@@ -1,61 +1,66 @@
-import { baseApi, runCommand, runQuery } from '../../api/baseApi';
-import type { FollowResponse, FollowState, UserProfile } from '../../api/generated';
+import type { ApiCall } from '../../api/apiClient';
+import { baseApi, runQuery } from '../../api/baseApi';
+import { CURSOR_PAGINATION } from '../../api/cursorPagination';
+import type { ExplorePage, UserPage, UserProfile } from '../../api/generated';
 
-/** A follow changes the counts of both users, and the content that the viewer may see. */
-const FOLLOW_TAGS = ['User', 'Post', 'Workout'] as const;
+export type FollowListKind = 'followers' | 'following';
 
-const profileApi = baseApi.injectEndpoints({
+export type UserListSource =
+  | { kind: FollowListKind; userId: string }
+  | { kind: 'search'; text: string }
+  | { kind: 'follow_requests' | 'suggested' };
+
+function createUserListCall(source: UserListSource, cursor?: string): ApiCall<UserPage> {
+  return (client) => {
+    switch (source.kind) {
+      case 'followers':
+      case 'following':
+        return client.GET(`/users/{id}/${source.kind}`, {
+          params: { path: { id: source.userId }, query: { cursor } },
+        });
+      case 'search':
+        return client.GET('/explore/users', { params: { query: { q: source.text, cursor } } });
+      case 'follow_requests':
+        return client.GET('/follow-requests', { params: { query: { cursor } } });
+      case 'suggested':
+        return client.GET('/explore/suggested-users', { params: { query: { cursor } } });
+    }
+  };
+}
+
+export const profileApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
     getUserProfile: build.query<UserProfile, string>({
       queryFn: (id, queryApi) =>
         runQuery(queryApi, (client) => client.GET('/users/{id}', { params: { path: { id } } })),
       providesTags: (_profile, _error, id) => [{ type: 'User', id }],
     }),
-  }),
-});
 
-const followApi = baseApi.injectEndpoints({
-  endpoints: (build) => ({
-    followUser: build.mutation<FollowResponse, UserProfile>({
-      queryFn: ({ user }, queryApi) =>
-        runQuery(queryApi, (client) => client.POST('/follows', { body: { followeeId: user.id } })),
-      onQueryStarted({ user, approvesFollowers }, { dispatch, queryFulfilled }) {
-        const expectedState = approvesFollowers ? 'requested' : 'following';
-        const patch = dispatch(patchFollowState(user.id, expectedState));
-        queryFulfilled.catch(patch.undo);
-      },
-      invalidatesTags: FOLLOW_TAGS,
-    }),
-    /** Also withdraws a follow request. */
-    unfollowUser: build.mutation<null, string>({
-      queryFn: (id, queryApi) =>
-        runCommand(queryApi, (client) =>
-          client.DELETE('/follows/{id}', { params: { path: { id } } }),
+    listUserWorkouts: build.infiniteQuery<ExplorePage, string, string | null>({
+      infiniteQueryOptions: CURSOR_PAGINATION,
+      queryFn: ({ queryArg: id, pageParam: cursor }, queryApi) =>
+        runQuery(queryApi, (client) =>
+          client.GET('/users/{id}/workouts', {
+            params: { path: { id }, query: { cursor: cursor ?? undefined } },
+          }),
         ),
-      onQueryStarted(id, { dispatch, queryFulfilled }) {
-        const patch = dispatch(patchFollowState(id, 'none'));
-        queryFulfilled.catch(patch.undo);
-      },
-      invalidatesTags: FOLLOW_TAGS,
+      providesTags: ['Workout'],
+    }),
+
+    /** One endpoint serves every list of users, so that a follow can update all of them. */
+    listUsers: build.infiniteQuery<UserPage, UserListSource, string | null>({
+      infiniteQueryOptions: CURSOR_PAGINATION,
+      queryFn: ({ queryArg: source, pageParam: cursor }, queryApi) =>
+        runQuery(queryApi, createUserListCall(source, cursor ?? undefined)),
+      // In Explore's lists, a refetch would remove or move the user who was just followed.
+      providesTags: (_data, _error, { kind }) =>
+        kind === 'suggested' || kind === 'search' ? [] : ['User', 'Activity'],
     }),
   }),
 });
 
-/** Updates the cached profile of `userId`, including its follower count. */
-function patchFollowState(
-  userId: string,
-  followState: FollowState,
-): ReturnType<typeof profileApi.util.updateQueryData> {
-  return profileApi.util.updateQueryData('getUserProfile', userId, (profile) => {
-    if (profile.followState === 'following') {
-      profile.followerCount -= 1;
-    }
-    if (followState === 'following') {
-      profile.followerCount += 1;
-    }
-    profile.followState = followState;
-  });
-}
-
-export const { useGetUserProfileQuery } = profileApi;
-export const { useFollowUserMutation, useUnfollowUserMutation } = followApi;
+export const {
+  useGetUserProfileQuery,
+  useListUserWorkoutsInfiniteQuery,
+  useListUsersInfiniteQuery,
+} = profileApi;

@@ -1,4 +1,3 @@
-import type { UserProfile } from '../../api/generated';
 import type { Stat } from '../../components/StatRow';
 import { formatCount } from '../../domain/numbers';
 
@@ -8,11 +7,4 @@ export function createCountStat(count: number | undefined, singular: string, plu
     label: count === 1 ? singular : plural,
     value: count === undefined ? '–' : formatCount(count),
   };
-}
-
-export function createFollowStats(profile: UserProfile | undefined): Stat[] {
-  return [
-    createCountStat(profile?.followerCount, 'Follower', 'Followers'),
-    createCountStat(profile?.followingCount, 'Following', 'Following'),
-  ];
 }

@@ -40,7 +40,7 @@ function listQueries(services: FakeServices): Record<string, string>[] {
 }
 
 function enterSearchText(text: string): void {
-  fireEvent.changeText(screen.getByLabelText('Search workouts'), text);
+  fireEvent.changeText(screen.getByLabelText('Search workouts and people'), text);
 }
 
 describe('list', () => {
@@ -146,7 +146,7 @@ describe('search', () => {
     enterSearchText('a'.repeat(101));
 
     expect(screen.getByText('Use 100 characters or fewer.')).toBeOnTheScreen();
-    expect(screen.getByLabelText('Search workouts')).toHaveDisplayValue('a'.repeat(101));
+    expect(screen.getByLabelText('Search workouts and people')).toHaveDisplayValue('a'.repeat(101));
   });
 });
 

@@ -1,33 +1,46 @@
-import { useEffect, useMemo, useRef, type ReactElement } from 'react';
+import { useEffect, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View, type FlatList } from 'react-native';
 
 import { getErrorMessage } from '../../../api/errorMessages';
 import type { ExplorePage, WorkoutSummary } from '../../../api/generated';
 import { AppText } from '../../../components/AppText';
 import { ErrorState } from '../../../components/ErrorState';
+import { ListPlaceholder } from '../../../components/ListPlaceholder';
 import { OfflineBanner } from '../../../components/OfflineBanner';
 import { PagedList } from '../../../components/PagedList';
 import { ListSkeleton } from '../../../components/Skeleton';
 import { useAsyncAction } from '../../../components/useAsyncAction';
+import { removeDuplicates } from '../../../domain/collections';
 import { useAppSelector } from '../../../store/hooks';
 import { selectIsOnline } from '../../../sync/syncSlice';
 import { colors, spacing } from '../../../theme';
 import { useSearchWorkoutsInfiniteQuery, type WorkoutSearch } from '../exploreEndpoints';
 import { WorkoutSummaryRow } from './WorkoutSummaryRow';
 
+const ERROR_TITLE = 'Couldn’t load workouts';
+
 interface WorkoutResultsProps {
   search: WorkoutSearch;
   title: string;
+  /** The content above the title. */
+  header: ReactNode;
+  refreshHeader: () => Promise<unknown>;
   emptyState: ReactElement;
 }
 
 /** While a new `search` loads, the results of the previous one stay visible. */
-export function WorkoutResults({ search, title, emptyState }: WorkoutResultsProps): ReactElement {
+export function WorkoutResults({
+  search,
+  title,
+  header,
+  refreshHeader,
+  emptyState,
+}: WorkoutResultsProps): ReactElement {
   const isOnline = useAppSelector(selectIsOnline);
   const query = useSearchWorkoutsInfiniteQuery(search);
   const workouts = useMemo(() => listUniqueWorkouts(query.data?.pages ?? []), [query.data]);
   const [refreshResults, isRefreshing] = useAsyncAction(() =>
-    query.refetch({ refetchCachedPages: false }),
+    Promise.all([refreshHeader(), query.refetch({ refetchCachedPages: false })]),
   );
 
   const listRef = useRef<FlatList<WorkoutSummary>>(null);
@@ -39,15 +52,12 @@ export function WorkoutResults({ search, title, emptyState }: WorkoutResultsProp
   if (!hasCurrentResults && query.isError) {
     return (
       <ErrorState
-        title="Couldn’t load workouts"
+        title={ERROR_TITLE}
         message={getErrorMessage(query.error)}
         illustration={isOnline ? 'error' : 'offline'}
-        onRetry={query.refetch}
+        onRetry={refreshResults}
       />
     );
-  }
-  if (!hasCurrentResults && workouts.length === 0) {
-    return <ListSkeleton />;
   }
 
   const isStale = !isOnline || (query.isError && !query.isFetchNextPageError);
@@ -62,6 +72,7 @@ export function WorkoutResults({ search, title, emptyState }: WorkoutResultsProp
           {isStale && (
             <OfflineBanner message="Can’t reach Knurl. These results may be out of date." />
           )}
+          {header}
           {workouts.length > 0 && (
             <View style={styles.titleRow}>
               <AppText role="heading" variant="heading">
@@ -74,7 +85,11 @@ export function WorkoutResults({ search, title, emptyState }: WorkoutResultsProp
           )}
         </View>
       }
-      emptyState={emptyState}
+      emptyState={
+        <ListPlaceholder query={query} errorTitle={ERROR_TITLE} skeleton={<ListSkeleton />}>
+          {emptyState}
+        </ListPlaceholder>
+      }
       hasNextPage={query.hasNextPage && !query.isFetching}
       isLoadingNextPage={query.isFetchingNextPage}
       hasNextPageError={query.isFetchNextPageError}
@@ -88,7 +103,7 @@ export function WorkoutResults({ search, title, emptyState }: WorkoutResultsProp
 /** A workout whose save count decreases between two requests can occur in both pages. */
 function listUniqueWorkouts(pages: ExplorePage[]): WorkoutSummary[] {
   const workouts = pages.flatMap((page) => page.workouts);
-  return [...new Map(workouts.map((workout) => [workout.id, workout])).values()];
+  return removeDuplicates(workouts, (workout) => workout.id);
 }
 
 const styles = StyleSheet.create({

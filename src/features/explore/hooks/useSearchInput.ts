@@ -11,8 +11,8 @@ interface SearchInput {
   inputError: string | undefined;
   /** The last valid `inputText`, trimmed and debounced. */
   searchText: string;
-  /** Clears `inputText` and `searchText` without the debounce delay. */
-  clearText: () => void;
+  /** Sets `inputText` and `searchText` without the debounce delay. */
+  submitText: (text: string) => void;
 }
 
 export function useSearchInput(): SearchInput {
@@ -29,10 +29,16 @@ export function useSearchInput(): SearchInput {
     return () => clearTimeout(timeoutId);
   }, [validText]);
 
-  function clearText(): void {
-    setInputText('');
-    setSearchText('');
+  function submitText(text: string): void {
+    setInputText(text);
+    setSearchText(text);
   }
 
-  return { inputText, setInputText, inputError: result.issues?.[0].message, searchText, clearText };
+  return {
+    inputText,
+    setInputText,
+    inputError: result.issues?.[0].message,
+    searchText,
+    submitText,
+  };
 }

@@ -8,14 +8,18 @@ import { SearchField } from '../../../components/SearchField';
 import { TabHeader } from '../../../components/TabHeader';
 import { spacing } from '../../../theme';
 import { ExploreEmptyState } from '../components/ExploreEmptyState';
+import { PeopleSection } from '../components/PeopleSection';
 import { WorkoutFilterRow } from '../components/WorkoutFilterRow';
 import { WorkoutResults } from '../components/WorkoutResults';
 import type { WorkoutFilters } from '../exploreEndpoints';
+import { useExplorePeople } from '../hooks/useExplorePeople';
 import { useSearchInput } from '../hooks/useSearchInput';
 
 export function ExploreScreen(): ReactElement {
-  const { inputText, setInputText, inputError, searchText, clearText } = useSearchInput();
+  const { inputText, setInputText, inputError, searchText, submitText } = useSearchInput();
   const [filters, setFilters] = useState<WorkoutFilters>({});
+  const people = useExplorePeople(searchText);
+  const search = { text: searchText, ...filters };
   const hasText = searchText !== '';
   const hasFilters = filters.muscleGroup !== undefined || filters.exerciseCount !== undefined;
 
@@ -24,8 +28,8 @@ export function ExploreScreen(): ReactElement {
       <TabHeader title="Explore" />
       <View style={styles.controls}>
         <SearchField
-          label="Search workouts"
-          placeholder="Workouts or exercises"
+          label="Search workouts and people"
+          placeholder="Workouts, exercises or people"
           value={inputText}
           onChangeText={setInputText}
         />
@@ -34,13 +38,18 @@ export function ExploreScreen(): ReactElement {
       </View>
       <KeyboardAvoidingView behavior="padding" style={styles.results}>
         <WorkoutResults
-          search={{ text: searchText, ...filters }}
+          search={search}
           title={hasText ? 'Workouts' : 'Most saved'}
+          header={
+            (hasText || !hasFilters) && <PeopleSection searchText={searchText} people={people} />
+          }
+          refreshHeader={people.refetchPeople}
           emptyState={
             <ExploreEmptyState
-              hasText={hasText}
+              search={search}
               hasFilters={hasFilters}
-              onClearText={clearText}
+              hasPeopleResults={hasText && people.entries.length > 0}
+              onChangeText={submitText}
               onClearFilters={() => setFilters({})}
             />
           }

@@ -9,12 +9,20 @@ import { OfflineBanner } from '../../../components/OfflineBanner';
 import { StatRow } from '../../../components/StatRow';
 import { useAppSelector } from '../../../store/hooks';
 import { selectIsOnline } from '../../../sync/syncSlice';
+import { useFollowStats } from '../hooks/useFollowStats';
 import { useGetUserProfileQuery } from '../profileEndpoints';
-import { createCountStat, createFollowStats } from '../profileStats';
+import { createCountStat } from '../profileStats';
 import { FollowButton } from './FollowButton';
 import { ProfileHeader } from './ProfileHeader';
-import { ProfileLayout } from './ProfileLayout';
+import { ProfilePosts } from './ProfilePosts';
 import { ProfileSkeleton } from './ProfileSkeleton';
+import { ProfileTabs } from './ProfileTabs';
+import { ProfileWorkouts } from './ProfileWorkouts';
+
+const TABS = [
+  { label: 'Posts', List: ProfilePosts },
+  { label: 'Workouts', List: ProfileWorkouts },
+] as const;
 
 interface OtherUserProfileProps {
   userId: string;
@@ -24,6 +32,7 @@ export function OtherUserProfile({ userId }: OtherUserProfileProps): ReactElemen
   const navigation = useNavigation();
   const isOnline = useAppSelector(selectIsOnline);
   const { currentData: profile, error, isError, refetch } = useGetUserProfileQuery(userId);
+  const followStats = useFollowStats(userId, profile);
 
   // A failed refetch keeps the cached profile, so a 404 takes precedence over the data.
   if (hasErrorStatus(error, 404)) {
@@ -51,7 +60,7 @@ export function OtherUserProfile({ userId }: OtherUserProfileProps): ReactElemen
   }
 
   return (
-    <ProfileLayout onRefresh={() => refetch().unwrap()}>
+    <ProfileTabs userId={userId} tabs={TABS} refreshHeader={() => refetch().unwrap()}>
       {(!isOnline || isError) && (
         <OfflineBanner message="Can’t reach Knurl. This profile may be out of date." />
       )}
@@ -61,12 +70,9 @@ export function OtherUserProfile({ userId }: OtherUserProfileProps): ReactElemen
         followsViewer={profile.followsViewer}
       />
       <StatRow
-        stats={[
-          createCountStat(profile.workoutCount, 'Workout', 'Workouts'),
-          ...createFollowStats(profile),
-        ]}
+        stats={[createCountStat(profile.workoutCount, 'Workout', 'Workouts'), ...followStats]}
       />
-      <FollowButton profile={profile} />
-    </ProfileLayout>
+      <FollowButton target={profile} />
+    </ProfileTabs>
   );
 }

@@ -1,5 +1,6 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useCallback, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../../components/Button';
 import { IconButton } from '../../../components/IconButton';
@@ -7,15 +8,25 @@ import { OfflineBanner } from '../../../components/OfflineBanner';
 import { StatRow } from '../../../components/StatRow';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { selectIsOnline } from '../../../sync/syncSlice';
+import { spacing } from '../../../theme';
 import { selectAccount } from '../../account/accountSlice';
 import { refreshAccount } from '../../account/accountThunks';
+import { useFollowStats } from '../hooks/useFollowStats';
 import { useGetUserProfileQuery } from '../profileEndpoints';
-import { createCountStat, createFollowStats } from '../profileStats';
+import { createCountStat } from '../profileStats';
 import { selectSessionCount } from '../selectors';
 import { ProfileHeader } from './ProfileHeader';
-import { ProfileLayout } from './ProfileLayout';
+import { ProfilePosts } from './ProfilePosts';
+import { ProfileTabs } from './ProfileTabs';
+import { ProfileWorkouts } from './ProfileWorkouts';
+import { ShareProfileButton } from './ShareProfileButton';
 
-/** The viewer's profile. Only the follow counts need a connection. */
+const TABS = [
+  { label: 'Posts', List: ProfilePosts },
+  { label: 'Workouts', List: ProfileWorkouts },
+] as const;
+
+/** The viewer's profile. Its header works offline, except for the follow counts. */
 export function OwnProfile(): ReactElement {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
@@ -23,6 +34,7 @@ export function OwnProfile(): ReactElement {
   const sessionCount = useAppSelector(selectSessionCount);
   const isOnline = useAppSelector(selectIsOnline);
   const { data: profile, isError, refetch } = useGetUserProfileQuery(account.id);
+  const followStats = useFollowStats(account.id, profile);
   useFocusEffect(
     useCallback(() => {
       refetch();
@@ -30,7 +42,11 @@ export function OwnProfile(): ReactElement {
   );
 
   return (
-    <ProfileLayout onRefresh={() => Promise.all([dispatch(refreshAccount()), refetch().unwrap()])}>
+    <ProfileTabs
+      userId={account.id}
+      tabs={TABS}
+      refreshHeader={() => Promise.all([dispatch(refreshAccount()), refetch().unwrap()])}
+    >
       <ProfileHeader
         user={account}
         trainerBio={account.trainerBio}
@@ -45,18 +61,22 @@ export function OwnProfile(): ReactElement {
       {(!isOnline || isError) && (
         <OfflineBanner message="Can’t reach Knurl. Your follower counts will update later." />
       )}
-      <StatRow
-        stats={[
-          createCountStat(sessionCount, 'Session', 'Sessions'),
-          ...createFollowStats(profile),
-        ]}
-      />
-      <Button
-        label="Edit profile"
-        variant="secondary"
-        size="medium"
-        onPress={() => navigation.navigate('EditProfile')}
-      />
-    </ProfileLayout>
+      <StatRow stats={[createCountStat(sessionCount, 'Session', 'Sessions'), ...followStats]} />
+      <View style={styles.buttons}>
+        <Button
+          label="Edit profile"
+          variant="secondary"
+          size="medium"
+          onPress={() => navigation.navigate('EditProfile')}
+          style={styles.button}
+        />
+        <ShareProfileButton user={account} />
+      </View>
+    </ProfileTabs>
   );
 }
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  button: { flex: 1 },
+});

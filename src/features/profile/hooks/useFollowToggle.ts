@@ -1,9 +1,9 @@
 import { getErrorMessage } from '../../../api/errorMessages';
-import type { UserProfile } from '../../../api/generated';
 import { useConfirmation, useToast } from '../../../components/OverlayProvider';
 import { useAsyncAction } from '../../../components/useAsyncAction';
 import { useServices } from '../../../services/ServicesContext';
-import { useFollowUserMutation, useUnfollowUserMutation } from '../profileEndpoints';
+import { useAppDispatch } from '../../../store/hooks';
+import { type FollowTarget, toggleFollow } from '../followThunks';
 
 const FAILURE_MESSAGES = {
   none: 'Couldn’t follow.',
@@ -12,34 +12,36 @@ const FAILURE_MESSAGES = {
 } as const;
 
 /** Returns a function that follows, withdraws the request or unfollows, by `followState`. */
-export function useFollowToggle(profile: UserProfile): () => void {
-  const { user, followState, approvesFollowers } = profile;
+export function useFollowToggle(target: FollowTarget): () => void {
+  const { user, followState, approvesFollowers } = target;
+  const dispatch = useAppDispatch();
   const { haptics } = useServices();
   const showToast = useToast();
   const requestConfirmation = useConfirmation();
-  const [followUser] = useFollowUserMutation();
-  const [unfollowUser] = useUnfollowUserMutation();
 
   function confirmUnfollow(): Promise<boolean> {
     return requestConfirmation({
       title: `Unfollow @${user.handle}?`,
-      message: 'To follow them again, you’ll need their approval.',
+      message: approvesFollowers
+        ? 'To follow them again, you’ll need their approval.'
+        : 'Their posts will leave your Feed.',
       confirmLabel: 'Unfollow',
       isDestructive: true,
     });
   }
 
-  const [toggleFollow] = useAsyncAction(async () => {
-    const losesApproval = followState === 'following' && approvesFollowers;
-    if (losesApproval && !(await confirmUnfollow())) {
+  const [handlePress] = useAsyncAction(async () => {
+    const mayLoseApproval = followState === 'following' && approvesFollowers !== false;
+    if (mayLoseApproval && !(await confirmUnfollow())) {
       return;
     }
     haptics.playSelection();
-    const { error } = await (followState === 'none' ? followUser(profile) : unfollowUser(user.id));
-    if (error) {
+    try {
+      await dispatch(toggleFollow(target));
+    } catch (error) {
       const message = `${FAILURE_MESSAGES[followState]} ${getErrorMessage(error)}`;
       showToast({ message, tone: 'error' });
     }
   });
-  return toggleFollow;
+  return handlePress;
 }

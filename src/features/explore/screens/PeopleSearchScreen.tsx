@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+
+import { EmptyState } from '../../../components/EmptyState';
+import { QueryList } from '../../../components/QueryList';
+import { Screen } from '../../../components/Screen';
+import { ScreenHeader } from '../../../components/ScreenHeader';
+import type { RootScreenProps } from '../../../navigation/types';
+import { FollowableUserRow } from '../../profile/components/UserRow';
+import { useListUsersInfiniteQuery } from '../../profile/profileEndpoints';
+
+export function PeopleSearchScreen({
+  navigation,
+  route,
+}: RootScreenProps<'PeopleSearch'>): ReactElement {
+  const { text } = route.params;
+  const query = useListUsersInfiniteQuery({ kind: 'search', text });
+  return (
+    <Screen>
+      <ScreenHeader title={`People matching “${text}”`} />
+      <QueryList
+        query={query}
+        getPageItems={(page) => page.users}
+        keyExtractor={({ user }) => user.id}
+        renderItem={({ item }) => <FollowableUserRow entry={item} />}
+        errorTitle="Couldn’t load people"
+        emptyState={
+          <EmptyState
+            illustration="people"
+            title="No people found"
+            message="Search for a handle, a name or a gym."
+            action={{ label: 'Go back', onPress: () => navigation.goBack() }}
+          />
+        }
+      />
+    </Screen>
+  );
+}
