@@ -6,6 +6,7 @@ import { Screen } from '../../../components/Screen';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { TabHeader } from '../../../components/TabHeader';
 import { spacing } from '../../../theme';
+import { ActivityButton } from '../../activity/components/ActivityButton';
 import { FeedList } from '../components/FeedList';
 
 const SCOPE_OPTIONS = [
@@ -17,7 +18,7 @@ export function FeedScreen(): ReactElement {
   const [scope, setScope] = useState<FeedScope>('following');
   return (
     <Screen>
-      <TabHeader title="Feed" />
+      <TabHeader title="Feed" actions={<ActivityButton />} />
       <View style={styles.scope}>
         <SegmentedControl
           label="Show posts from"
