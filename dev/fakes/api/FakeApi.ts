@@ -105,6 +105,10 @@ export class FakeApi extends FakeRouter {
   /** Lists of other users' content are empty until a test sets their route. */
   private addEmptyListRoutes(): void {
     this.setRoute('get', '/feed', () => ({ posts: [], nextCursor: null }));
+    this.setRoute('get', '/activity/counts', () => ({ unreadCount: 0, followRequestCount: 0 }));
+    this.setRoute('get', '/users/{id}/posts', () => ({ posts: [], nextCursor: null }));
+    this.setRoute('get', '/explore/users', () => ({ users: [], nextCursor: null }));
+    this.setRoute('get', '/explore/suggested-users', () => ({ users: [], nextCursor: null }));
     this.setRoute('get', '/explore', () => ({ workouts: [], nextCursor: null }));
   }
 }

@@ -6,6 +6,8 @@ import { ScreenHeader } from '../../../components/ScreenHeader';
 import { SettingsCard } from '../../../components/SettingsCard';
 import { ExportRow } from '../../export/components/ExportRow';
 import { ImportRow } from '../../import/components/ImportRow';
+import { FollowerApprovalSwitch } from '../../profile/components/FollowerApprovalSwitch';
+import { FollowRequestsRow } from '../../profile/components/FollowRequestsRow';
 import { BlockedUsersRow } from '../../safety/components/BlockedUsersRow';
 import { SyncStatusRow } from '../../syncStatus/components/SyncStatusRow';
 import { TrainerSettingsCard } from '../../trainer/components/TrainerSettingsCard';
@@ -23,13 +25,17 @@ export function SettingsScreen(): ReactElement {
           <DefaultRestRow />
         </SettingsCard>
         <TrainerSettingsCard />
+        <SettingsCard title="Privacy">
+          <FollowerApprovalSwitch />
+          <FollowRequestsRow />
+          <BlockedUsersRow />
+        </SettingsCard>
         <SettingsCard title="Your data">
           <SyncStatusRow />
           <ImportRow />
           <ExportRow />
         </SettingsCard>
         <SettingsCard title="Account">
-          <BlockedUsersRow />
           <SignOutRow />
         </SettingsCard>
       </FormScrollView>

@@ -9,6 +9,7 @@ import { SettingsCard } from '../../../../components/SettingsCard';
 import { SettingsRow } from '../../../../components/SettingsRow';
 import { SwitchRow } from '../../../../components/SwitchRow';
 import { spacing } from '../../../../theme';
+import { FollowerApprovalOffer } from '../../../sharing/components/FollowerApprovalOffer';
 import { LOCKED_VISIBILITY_EXPLANATION, VISIBILITY_OPTIONS } from '../../visibilityOptions';
 import type { WorkoutFormValues } from '../../workoutSchema';
 
@@ -54,6 +55,7 @@ export function VisibilityField({ control, rules }: VisibilityFieldProps): React
         onChange={setVisibility}
       />
       <FieldMessage hint={explanation} />
+      {visibility === 'followers' && <FollowerApprovalOffer />}
       {visibility !== 'private' && (
         <SwitchRow
           label="Write a post after saving"
