@@ -6,10 +6,10 @@ import type { Comment } from '../../../api/generated';
 import { AppPressable } from '../../../components/AppPressable';
 import { AppText } from '../../../components/AppText';
 import { IconButton } from '../../../components/IconButton';
-import { UserAvatar } from '../../../components/UserAvatar';
 import { formatRelativeTime } from '../../../domain/dates';
 import { useServices } from '../../../services/ServicesContext';
 import { sizes, spacing } from '../../../theme';
+import { UserAvatar } from '../../media/components/UserAvatar';
 import { useCommentMenu } from '../hooks/useCommentMenu';
 
 interface CommentRowProps {

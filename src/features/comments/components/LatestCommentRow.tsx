@@ -7,9 +7,9 @@ import { AppPressable } from '../../../components/AppPressable';
 import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
 import { SettingsRow } from '../../../components/SettingsRow';
-import { UserAvatar } from '../../../components/UserAvatar';
 import { formatQuantity } from '../../../domain/numbers';
 import { sizes, spacing } from '../../../theme';
+import { UserAvatar } from '../../media/components/UserAvatar';
 import { useListCommentsInfiniteQuery } from '../commentEndpoints';
 
 interface LatestCommentRowProps {

@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 
 import type { FeedPost } from '../../../api/generated';
 import { AppText } from '../../../components/AppText';
-import { UserAvatar } from '../../../components/UserAvatar';
 import { formatRelativeTime } from '../../../domain/dates';
 import { useServices } from '../../../services/ServicesContext';
 import { sizes, spacing } from '../../../theme';
+import { UserAvatar } from '../../media/components/UserAvatar';
 
 const TIME_UPDATE_INTERVAL_MS = 60_000;
 

@@ -10,9 +10,9 @@ import { Icon } from '../../../components/Icon';
 import { QueryList } from '../../../components/QueryList';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
-import { UserAvatar } from '../../../components/UserAvatar';
 import type { RootScreenProps } from '../../../navigation/types';
 import { sizes, spacing } from '../../../theme';
+import { UserAvatar } from '../../media/components/UserAvatar';
 import { useListPostLikesInfiniteQuery } from '../feedEndpoints';
 
 export function PostLikesScreen({ route }: RootScreenProps<'PostLikes'>): ReactElement {

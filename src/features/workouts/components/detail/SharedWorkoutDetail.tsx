@@ -7,7 +7,6 @@ import { getErrorMessage } from '../../../../api/errorMessages';
 import type { UserSummary, WorkoutDetail } from '../../../../api/generated';
 import { AppPressable } from '../../../../components/AppPressable';
 import { AppText } from '../../../../components/AppText';
-import { Avatar } from '../../../../components/Avatar';
 import { Button } from '../../../../components/Button';
 import { ErrorState } from '../../../../components/ErrorState';
 import { IconButton } from '../../../../components/IconButton';
@@ -21,6 +20,7 @@ import { formatCount } from '../../../../domain/numbers';
 import { sizes, spacing } from '../../../../theme';
 import { CompareToggle, type CompareToggleProps } from '../../../compare/components/CompareToggle';
 import { useShareLinkAction } from '../../../links/hooks/useShareLinkAction';
+import { UserAvatar } from '../../../media/components/UserAvatar';
 import { SafetyMenuButton } from '../../../safety/components/SafetyMenuButton';
 import { useStartSession } from '../../../sessions/hooks/useStartSession';
 import { useWorkoutCopy } from '../../hooks/useWorkoutCopy';
@@ -98,7 +98,6 @@ function HeaderActions({ workout }: { workout: WorkoutDetail }): ReactElement {
 
 function AuthorLink({ author }: { author: UserSummary }): ReactElement {
   const navigation = useNavigation();
-  const avatarSource = author.avatarUrl === null ? null : { uri: author.avatarUrl };
   return (
     <AppPressable
       role="link"
@@ -107,7 +106,7 @@ function AuthorLink({ author }: { author: UserSummary }): ReactElement {
       onPress={() => navigation.navigate('UserProfile', { userId: author.id })}
       style={styles.author}
     >
-      <Avatar name={author.displayName} source={avatarSource} size={spacing.xxl} />
+      <UserAvatar user={author} size={spacing.xxl} />
       <AppText variant="labelStrong" style={styles.authorName}>
         {author.displayName}
       </AppText>
