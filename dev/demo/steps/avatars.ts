@@ -1,0 +1,64 @@
+import { updateAccount } from '../../stack/apiUser';
+import { uploadImage } from '../../stack/mediaUpload';
+import { type Portrait, renderPortrait } from '../artwork';
+import { createSeededId } from '../seeds';
+import type { DemoUser } from '../types';
+
+/** By login name. The other lifters keep their initials. */
+const PORTRAITS: Record<string, Portrait> = {
+  sam: {
+    background: '#9B93E4',
+    skin: '#F0C3A0',
+    hair: '#4A2F20',
+    hairStyle: 'short',
+    shirt: '#1C1C1E',
+  },
+  maya: {
+    background: '#FFB066',
+    skin: '#8D5A3B',
+    hair: '#1C1C1E',
+    hairStyle: 'curly',
+    shirt: '#5B52B5',
+  },
+  dario: {
+    background: '#7CD6C0',
+    skin: '#D9A077',
+    hair: '#2B1D16',
+    hairStyle: 'short',
+    shirt: '#FFFFFF',
+    hasBeard: true,
+  },
+  ingrid: {
+    background: '#6FA8E8',
+    skin: '#F7D5BC',
+    hair: '#E8C05A',
+    hairStyle: 'bun',
+    shirt: '#C9372C',
+  },
+  priya: {
+    background: '#F5A3B8',
+    skin: '#B97C52',
+    hair: '#1C1C1E',
+    hairStyle: 'long',
+    shirt: '#1F7A6B',
+  },
+  marcus: {
+    background: '#FFE44D',
+    skin: '#7A4B30',
+    hair: '#1C1C1E',
+    hairStyle: 'shaved',
+    shirt: '#2E2E32',
+    hasBeard: true,
+  },
+};
+
+export async function loadAvatars(users: DemoUser[]): Promise<void> {
+  for (const user of users) {
+    const portrait = PORTRAITS[user.loginName];
+    if (portrait) {
+      const avatarMediaId = createSeededId(user.loginName, 'avatar');
+      await uploadImage(user, avatarMediaId, renderPortrait(portrait));
+      await updateAccount(user, { avatarMediaId });
+    }
+  }
+}
