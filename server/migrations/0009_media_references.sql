@@ -8,4 +8,6 @@ create view media_references (media_id) as
     union all
     select media_id from posts where media_id is not null
     union all
-    select unnest(media_ids) from sync_conflicts where not resolved;
+    select unnest(media_ids) from sync_conflicts where not resolved
+    union all
+    select unnest(media_ids) from reports where resolved_at is null;

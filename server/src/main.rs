@@ -1,9 +1,11 @@
 use std::io::{IsTerminal, Write, stdout};
 
 use clap::Parser;
-use knurl_server::config::Config;
+use knurl_server::config::{Config, DatabaseConfig};
+use knurl_server::database::open_database;
 use knurl_server::http::router::build_openapi;
 use knurl_server::http::server::serve;
+use knurl_server::moderation::ModerationCommand;
 use tracing_subscriber::EnvFilter;
 
 #[derive(Parser)]
@@ -13,6 +15,13 @@ enum Command {
     Serve(Box<Config>),
     /// Print the OpenAPI document as JSON
     Openapi,
+    /// Read and act on users' reports
+    Moderate {
+        #[command(flatten)]
+        database: DatabaseConfig,
+        #[command(subcommand)]
+        command: ModerationCommand,
+    },
 }
 
 #[tokio::main]
@@ -23,6 +32,10 @@ async fn main() -> anyhow::Result<()> {
             serve(*config).await?;
         }
         Command::Openapi => writeln!(stdout(), "{}", build_openapi().to_pretty_json()?)?,
+        Command::Moderate { database, command } => {
+            let pool = open_database(&database).await?;
+            writeln!(stdout(), "{}", command.run(&pool).await?)?;
+        }
     }
     Ok(())
 }

@@ -3,8 +3,11 @@ use serde::{Deserialize, Serialize};
 use uuid::Uuid;
 
 use super::context::JobContext;
+use crate::account_deletion::confirmation::mail_confirmation;
+use crate::account_deletion::removal::purge_deleted_account;
 use crate::media::cleanup::{delete_abandoned_uploads, delete_unused_media};
 use crate::media::processing::process_media;
+use crate::reports::mail::mail_report;
 
 const MEDIA_QUEUE: &str = "media";
 const MAINTENANCE_QUEUE: &str = "maintenance";
@@ -16,6 +19,9 @@ pub enum Job {
     ProcessMedia { media_id: Uuid },
     DeleteAbandonedUploads { uploaded_before: DateTime<Utc> },
     DeleteUnusedMedia { unreferenced_before: DateTime<Utc> },
+    MailReport { report_id: Uuid },
+    PurgeAccount { user_id: Uuid },
+    MailDeletionConfirmation { confirmation_id: Uuid },
 }
 
 impl Job {
@@ -28,6 +34,11 @@ impl Job {
             Self::DeleteUnusedMedia {
                 unreferenced_before,
             } => delete_unused_media(context, unreferenced_before).await,
+            Self::MailReport { report_id } => mail_report(context, report_id).await,
+            Self::PurgeAccount { user_id } => purge_deleted_account(context, user_id).await,
+            Self::MailDeletionConfirmation { confirmation_id } => {
+                mail_confirmation(context, confirmation_id).await
+            }
         }
     }
 

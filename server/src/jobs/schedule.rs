@@ -51,7 +51,21 @@ async fn list_due_jobs(pool: &PgPool) -> sqlx::Result<Vec<Job>> {
         .map(|row| Job::ProcessMedia { media_id: row.id })
         .fetch_all(pool)
         .await?;
-    Ok(media_jobs)
+    let report_jobs = sqlx::query!("select id from reports where mailed_at is null")
+        .map(|row| Job::MailReport { report_id: row.id })
+        .fetch_all(pool)
+        .await?;
+    let purge_jobs = sqlx::query!("select id from users where deleted_at is not null")
+        .map(|row| Job::PurgeAccount { user_id: row.id })
+        .fetch_all(pool)
+        .await?;
+    let confirmation_jobs = sqlx::query!("select id from deletion_confirmations")
+        .map(|row| Job::MailDeletionConfirmation {
+            confirmation_id: row.id,
+        })
+        .fetch_all(pool)
+        .await?;
+    Ok([media_jobs, purge_jobs, report_jobs, confirmation_jobs].concat())
 }
 
 fn create_timer(period: Duration) -> Interval {

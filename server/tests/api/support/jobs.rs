@@ -43,12 +43,17 @@ impl TestApp {
     }
 
     async fn try_run_jobs(&self, context: &JobContext) -> anyhow::Result<()> {
-        let query = sqlx::query_scalar("delete from apalis.jobs returning job");
-        let payloads: Vec<Vec<u8>> = query.fetch_all(&self.pool).await.unwrap();
-        for payload in payloads {
+        while let Some(payload) = self.dequeue_payload().await {
             let job: Job = serde_json::from_slice(&payload).unwrap();
             job.run(context).await?;
         }
         Ok(())
+    }
+
+    async fn dequeue_payload(&self) -> Option<Vec<u8>> {
+        let statement = "
+            delete from apalis.jobs where id = (select min(id) from apalis.jobs) returning job";
+        let query = sqlx::query_scalar(statement);
+        query.fetch_optional(&self.pool).await.unwrap()
     }
 }
