@@ -78,6 +78,13 @@ create table access_tokens (
 
 create index access_tokens_by_user on access_tokens (user_id);
 
+-- The address of a removed account, until the confirmation is mailed or expires.
+create table deletion_confirmations (
+    id uuid primary key default gen_random_uuid(),
+    email text not null,
+    expires_at timestamptz not null default now() + interval '7 days'
+);
+
 -- The first record that names a media id creates its row. The upload fills in the other columns.
 create table media (
     id uuid primary key,

@@ -41,6 +41,7 @@ create table reports (
     -- Not a foreign key: the report and its excerpt remain after the content is deleted.
     target_id uuid not null,
     excerpt text not null,
+    media_ids uuid[] not null,
     reason report_reason not null,
     details text,
     created_at timestamptz not null default now(),

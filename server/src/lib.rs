@@ -1,5 +1,6 @@
 //! The HTTP API of Knurl. Each resource has a module with its routes, queries and types.
 
+mod account_deletion;
 mod accounts;
 mod activity;
 pub mod auth;
@@ -22,8 +23,10 @@ mod likes;
 mod limits;
 pub mod mail;
 mod media;
+pub mod moderation;
 mod pagination;
 mod posts;
+mod reports;
 mod saves;
 mod sessions;
 pub mod storage;

@@ -15,8 +15,8 @@ use crate::error::ApiError;
 use crate::media::url::provide_url_signer;
 use crate::trainers::{assignments, clients, feedback, invites, links, mode};
 use crate::{
-    accounts, activity, auth, blocks, comments, events, exercises, explore, feed, follows, health,
-    likes, media, posts, saves, sync, users, workouts,
+    account_deletion, accounts, activity, auth, blocks, comments, events, exercises, explore, feed,
+    follows, health, likes, media, posts, reports, saves, sync, users, workouts,
 };
 
 fn build_public_routes() -> OpenApiRouter<AppState> {
@@ -32,10 +32,12 @@ fn build_protected_routes() -> OpenApiRouter<AppState> {
         .routes(routes!(auth::routes::sign_out))
         .routes(routes!(accounts::routes::get_account))
         .routes(routes!(accounts::routes::update_account))
+        .routes(routes!(account_deletion::routes::delete_account))
         .routes(routes!(exercises::routes::get_catalogue))
         .routes(routes!(media::routes::request_upload))
         .routes(routes!(media::routes::complete_upload))
         .routes(routes!(media::routes::get_media))
+        .routes(routes!(reports::routes::create_report))
         .routes(routes!(sync::routes::push_records))
         .routes(routes!(sync::routes::pull_records))
         .routes(routes!(sync::routes::get_record))

@@ -72,6 +72,8 @@ impl RecordData for Workout {
         self.visibility = Visibility::Private;
         self.scheduled_weekdays.clear();
         self.items.clear();
+        self.source_author_handle = None;
+        self.assigned_by_name = None;
     }
 
     fn list_exercise_ids(&self) -> Vec<Uuid> {
