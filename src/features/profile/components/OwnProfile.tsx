@@ -11,6 +11,7 @@ import { selectIsOnline } from '../../../sync/syncSlice';
 import { spacing } from '../../../theme';
 import { selectAccount } from '../../account/accountSlice';
 import { refreshAccount } from '../../account/accountThunks';
+import { ProfileTimeline } from '../../timeline/components/ProfileTimeline';
 import { useFollowStats } from '../hooks/useFollowStats';
 import { useGetUserProfileQuery } from '../profileEndpoints';
 import { createCountStat } from '../profileStats';
@@ -24,6 +25,7 @@ import { ShareProfileButton } from './ShareProfileButton';
 const TABS = [
   { label: 'Posts', List: ProfilePosts },
   { label: 'Workouts', List: ProfileWorkouts },
+  { label: 'Timeline', List: ProfileTimeline },
 ] as const;
 
 /** The viewer's profile. Its header works offline, except for the follow counts. */
