@@ -66,6 +66,7 @@ export function createFakeServices(api: FakeApi = new FakeApi()): FakeServices {
     signIn: { requestIdToken: async () => 'fake-id-token' },
     storage: new FakeKeyValueStorage(),
     tokenStorage: new FakeTokenStorage(),
+    viewCapture: { capturePng: async () => 'file:///cache/capture.png' },
     watch: null,
   };
 }

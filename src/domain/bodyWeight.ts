@@ -31,6 +31,11 @@ export function listBodyWeightPoints(
     .reverse();
 }
 
+/** Formats the difference of two displayed weights with its sign: "−2.4 kg". */
+export function formatWeightDifference(difference: number, unit: WeightUnit): string {
+  return formatDifference(difference, (magnitude) => `${roundToDecimals(magnitude, 2)} ${unit}`);
+}
+
 /** Formats the change from the first to the last of `points`: "−2.4 kg since 8 October". */
 export function formatBodyWeightChange(
   points: readonly BodyWeightPoint[],
@@ -40,9 +45,6 @@ export function formatBodyWeightChange(
   const [first, last] = [points.at(0), points.at(-1)];
   if (!first || !last) return 'No entries in this period';
   if (first === last) return '1 entry in this period';
-  const change = formatDifference(
-    last.value - first.value,
-    (magnitude) => `${roundToDecimals(magnitude, 2)} ${unit}`,
-  );
+  const change = formatWeightDifference(last.value - first.value, unit);
   return `${change} since ${formatCalendarDate(first.date, today)}`;
 }

@@ -22,6 +22,7 @@ import { safetyScreens } from './safetyRoutes';
 import { sessionScreens } from './sessionRoutes';
 import { settingsScreens } from './settingsRoutes';
 import { TabNavigator } from './TabNavigator';
+import { timelineScreens } from './timelineRoutes';
 import { trainerScreens } from './trainerRoutes';
 import { workoutScreens } from './workoutRoutes';
 
@@ -59,6 +60,7 @@ export function RootNavigator({ initialState }: RootNavigatorProps): ReactElemen
         {safetyScreens}
         {sessionScreens}
         {settingsScreens}
+        {timelineScreens}
         {trainerScreens}
         {workoutScreens}
       </RootStack.Navigator>

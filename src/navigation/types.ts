@@ -9,6 +9,7 @@ import type { ProgressRoutes } from './progressRoutes';
 import type { SafetyRoutes } from './safetyRoutes';
 import type { SessionRoutes } from './sessionRoutes';
 import type { SettingsRoutes } from './settingsRoutes';
+import type { TimelineRoutes } from './timelineRoutes';
 import type { TrainerRoutes } from './trainerRoutes';
 import type { WorkoutRoutes } from './workoutRoutes';
 
@@ -28,6 +29,7 @@ export type RootRoutes = { Tabs: NavigatorScreenParams<TabRoutes> | undefined } 
   SafetyRoutes &
   SessionRoutes &
   SettingsRoutes &
+  TimelineRoutes &
   TrainerRoutes &
   WorkoutRoutes;
 

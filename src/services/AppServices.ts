@@ -17,6 +17,7 @@ import type { PushService } from './push';
 import type { SharingService } from './sharing';
 import type { SignInService } from './signIn';
 import type { TokenStorage } from './tokenStorage';
+import type { ViewCaptureService } from './viewCapture';
 import type { WatchService } from './watch';
 
 /** The platform capabilities that an entry point passes to the app. */
@@ -43,6 +44,7 @@ export interface AppServices {
   signIn: SignInService;
   storage: KeyValueStorage;
   tokenStorage: TokenStorage;
+  viewCapture: ViewCaptureService;
   /** Null on a platform that has no watch app. */
   watch: WatchService | null;
 }

@@ -22,6 +22,7 @@ import { createPushService } from './push';
 import { deviceSharing } from './sharing';
 import { createOidcSignInService } from './signIn';
 import { secureTokenStorage } from './tokenStorage';
+import { deviceViewCapture } from './viewCapture';
 import { createWatchService } from './watch';
 
 export function createDeviceServices(config: AppConfig): AppServices {
@@ -48,6 +49,7 @@ export function createDeviceServices(config: AppConfig): AppServices {
     signIn: createOidcSignInService(config.oidcIssuer, config.oidcClientId),
     storage: AsyncStorage,
     tokenStorage: secureTokenStorage,
+    viewCapture: deviceViewCapture,
     watch: watchConnectivityModule && createWatchService(watchConnectivityModule),
   };
 }

@@ -63,7 +63,11 @@ export const selectSessions = createSelector(
 export const selectBodyEntries = createSelector(
   [(state: RootState) => state.records.body_entry],
   (table) =>
-    listLiveData(table).sort((first, second) => compareTimestamps(second.date, first.date)),
+    listLiveData(table).sort(
+      (first, second) =>
+        compareTimestamps(second.date, first.date) ||
+        compareTimestamps(second.createdAt, first.createdAt),
+    ),
 );
 
 /** The pending and failed records, in creation order. */

@@ -5,6 +5,7 @@ import Svg, { Circle, Line } from 'react-native-svg';
 import { colors } from '../../theme';
 import type { PlottedPoint } from './chartGeometry';
 import type { ChartLayout } from './chartLayout';
+import { ChartMarker } from './ChartMarker';
 import { ChartSeries } from './ChartSeries';
 
 /** Up to this count, every point has a marker. */
@@ -44,25 +45,7 @@ export function ChartPlot({
           strokeDasharray="3 4"
         />
       )}
-      {highlightedPoint && (
-        <>
-          <Circle
-            cx={highlightedPoint.x}
-            cy={highlightedPoint.y}
-            r={10}
-            fill={color}
-            opacity={0.22}
-          />
-          <Circle
-            cx={highlightedPoint.x}
-            cy={highlightedPoint.y}
-            r={4.5}
-            fill={colors.primary}
-            stroke={color}
-            strokeWidth={2.5}
-          />
-        </>
-      )}
+      {highlightedPoint && <ChartMarker position={highlightedPoint} color={color} />}
     </Svg>
   );
 }

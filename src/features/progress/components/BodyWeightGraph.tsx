@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { GraphRange, WeightUnit } from '../../../api/generated';
@@ -19,9 +19,18 @@ interface BodyWeightGraphProps {
   entries: readonly DatedWeight[];
   unit: WeightUnit;
   today: Date;
+  chartHeight?: number;
+  /** A control beside the latest weight. */
+  action?: ReactNode;
 }
 
-export function BodyWeightGraph({ entries, unit, today }: BodyWeightGraphProps): ReactElement {
+export function BodyWeightGraph({
+  entries,
+  unit,
+  today,
+  chartHeight,
+  action,
+}: BodyWeightGraphProps): ReactElement {
   const [range, setRange] = useState<GraphRange>(() =>
     listBodyWeightPoints(entries, 'three_months', unit, today).length > 0
       ? 'three_months'
@@ -37,16 +46,20 @@ export function BodyWeightGraph({ entries, unit, today }: BodyWeightGraphProps):
 
   return (
     <View style={styles.graph}>
-      <View accessible>
-        <AppText variant="largeTitle">{latestText}</AppText>
-        <AppText variant="label" tone="secondary">
-          {changeText}
-        </AppText>
+      <View style={styles.headline}>
+        <View accessible style={styles.figures}>
+          <AppText variant="largeTitle">{latestText}</AppText>
+          <AppText variant="label" tone="secondary">
+            {changeText}
+          </AppText>
+        </View>
+        {action}
       </View>
       <LineChart
         points={points}
         range={getTimeRange(range, points, today)}
         tone="primary"
+        height={chartHeight}
         summary={`Body weight: ${latestText}, ${changeText}`}
         formatValue={(value) => `${value} ${unit}`}
         emptyMessage="Try a longer period"
@@ -58,4 +71,6 @@ export function BodyWeightGraph({ entries, unit, today }: BodyWeightGraphProps):
 
 const styles = StyleSheet.create({
   graph: { gap: spacing.md },
+  headline: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  figures: { flex: 1 },
 });

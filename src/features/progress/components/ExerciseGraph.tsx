@@ -11,7 +11,13 @@ import { formatGraphSummary } from '../graphText';
 import { GraphHeadline } from './GraphHeadline';
 import { GraphRangeControl } from './GraphRangeControl';
 
-interface ExerciseGraphProps {
+export interface RangeSelectionProps {
+  /** Null selects a range that suits the history. */
+  initialRange?: GraphRange | null;
+  onRangeChange?: (range: GraphRange) => void;
+}
+
+interface ExerciseGraphProps extends RangeSelectionProps {
   /** The whole history of one exercise, newest first. */
   entries: readonly ExerciseHistoryEntry[];
   measurementType: MeasurementType;
@@ -24,8 +30,10 @@ export function ExerciseGraph({
   measurementType,
   unit,
   today,
+  initialRange = null,
+  onRangeChange,
 }: ExerciseGraphProps): ReactElement {
-  const [selectedRange, setSelectedRange] = useState<GraphRange | null>(null);
+  const [selectedRange, setSelectedRange] = useState(initialRange);
   const range = selectedRange ?? getDefaultRange(entries, today);
   const graph = useMemo(
     () => buildProgressGraph(entries, measurementType, range, today),
@@ -43,11 +51,16 @@ export function ExerciseGraph({
     };
   }, [graph, range, unit, today]);
 
+  function selectRange(nextRange: GraphRange): void {
+    setSelectedRange(nextRange);
+    onRangeChange?.(nextRange);
+  }
+
   return (
     <View style={styles.graph}>
       <GraphHeadline graph={graph} unit={unit} today={today} />
       <LineChart {...chartProps} />
-      <GraphRangeControl value={range} onChange={setSelectedRange} />
+      <GraphRangeControl value={range} onChange={selectRange} />
     </View>
   );
 }

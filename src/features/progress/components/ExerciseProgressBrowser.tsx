@@ -9,6 +9,7 @@ import type { ExerciseHistory } from '../../../domain/exerciseHistory';
 import { sizes, spacing } from '../../../theme';
 import type { HistoryViewProps } from '../../history/historyViewProps';
 import { listExercisesByRecency } from '../exerciseOrder';
+import type { RangeSelectionProps } from './ExerciseGraph';
 import { ExerciseProgressList } from './ExerciseProgressList';
 import { MissingExerciseState } from './MissingExerciseState';
 import { ProgressPickerSheet } from './ProgressPickerSheet';
@@ -19,7 +20,8 @@ export interface ExerciseSelectionProps {
   onSelectExercise: (exerciseId: string) => void;
 }
 
-interface ExerciseProgressBrowserProps extends HistoryViewProps, ExerciseSelectionProps {
+interface ExerciseProgressBrowserProps
+  extends HistoryViewProps, ExerciseSelectionProps, RangeSelectionProps {
   history: ExerciseHistory;
 }
 

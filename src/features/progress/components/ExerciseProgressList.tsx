@@ -11,10 +11,11 @@ import { formatQuantity } from '../../../domain/numbers';
 import { spacing } from '../../../theme';
 import type { HistoryViewProps } from '../../history/historyViewProps';
 import { AllTimeBestList } from './AllTimeBestList';
-import { ExerciseGraph } from './ExerciseGraph';
+import { ExerciseGraph, type RangeSelectionProps } from './ExerciseGraph';
 import { ExerciseSessionRow } from './ExerciseSessionRow';
 
-interface ExerciseProgressListProps extends Omit<HistoryViewProps, 'exercisesById'> {
+interface ExerciseProgressListProps
+  extends Omit<HistoryViewProps, 'exercisesById'>, RangeSelectionProps {
   exercise: ExerciseSummary;
   history: ExerciseHistory;
   /** Content above the graph. */
@@ -30,6 +31,8 @@ export function ExerciseProgressList({
   onOpenSession,
   isRefreshing,
   onRefresh,
+  initialRange,
+  onRangeChange,
   children,
 }: ExerciseProgressListProps): ReactElement {
   const { id, measurementType } = exercise;
@@ -58,7 +61,12 @@ export function ExerciseProgressList({
           {children}
           {entries.length > 0 && (
             <>
-              <ExerciseGraph entries={entries} {...displayProps} />
+              <ExerciseGraph
+                entries={entries}
+                initialRange={initialRange}
+                onRangeChange={onRangeChange}
+                {...displayProps}
+              />
               <AllTimeBestList bests={bests} onOpenSession={onOpenSession} {...displayProps} />
               <SectionHeader title="Sessions" detail={formatQuantity(entries.length, 'session')} />
             </>

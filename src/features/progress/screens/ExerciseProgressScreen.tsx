@@ -1,34 +1,49 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
-import type { ExerciseSummary } from '../../../api/generated';
+import type { ExerciseSummary, GraphRange } from '../../../api/generated';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import type { RootScreenProps } from '../../../navigation/types';
 import { useAppSelector } from '../../../store/hooks';
 import { selectExercisesById } from '../../exercises/catalogueSlice';
 import { selectExerciseHistory } from '../../exercises/historySelectors';
+import { ShareGraphButton } from '../../graphSharing/components/ShareGraphButton';
 import { HistoryGuard } from '../../history/components/HistoryGuard';
 import { useOwnHistoryProps } from '../../history/hooks/useOwnHistoryProps';
+import type { RangeSelectionProps } from '../components/ExerciseGraph';
 import { ExerciseProgressList } from '../components/ExerciseProgressList';
 import { MissingExerciseState } from '../components/MissingExerciseState';
 import { ProgressSkeleton } from '../components/ProgressSkeleton';
 
+interface OwnExerciseProgressProps extends RangeSelectionProps {
+  exercise: ExerciseSummary;
+}
+
 export function ExerciseProgressScreen({
   route,
 }: RootScreenProps<'ExerciseProgress'>): ReactElement {
-  const exercise = useAppSelector(selectExercisesById).get(route.params.exerciseId);
+  const { exerciseId } = route.params;
+  const exercise = useAppSelector(selectExercisesById).get(exerciseId);
+  const [range, setRange] = useState<GraphRange | null>(null);
   return (
     <Screen>
-      <ScreenHeader title={exercise?.name} />
+      <ScreenHeader
+        title={exercise?.name}
+        actions={<ShareGraphButton exerciseId={exerciseId} range={range} />}
+      />
       <HistoryGuard skeleton={<ProgressSkeleton />}>
-        {exercise ? <OwnExerciseProgress exercise={exercise} /> : <MissingExerciseState />}
+        {exercise ? (
+          <OwnExerciseProgress exercise={exercise} initialRange={range} onRangeChange={setRange} />
+        ) : (
+          <MissingExerciseState />
+        )}
       </HistoryGuard>
     </Screen>
   );
 }
 
-function OwnExerciseProgress({ exercise }: { exercise: ExerciseSummary }): ReactElement {
+function OwnExerciseProgress(props: OwnExerciseProgressProps): ReactElement {
   const viewProps = useOwnHistoryProps();
   const history = useAppSelector(selectExerciseHistory);
-  return <ExerciseProgressList exercise={exercise} history={history} {...viewProps} />;
+  return <ExerciseProgressList history={history} {...props} {...viewProps} />;
 }

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Session } from '../../../api/generated';
+import type { GraphRange, Session } from '../../../api/generated';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { Screen } from '../../../components/Screen';
@@ -13,11 +13,13 @@ import { useAppSelector } from '../../../store/hooks';
 import { selectSessions } from '../../../sync/selectors';
 import { spacing } from '../../../theme';
 import { selectExerciseHistory } from '../../exercises/historySelectors';
+import { ShareGraphButton } from '../../graphSharing/components/ShareGraphButton';
 import { HistoryGuard } from '../../history/components/HistoryGuard';
 import { SessionHistoryList } from '../../history/components/SessionHistoryList';
 import { useOwnHistoryProps } from '../../history/hooks/useOwnHistoryProps';
 import { selectPersonalBestGetter } from '../../history/selectors';
 import { RecordSyncLabel } from '../../syncStatus/components/RecordSyncLabel';
+import type { RangeSelectionProps } from '../components/ExerciseGraph';
 import {
   ExerciseProgressBrowser,
   type ExerciseSelectionProps,
@@ -47,15 +49,26 @@ type Section = (typeof SECTIONS)[number]['value'];
 export function ProgressScreen(): ReactElement {
   const [section, setSection] = useState<Section>('exercises');
   const [exerciseId, setExerciseId] = useState<string | null>(null);
+  const [range, setRange] = useState<GraphRange | null>(null);
   return (
     <Screen>
-      <TabHeader title="Progress" />
+      <TabHeader
+        title="Progress"
+        actions={
+          section === 'exercises' && <ShareGraphButton exerciseId={exerciseId} range={range} />
+        }
+      />
       <View style={styles.sections}>
         <SegmentedControl label="View" options={SECTIONS} value={section} onChange={setSection} />
       </View>
       {section === 'exercises' ? (
         <HistoryGuard skeleton={<ProgressSkeleton />}>
-          <OwnExercises selectedExerciseId={exerciseId} onSelectExercise={setExerciseId} />
+          <OwnExercises
+            selectedExerciseId={exerciseId}
+            onSelectExercise={setExerciseId}
+            initialRange={range}
+            onRangeChange={setRange}
+          />
         </HistoryGuard>
       ) : (
         <HistoryGuard skeleton={<ListSkeleton />}>
@@ -66,7 +79,7 @@ export function ProgressScreen(): ReactElement {
   );
 }
 
-function OwnExercises(selectionProps: ExerciseSelectionProps): ReactElement {
+function OwnExercises(selectionProps: ExerciseSelectionProps & RangeSelectionProps): ReactElement {
   const viewProps = useOwnHistoryProps();
   const history = useAppSelector(selectExerciseHistory);
   if (history.size === 0) {

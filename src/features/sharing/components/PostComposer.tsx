@@ -19,6 +19,10 @@ interface PostComposerProps {
   isAudienceFixed?: boolean;
   /** What posting discloses, or why the audience is fixed. */
   audienceHint: string;
+  /** Disables Post, and tells the author what `draft` lacks. */
+  disabledReason?: string;
+  /** Controls directly below the preview, which choose what it shows. */
+  previewControls?: ReactNode;
   /** Further fields of one post type. Their values reach the preview through `draft`. */
   children?: ReactNode;
 }
@@ -29,6 +33,8 @@ export function PostComposer({
   draft,
   isAudienceFixed = false,
   audienceHint,
+  disabledReason,
+  previewControls,
   children,
 }: PostComposerProps): ReactElement {
   const { control, preview, submitPost, isSubmitting } = usePostForm(draft);
@@ -42,6 +48,7 @@ export function PostComposer({
       <ScreenHeader title={heading} leading="close" />
       <FormScrollView>
         {preview && <PostCardPreview post={preview} />}
+        {previewControls}
         {isAudienceFixed ? (
           <FixedAudience visibility={visibility} hint={audienceHint} />
         ) : (
@@ -61,8 +68,13 @@ export function PostComposer({
       </FormScrollView>
       <ScreenFooter>
         {/* The picker cannot take focus and may be scrolled out of view, so its error shows here. */}
-        <FieldMessage error={audienceError?.message} />
-        <Button label="Post" isLoading={isSubmitting} onPress={submitPost} />
+        <FieldMessage error={audienceError?.message} hint={disabledReason} />
+        <Button
+          label="Post"
+          isLoading={isSubmitting}
+          isDisabled={disabledReason !== undefined}
+          onPress={submitPost}
+        />
       </ScreenFooter>
     </Screen>
   );

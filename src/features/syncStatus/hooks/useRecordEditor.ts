@@ -15,6 +15,8 @@ export function useRecordEditor({ kind, data }: SyncRecord): (() => void) | null
       return () => navigation.navigate('SessionEditor', { sessionId: data.id });
     case 'exercise':
       return () => navigation.navigate('ExerciseEditor', { exerciseId: data.id });
+    case 'body_entry':
+      return () => navigation.navigate('BodyEntryEditor', { entryId: data.id });
     default:
       return null;
   }
