@@ -10,6 +10,9 @@ use crate::posts::types::PostType;
 use crate::timestamp::Timestamp;
 use crate::users::types::UserSummary;
 
+// `list_activities` spells out the limit, so that PostgreSQL reuses its plan.
+const _: () = assert!(PAGE_QUERY_LIMIT == 21);
+
 /// A repetition renews the existing activity instead of adding one. A user's action on their own
 /// content records nothing.
 pub async fn record_activity(
@@ -73,7 +76,7 @@ pub async fn list_activities(
             select * from visible_activities($1)
             where (created_at, id) < ($2, $3)
             order by created_at desc, id desc
-            limit $4
+            limit 21
         ) activity
         join users actor on actor.id = activity.actor_id
         left join posts post on post.id = activity.post_id
@@ -86,7 +89,6 @@ pub async fn list_activities(
         viewer_id,
         cursor.to_date_time()?,
         cursor.id,
-        PAGE_QUERY_LIMIT,
     )
     .map(|row| Activity {
         id: row.id,

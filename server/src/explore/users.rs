@@ -60,12 +60,11 @@ pub async fn list_users_to_follow(
         from visible_users($1) profile
         where id <> $1
             and get_follow_state($1, id) = 'none'
-            and (
-                exists (select from posts where author_id = profile.id and visibility = 'public')
-                or exists (
-                    select from workouts
-                    where owner_id = profile.id and visibility = 'public' and removed_at is null
-                )
+            and exists (
+                select from posts where author_id = profile.id and visibility = 'public'
+                union all
+                select from workouts
+                where owner_id = profile.id and visibility = 'public' and removed_at is null
             )
             and (follower_count, id) < ($2::bigint, $3)
         order by follower_count desc, id desc
