@@ -46,15 +46,18 @@ create table follow_requests (
 create index follow_requests_by_followee
     on follow_requests (followee_id, created_at desc, follower_id desc);
 
+-- PL/pgSQL caches the plan. An SQL function with a subquery is planned again by each caller.
 create function get_follow_state(from_id uuid, to_id uuid) returns follow_state
-language sql stable parallel safe as $$
-    select case
+language plpgsql stable parallel safe as $$
+begin
+    return case
         when exists (select from follows where follower_id = from_id and followee_id = to_id)
             then 'following'
         when exists (select from follow_requests where follower_id = from_id and followee_id = to_id)
             then 'requested'
         else 'none'
-    end::follow_state
+    end::follow_state;
+end
 $$;
 
 -- The UserListEntry of the API.

@@ -6,6 +6,7 @@ mod jobs;
 mod media;
 mod records;
 mod smtp;
+mod social;
 mod statements;
 mod user;
 
