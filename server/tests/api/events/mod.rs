@@ -1,3 +1,3 @@
 mod connection;
 mod messages;
-mod replica;
+pub mod replica;
