@@ -84,3 +84,29 @@ test('a workout saved from Explore appears in Library', async ({ createUser, ope
 
   await expect(page.getByText(`Saved from @${author.handle}`)).toBeVisible();
 });
+
+test('a search for a gym finds a lifter, who can be followed in place', async ({
+  createUser,
+  openDevice,
+}) => {
+  const gym = createUniqueName();
+  const lifter = await createUser({ gym });
+  const page = await openDevice(await createUser());
+  await searchWorkouts(page, gym);
+
+  await page.getByRole('button', { name: `Follow ${lifter.displayName}` }).tap();
+  await page.getByRole('link', { name: lifter.displayName }).tap();
+
+  await expect(page.getByRole('button', { name: '1 Follower' })).toBeVisible();
+});
+
+test('a misspelled search suggests a term that has results', async ({ createUser, openDevice }) => {
+  const { title } = await publishWorkout(await createUser(), `Kilimanjaro ${createUniqueName()}`);
+  const page = await openDevice(await createUser());
+  await searchWorkouts(page, 'kilimanjro');
+  await expect(page.getByText('Did you mean')).toBeVisible();
+
+  await page.getByRole('button', { name: /^kilimanjaro$/i }).tap();
+
+  await expect(page.getByText(title)).toBeVisible();
+});

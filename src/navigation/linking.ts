@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 
 import { LINK_PREFIX } from '../features/links/linkUrls';
+import { inviteCodeSchema } from '../features/trainer/inviteCode';
 import type { RootRoutes } from './types';
 
 export type LinkRoute = {
@@ -27,6 +28,10 @@ export function parseLinkUrl(url: string): LinkRoute | null {
 }
 
 function getLinkRoute(type: string, value: string): LinkRoute {
+  if (type === 'join') {
+    const { success, output: code } = v.safeParse(inviteCodeSchema, value);
+    return success ? { name: 'JoinTrainer', params: { code } } : INVALID_LINK_ROUTE;
+  }
   if (!v.is(idSchema, value)) {
     return INVALID_LINK_ROUTE;
   }

@@ -4,12 +4,26 @@ import type { Activity } from '../../../api/generated';
 
 /** Returns a function that opens the subject of `activity`, or else the profile of its actor. */
 export function useOpenActivity(activity: Activity): () => void {
-  const { kind, actor, postId, workoutId, sessionId } = activity;
+  const { kind, actor, isActorClient, postId, workoutId, sessionId } = activity;
   const navigation = useNavigation();
 
+  function openProfile(): void {
+    navigation.navigate('UserProfile', { userId: actor.id });
+  }
+
+  function openClient(): void {
+    if (isActorClient) {
+      navigation.navigate('ClientDetail', { clientId: actor.id });
+    } else {
+      openProfile();
+    }
+  }
+
   return function openActivity(): void {
-    if (postId !== null) {
-      navigation.navigate('PostDetail', { postId });
+    if (kind === 'trainer_link_started' || kind === 'assignment_conflict') {
+      openClient();
+    } else if (postId !== null) {
+      navigation.navigate(kind === 'comment' ? 'PostComments' : 'PostDetail', { postId });
     } else if (sessionId !== null) {
       navigation.navigate('SessionDetail', { sessionId });
     } else if (workoutId !== null) {
@@ -17,7 +31,7 @@ export function useOpenActivity(activity: Activity): () => void {
     } else if (kind === 'assignment_withdrawn') {
       navigation.navigate('Tabs', { screen: 'Library' }, { pop: true });
     } else {
-      navigation.navigate('UserProfile', { userId: actor.id });
+      openProfile();
     }
   };
 }

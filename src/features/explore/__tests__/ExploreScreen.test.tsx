@@ -4,30 +4,15 @@ import { FlatList, RefreshControl } from 'react-native';
 import { FAKE_USER_ID } from '../../../../dev/fakes/api/FakeApi';
 import { createErrorResponse } from '../../../../dev/fakes/api/FakeRouter';
 import { createFakeServices, type FakeServices } from '../../../../dev/fakes/fakeServices';
-import type { ExplorePage, WorkoutSummary } from '../../../api/generated';
+import type { ExplorePage } from '../../../api/generated';
 import { saveRecord } from '../../../sync/editRecords';
 import { buildWorkout } from '../../../testing/recordBuilders';
 import { renderScreen } from '../../../testing/renderScreen';
-import { OTHER_USER } from '../../../testing/profileBuilders';
+import { buildUserPage, buildWorkoutPage, OTHER_USER } from '../../../testing/profileBuilders';
 
 const EMPTY_PAGE: ExplorePage = { workouts: [], nextCursor: null };
 
-function buildPage(title: string, overrides: Partial<WorkoutSummary> = {}): ExplorePage {
-  const workout: WorkoutSummary = {
-    id: title,
-    author: OTHER_USER,
-    title,
-    exerciseCount: 5,
-    setCount: 17,
-    muscleGroups: ['chest'],
-    saveCount: 1204,
-    savedCopyId: null,
-    ...overrides,
-  };
-  return { workouts: [workout], nextCursor: null };
-}
-
-async function renderExplore(firstPage = buildPage('Heavy Push')): Promise<FakeServices> {
+async function renderExplore(firstPage = buildWorkoutPage('Heavy Push')): Promise<FakeServices> {
   const services = createFakeServices();
   services.api.setRoute('get', '/explore', () => firstPage);
   await renderScreen('Tabs', { screen: 'Explore' }, { services });
@@ -52,8 +37,11 @@ describe('list', () => {
   });
 
   test('appends the page at nextCursor', async () => {
-    const services = await renderExplore({ ...buildPage('Heavy Push'), nextCursor: 'page-2' });
-    services.api.setRoute('get', '/explore', () => buildPage('Leg Day'));
+    const services = await renderExplore({
+      ...buildWorkoutPage('Heavy Push'),
+      nextCursor: 'page-2',
+    });
+    services.api.setRoute('get', '/explore', () => buildWorkoutPage('Leg Day'));
 
     fireEvent(screen.UNSAFE_getByType(FlatList), 'endReached');
 
@@ -63,7 +51,10 @@ describe('list', () => {
   });
 
   test('keeps the loaded rows when the next page fails', async () => {
-    const services = await renderExplore({ ...buildPage('Heavy Push'), nextCursor: 'page-2' });
+    const services = await renderExplore({
+      ...buildWorkoutPage('Heavy Push'),
+      nextCursor: 'page-2',
+    });
     services.api.setRoute('get', '/explore', () => createErrorResponse(500, 'internal'));
 
     fireEvent(screen.UNSAFE_getByType(FlatList), 'endReached');
@@ -74,7 +65,7 @@ describe('list', () => {
 
   test('replaces the rows on pull to refresh', async () => {
     const services = await renderExplore();
-    services.api.setRoute('get', '/explore', () => buildPage('Leg Day'));
+    services.api.setRoute('get', '/explore', () => buildWorkoutPage('Leg Day'));
 
     fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh');
 
@@ -86,7 +77,7 @@ describe('list', () => {
     const services = createFakeServices();
     const { store } = await renderScreen('Tabs', { screen: 'Explore' }, { services });
     await screen.findByText('No public workouts yet');
-    services.api.setRoute('get', '/explore', () => buildPage('Leg Day'));
+    services.api.setRoute('get', '/explore', () => buildWorkoutPage('Leg Day'));
 
     await act(() => store.dispatch(saveRecord({ kind: 'workout', data: buildWorkout() })));
 
@@ -150,6 +141,88 @@ describe('search', () => {
   });
 });
 
+describe('suggested terms', () => {
+  test('searches for the selected term', async () => {
+    const services = await renderExplore();
+    services.api.setRoute('get', '/explore', ({ query }) =>
+      query.get('q') === 'squat' ? buildWorkoutPage('Squat Volume') : EMPTY_PAGE,
+    );
+    const suggestions = { terms: ['squat'], isCorrection: true };
+    services.api.setRoute('get', '/explore/suggestions', () => suggestions);
+    enterSearchText('sqaut');
+
+    fireEvent.press(await screen.findByLabelText('squat'));
+
+    expect(await screen.findByText('Squat Volume')).toBeOnTheScreen();
+  });
+
+  test('requests terms under the active filters', async () => {
+    const services = await renderExplore();
+    services.api.setRoute('get', '/explore', () => EMPTY_PAGE);
+    services.api.setRoute('get', '/explore/suggestions', ({ query }) => ({
+      terms: query.get('muscle') === 'chest' ? ['Bench Press'] : [],
+      isCorrection: false,
+    }));
+
+    fireEvent.press(screen.getByLabelText('Chest'));
+    enterSearchText('zzz');
+
+    expect(await screen.findByLabelText('Bench Press')).toBeOnTheScreen();
+  });
+});
+
+describe('people', () => {
+  test('keeps a suggested user listed after a follow', async () => {
+    const services = createFakeServices();
+    services.api.setRoute('get', '/explore/suggested-users', () => buildUserPage({}));
+    services.api.setRoute('post', '/follows', () => ({ followState: 'following' as const }));
+    await renderScreen('Tabs', { screen: 'Explore' }, { services });
+    await screen.findByText('1.2k followers');
+    services.api.setRoute('get', '/explore/suggested-users', () => buildUserPage());
+    services.api.setRoute('get', '/explore', () => buildWorkoutPage('Leg Day'));
+
+    fireEvent.press(screen.getByLabelText('Follow Nadia Okafor'));
+
+    await screen.findByText('Leg Day');
+    expect(screen.getByLabelText('Following Nadia Okafor')).toBeOnTheScreen();
+  });
+
+  test('shows matching users beside the workouts', async () => {
+    const services = await renderExplore();
+    services.api.setRoute('get', '/explore/users', () => buildUserPage({}));
+
+    enterSearchText('east');
+
+    expect(await screen.findByText('@nadia · Eastside Barbell')).toBeOnTheScreen();
+    expect(screen.getByText('Heavy Push')).toBeOnTheScreen();
+  });
+
+  test('lists the fourth user behind See all', async () => {
+    const services = await renderExplore();
+    const entries = ['Ana', 'Ben', 'Cem', 'Dee'].map((name) => ({
+      user: { ...OTHER_USER, id: name, displayName: name },
+    }));
+    services.api.setRoute('get', '/explore/users', () => buildUserPage(...entries));
+    enterSearchText('east');
+    await screen.findByText('Cem');
+    expect(screen.queryByText('Dee')).toBeNull();
+
+    fireEvent.press(screen.getByLabelText('See all'));
+
+    expect(await screen.findByText('Dee')).toBeOnTheScreen();
+  });
+
+  test('keeps the workouts when the people search fails', async () => {
+    const services = await renderExplore();
+    services.api.setRoute('get', '/explore/users', () => createErrorResponse(500, 'internal'));
+
+    enterSearchText('east');
+
+    expect(await screen.findByText('Couldn’t load people')).toBeOnTheScreen();
+    expect(screen.getByText('Heavy Push')).toBeOnTheScreen();
+  });
+});
+
 describe('filters', () => {
   test('combines the muscle group and the exercise count', async () => {
     const services = await renderExplore();
@@ -166,7 +239,7 @@ describe('filters', () => {
   test('restores the results on Clear filters', async () => {
     const services = await renderExplore();
     services.api.setRoute('get', '/explore', ({ query }) =>
-      query.has('muscle') ? EMPTY_PAGE : buildPage('Heavy Push'),
+      query.has('muscle') ? EMPTY_PAGE : buildWorkoutPage('Heavy Push'),
     );
     fireEvent.press(screen.getByLabelText('Calves'));
 
@@ -187,14 +260,16 @@ describe('save button', () => {
   });
 
   test('does not count an earlier save twice', async () => {
-    await renderExplore(buildPage('Heavy Push', { savedCopyId: 'copy-id' }));
+    await renderExplore(buildWorkoutPage('Heavy Push', { savedCopyId: 'copy-id' }));
 
     expect(screen.getByLabelText('Open your saved copy of Heavy Push')).toBeOnTheScreen();
     expect(screen.getByText('@nadia · 1,204 saves')).toBeOnTheScreen();
   });
 
   test('is absent on a workout of the viewer', async () => {
-    await renderExplore(buildPage('Heavy Push', { author: { ...OTHER_USER, id: FAKE_USER_ID } }));
+    await renderExplore(
+      buildWorkoutPage('Heavy Push', { author: { ...OTHER_USER, id: FAKE_USER_ID } }),
+    );
 
     expect(screen.queryByLabelText('Save Heavy Push')).toBeNull();
   });

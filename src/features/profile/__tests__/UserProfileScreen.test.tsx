@@ -41,6 +41,18 @@ describe('profile', () => {
     expect(screen.getByText('Strength coach.')).toBeOnTheScreen();
   });
 
+  test('shares the link of the profile', async () => {
+    const services = await renderProfile();
+
+    pressButton('Share profile');
+
+    await waitFor(() =>
+      expect(services.sharing.sharedTexts).toEqual([
+        'Nadia Okafor on Knurl\nknurl://profile/00000000-0000-7000-8000-000000000002',
+      ]),
+    );
+  });
+
   test('removes a cached profile when a refetch returns 404', async () => {
     const services = await renderProfile();
     services.api.setRoute('get', '/users/{id}', () => createErrorResponse(404, 'not_found'));
@@ -104,7 +116,7 @@ describe('FollowButton', () => {
   });
 
   test('decrements the count on unfollow', async () => {
-    await renderProfile({ followState: 'following' });
+    await renderProfile({ followState: 'following' as const });
 
     pressButton('Following Nadia Okafor');
 

@@ -12,6 +12,7 @@ import { spacing } from '../../../theme';
 import { selectAccount } from '../../account/accountSlice';
 import { refreshAccount } from '../../account/accountThunks';
 import { ProfileTimeline } from '../../timeline/components/ProfileTimeline';
+import { TrainerProfileButton } from '../../trainer/components/TrainerProfileButton';
 import { useFollowStats } from '../hooks/useFollowStats';
 import { useGetUserProfileQuery } from '../profileEndpoints';
 import { createCountStat } from '../profileStats';
@@ -72,6 +73,7 @@ export function OwnProfile(): ReactElement {
           onPress={() => navigation.navigate('EditProfile')}
           style={styles.button}
         />
+        <TrainerProfileButton style={styles.button} />
         <ShareProfileButton user={account} />
       </View>
     </ProfileTabs>
