@@ -43,3 +43,19 @@ test('Unblock in Settings makes the user’s posts visible again', async ({
   await expect(page.getByText('Nobody is blocked')).toBeVisible();
   await expect.poll(() => fetchPostStatus(viewer, postId)).toBe(200);
 });
+
+test('reporting a post offers to block its author', async ({ createUser, openDevice }) => {
+  const [author, viewer] = [await createUser(), await createUser()];
+  const postId = await postSessionForFollower(author, viewer);
+  const page = await openDevice(viewer);
+
+  await tapButton(page, 'Post options');
+  await tapButton(page, 'Report post');
+  await page.getByRole('radio', { name: 'Spam or a scam' }).tap();
+  await tapButton(page, 'Send report');
+  await tapButton(page, `Block @${author.handle}`);
+  await tapButton(page, 'Block');
+
+  await expect(page.getByText('Follow people or explore workouts')).toBeVisible();
+  expect(await fetchPostStatus(viewer, postId)).toBe(404);
+});

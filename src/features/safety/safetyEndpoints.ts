@@ -1,6 +1,6 @@
 import { baseApi, runCommand, runQuery } from '../../api/baseApi';
 import { CURSOR_PAGINATION } from '../../api/cursorPagination';
-import type { BlockedUserPage } from '../../api/generated';
+import type { BlockedUserPage, NewReport } from '../../api/generated';
 
 const blockListApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
@@ -34,8 +34,13 @@ const safetyApi = baseApi.injectEndpoints({
       },
       invalidatesTags: ['User', 'Post', 'Workout'],
     }),
+
+    createReport: build.mutation<null, NewReport>({
+      queryFn: (body, queryApi) =>
+        runCommand(queryApi, (client) => client.POST('/reports', { body })),
+    }),
   }),
 });
 
 export const { useListBlockedUsersInfiniteQuery } = blockListApi;
-export const { useUnblockUserMutation } = safetyApi;
+export const { useUnblockUserMutation, useCreateReportMutation } = safetyApi;
