@@ -23,7 +23,7 @@ export function ComparedRow({ exercise, children }: ComparedRowProps): ReactElem
   if (viewer.results === null) {
     return (
       <View accessible style={styles.row}>
-        <View style={styles.content}>{children}</View>
+        {children}
         <View style={styles.results}>
           <AppText variant="label" tone="secondary" align="right">
             {viewer.placeholder}
@@ -38,7 +38,7 @@ export function ComparedRow({ exercise, children }: ComparedRowProps): ReactElem
       onPress={viewer.openGraph}
       style={styles.row}
     >
-      <View style={styles.content}>{children}</View>
+      {children}
       <View style={styles.results}>
         <AppText variant="bodyStrong" tone="accent" align="right">
           {formatMetricBest(viewer.results.best, unit)}
@@ -52,7 +52,11 @@ export function ComparedRow({ exercise, children }: ComparedRowProps): ReactElem
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
-  content: { flex: 1 },
-  results: { maxWidth: '40%', minHeight: sizes.input, justifyContent: 'center' },
+  row: { flex: 1, flexDirection: 'row', gap: spacing.sm },
+  results: {
+    alignSelf: 'flex-start',
+    maxWidth: '40%',
+    minHeight: sizes.input,
+    justifyContent: 'center',
+  },
 });

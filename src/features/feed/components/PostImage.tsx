@@ -1,10 +1,10 @@
-import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { FeedPost } from '../../../api/generated';
-import { Icon } from '../../../components/Icon';
-import { colors, radii } from '../../../theme';
+import { radii } from '../../../theme';
+import { MediaImage } from '../../media/components/MediaImage';
+import { UploadBadge } from '../../media/components/UploadBadge';
 
 const IMAGE_LAYOUTS = {
   session: { description: 'Session photo', aspectRatio: 1, contentFit: 'cover' },
@@ -24,28 +24,18 @@ export function PostImage({ post }: PostImageProps): ReactElement | null {
   }
   const { description, aspectRatio, contentFit } = IMAGE_LAYOUTS[content.type];
   return (
-    <View style={[styles.frame, { aspectRatio }]}>
-      <Icon name="image-outline" tone="secondary" />
-      {imageUrl !== null && (
-        <Image
-          // The signature in the URL changes with every response, so the URL is no cache key.
-          source={{ uri: imageUrl, cacheKey: mediaId }}
-          accessible
-          alt={`${description} by ${author.displayName}`}
-          contentFit={contentFit}
-          style={StyleSheet.absoluteFill}
-        />
-      )}
-    </View>
+    <MediaImage
+      mediaId={mediaId}
+      url={imageUrl}
+      label={`${description} by ${author.displayName}`}
+      contentFit={contentFit}
+      style={[styles.frame, { aspectRatio }]}
+    >
+      <UploadBadge mediaId={mediaId} />
+    </MediaImage>
   );
 }
 
 const styles = StyleSheet.create({
-  frame: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.thumbnail,
-    overflow: 'hidden',
-    backgroundColor: colors.card,
-  },
+  frame: { borderRadius: radii.thumbnail },
 });

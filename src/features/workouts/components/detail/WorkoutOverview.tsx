@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View, type ListRenderItemInfo } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import type { Workout, WorkoutItem } from '../../../../api/generated';
+import type { Workout } from '../../../../api/generated';
 import { AppText } from '../../../../components/AppText';
 import { MuscleMap } from '../../../../components/MuscleMap';
 import { PagedList } from '../../../../components/PagedList';
@@ -13,8 +13,6 @@ import { getTrainedMuscles } from '../../../../domain/muscles';
 import { normalizeSupersets } from '../../../../domain/supersets';
 import { calculateWorkoutTotals } from '../../../../domain/totals';
 import { spacing } from '../../../../theme';
-import { ComparedRow } from '../../../compare/components/ComparedRow';
-import { getItemExercise } from '../../itemDisplay';
 import { ItemRow } from './ItemRow';
 
 const MAX_LARGE_TITLE_LENGTH = 20;
@@ -49,19 +47,15 @@ export function WorkoutOverview({
   const { exerciseCount, setCount } = calculateWorkoutTotals(items);
   const titleVariant = getTextLength(title) > MAX_LARGE_TITLE_LENGTH ? 'title' : 'largeTitle';
 
-  function renderItem({ item }: ListRenderItemInfo<WorkoutItem>): ReactElement {
-    const exercise = exercisesById.get(item.exerciseId);
-    const row = <ItemRow item={item} exercise={getItemExercise(item, exercisesById)} />;
-    return isComparing && exercise ? <ComparedRow exercise={exercise}>{row}</ComparedRow> : row;
-  }
-
   return (
     <PagedList
       data={normalizeSupersets(items)}
       emptyState={null}
       isRefreshing={isRefreshing}
       onRefresh={onRefresh}
-      renderItem={renderItem}
+      renderItem={({ item }) => (
+        <ItemRow item={item} exercisesById={exercisesById} isComparing={isComparing} />
+      )}
       ListHeaderComponent={
         <View style={styles.header}>
           {banner}
