@@ -1,8 +1,4 @@
-import type {
-  LocalMediaFile,
-  MediaPickerService,
-  PickOptions,
-} from '../../src/services/mediaPicker';
+import type { LocalMediaFile, MediaPickerService } from '../../src/services/mediaPicker';
 
 export class FakeMediaPicker implements MediaPickerService {
   isPermissionGranted = true;
@@ -10,14 +6,12 @@ export class FakeMediaPicker implements MediaPickerService {
   pickedFiles: LocalMediaFile[] = [{ kind: 'image', uri: 'file:///cache/photo.heic' }];
   interruptedFiles: LocalMediaFile[] = [];
   hasOpenedSettings = false;
-  readonly requests: PickOptions[] = [];
 
   async requestPermission(): Promise<boolean> {
     return this.isPermissionGranted;
   }
 
-  async pickFiles(options: PickOptions): Promise<LocalMediaFile[]> {
-    this.requests.push(options);
+  async pickFiles(): Promise<LocalMediaFile[]> {
     return this.pickedFiles;
   }
 

@@ -42,7 +42,7 @@ export function MediaImage({
           source={media.source}
           recyclingKey={mediaId}
           accessible={label !== undefined}
-          alt={label ?? ''}
+          accessibilityLabel={label ?? ''}
           contentFit={contentFit}
           onError={() => setFailedUrl(url)}
           style={StyleSheet.absoluteFill}

@@ -72,7 +72,7 @@ function PageContent({ mediaId, label, onRetry }: PageContentProps): ReactElemen
       <Image
         source={source}
         accessible
-        alt={label}
+        accessibilityLabel={label}
         contentFit="contain"
         allowDownscaling={false}
         onError={() => setFailedUri(source.uri)}

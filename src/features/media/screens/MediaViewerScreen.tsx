@@ -36,7 +36,7 @@ export function MediaViewerScreen({ route }: RootScreenProps<'MediaViewer'>): Re
         }
       >
         {mediaIds.map((mediaId, index) => (
-          <View key={mediaId} aria-hidden={index !== pageIndex} style={{ width }}>
+          <View key={mediaId} aria-hidden={index !== pageIndex} style={[styles.page, { width }]}>
             <ViewerPage
               mediaId={mediaId}
               label={hasSeveralPages ? `${title}, ${index + 1} of ${mediaIds.length}` : title}
@@ -65,6 +65,7 @@ export function MediaViewerScreen({ route }: RootScreenProps<'MediaViewer'>): Re
 }
 
 const styles = StyleSheet.create({
+  page: { flexGrow: 1 },
   thumbnails: {
     flexDirection: 'row',
     justifyContent: 'center',
