@@ -57,7 +57,7 @@ export function CustomExercisesScreen(): ReactElement {
             <EmptyState
               illustration="workouts"
               title="Add your own lifts"
-              message="Create any exercise that Knurl doesn’t list, with photos or a video of how it’s done."
+              message="Create any exercise that Knurl doesn’t list, with photos or a video."
               action={{ label: 'Create an exercise', onPress: createExercise }}
             />
           }

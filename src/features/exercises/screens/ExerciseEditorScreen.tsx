@@ -34,6 +34,7 @@ export function ExerciseEditorScreen({ route }: RootScreenProps<'ExerciseEditor'
           control={control}
           name="name"
           label="Name"
+          placeholder="What do you call it?"
           autoCapitalize="words"
           returnKeyType="done"
         />

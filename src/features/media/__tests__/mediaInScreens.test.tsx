@@ -108,15 +108,40 @@ describe('a session post', () => {
   });
 });
 
-test('the logger opens the video of an exercise', async () => {
-  const services = createFakeServices();
-  services.api.setRoute('get', '/media/{id}', () => buildMedia({ kind: 'video' }));
-  const data = buildExercise({ name: 'Garage Squat', mediaIds: ['video'] });
-  const plan = buildSessionPlan([{ exerciseId: data.id, sets: [buildSetLog()] }]);
-  await renderLogger({ plan, services, records: [{ kind: 'exercise', data }] });
-  await screen.findByLabelText('Play video of Garage Squat');
+describe('the logger', () => {
+  async function renderExerciseWithVideo() {
+    const services = createFakeServices();
+    services.api.setRoute('get', '/media/{id}', () => buildMedia({ kind: 'video', url: 'first' }));
+    const data = buildExercise({ name: 'Garage Squat', mediaIds: ['video'] });
+    const plan = buildSessionPlan([{ exerciseId: data.id, sets: [buildSetLog()] }]);
+    await renderLogger({ plan, services, records: [{ kind: 'exercise', data }] });
+    await screen.findByLabelText('Play video of Garage Squat');
+    return services;
+  }
 
-  await pressControl('Play video of Garage Squat');
+  async function playVideo() {
+    await pressControl('Play video of Garage Squat');
+    return (await screen.findByTestId('video')).props.player.uri;
+  }
 
-  expect(await screen.findByTestId('video')).toBeOnTheScreen();
+  afterEach(() => jest.useRealTimers());
+
+  test('plays the video of an exercise', async () => {
+    await renderExerciseWithVideo();
+
+    expect(await playVideo()).toBe('first');
+  });
+
+  test('plays it from a new URL after 30 minutes', async () => {
+    const services = await renderExerciseWithVideo();
+    services.api.setRoute('get', '/media/{id}', () => buildMedia({ kind: 'video', url: 'second' }));
+
+    jest.useFakeTimers({
+      now: Date.now() + 30 * 60_000,
+      advanceTimers: true,
+      doNotFake: ['nextTick', 'queueMicrotask'],
+    });
+
+    expect(await playVideo()).toBe('second');
+  });
 });

@@ -31,5 +31,12 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  surface: { padding: spacing.xs, borderRadius: radii.pill, backgroundColor: colors.backdrop },
+  surface: {
+    width: spacing.xxl,
+    height: spacing.xxl,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+    backgroundColor: colors.backdrop,
+  },
 });

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '../../../components/Icon';
-import { colors, radii, spacing } from '../../../theme';
+import { colors, radii, sizes } from '../../../theme';
 
 interface VideoPreviewProps {
   uri: string;
@@ -38,5 +38,12 @@ const styles = StyleSheet.create({
     pointerEvents: 'none',
   },
   video: { position: 'absolute', width: '100%', height: '100%' },
-  playIcon: { padding: spacing.md, borderRadius: radii.pill, backgroundColor: colors.primary },
+  playIcon: {
+    width: sizes.controlLarge,
+    height: sizes.controlLarge,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+    backgroundColor: colors.primary,
+  },
 });

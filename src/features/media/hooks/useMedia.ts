@@ -45,7 +45,14 @@ export function useMedia(mediaId: string | null, imageUrl: string | null = null)
 function useRemoteMedia(mediaId: string | null): MediaState {
   const { getMedia } = mediaApi.endpoints;
   const cachedUri = useCachedImageUri(mediaId);
-  const { currentData: media, error, isFetching } = getMedia.useQueryState(mediaId ?? skipToken);
+  const query = getMedia.useQueryState(mediaId ?? skipToken);
+  const {
+    currentData: media,
+    error,
+    isFetching,
+    startedTimeStamp = 0,
+    fulfilledTimeStamp = 0,
+  } = query;
   const isUploading = media?.status === 'uploading' || media?.status === 'processing';
   const { refetch } = getMedia.useQuerySubscription(mediaId ?? skipToken, {
     refetchOnMountOrArgChange: MAX_URL_AGE_SEC,
@@ -57,6 +64,12 @@ function useRemoteMedia(mediaId: string | null): MediaState {
   }
   if (cachedUri !== null) {
     return { status: 'available', kind: 'image', source: { uri: cachedUri } };
+  }
+  // A video player keeps its first URL, so it must not get one that is being renewed for its age.
+  const isRenewingUrl =
+    isFetching && startedTimeStamp - fulfilledTimeStamp >= MAX_URL_AGE_SEC * 1000;
+  if (media?.kind === 'video' && isRenewingUrl) {
+    return { status: 'loading' };
   }
   if (media?.url && media.kind) {
     const source = { uri: media.url, cacheKey: media.id };
