@@ -27,6 +27,11 @@ export function AvatarField({ mediaId, onChange, displayName }: AvatarFieldProps
           user={{ displayName, avatarMediaId: mediaId, avatarUrl: null }}
           size={AVATAR_SIZE}
         />
+        {mediaId === null && displayName.trim() === '' && (
+          <View style={[StyleSheet.absoluteFill, styles.placeholder]}>
+            <Icon name="person" tone="accent" size={AVATAR_SIZE / 2} />
+          </View>
+        )}
         <View style={styles.badge}>
           {isPicking ? (
             <ActivityIndicator color={colors.textInverse} />
@@ -47,6 +52,7 @@ export function AvatarField({ mediaId, onChange, displayName }: AvatarFieldProps
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+  placeholder: { alignItems: 'center', justifyContent: 'center' },
   badge: {
     position: 'absolute',
     right: -spacing.xs,

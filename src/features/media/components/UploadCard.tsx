@@ -55,10 +55,14 @@ export function UploadCard({ upload }: UploadCardProps): ReactElement {
           <AppText variant="label" tone="secondary">
             {usage}
           </AppText>
-          {status?.state === 'waiting' && (
-            <IconLabel icon="cloud-upload-outline" label="Waiting to upload" />
+          {hasFailed ? (
+            <IconLabel icon="alert-circle" tone="destructive" label="Upload failed" />
+          ) : (
+            <IconLabel
+              icon="cloud-upload-outline"
+              label={status?.state === 'sending' ? 'Uploading' : 'Waiting to upload'}
+            />
           )}
-          {hasFailed && <IconLabel icon="alert-circle" tone="destructive" label="Upload failed" />}
         </View>
         <MediaImage mediaId={upload.id} style={styles.thumbnail} />
       </View>
