@@ -3,6 +3,8 @@ import type { StackSettings } from '../stack/settings';
 import { DEMO_LIFTERS } from './lifters';
 import { markStepCompleted, readLoadState } from './loadState';
 import { generateSessions } from './sessions';
+import { loadAvatars } from './steps/avatars';
+import { loadCustomExercise } from './steps/customExercise';
 import { loadFollows } from './steps/follows';
 import { loadPosts } from './steps/posts';
 import { loadReactions } from './steps/reactions';
@@ -14,6 +16,8 @@ import { generateWorkouts } from './workouts';
 /** The steps, in order. Each must be idempotent, because an interrupted step runs again. */
 const STEPS: Record<string, (users: DemoUser[], now: Date) => Promise<void>> = {
   training: loadTraining,
+  avatars: loadAvatars,
+  customExercise: loadCustomExercise,
   follows: loadFollows,
   posts: loadPosts,
   reactions: loadReactions,

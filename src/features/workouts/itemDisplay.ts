@@ -15,7 +15,10 @@ const WEIGHT_SUFFIXES: Partial<Record<MeasurementType, string>> = {
   assisted_reps: ' assist',
 };
 
-export type ItemExercise = Pick<ExerciseSummary, 'name' | 'muscleGroup' | 'measurementType'>;
+export type ItemExercise = Pick<
+  ExerciseSummary,
+  'name' | 'muscleGroup' | 'measurementType' | 'mediaIds'
+>;
 
 /** Falls back to a placeholder, because a pull can deliver a workout before its custom exercise. */
 export function getItemExercise(item: WorkoutItem, exercisesById: ExercisesById): ItemExercise {
@@ -24,6 +27,7 @@ export function getItemExercise(item: WorkoutItem, exercisesById: ExercisesById)
       name: 'Unknown exercise',
       muscleGroup: 'full_body',
       measurementType: item.targetDurationSec === null ? 'weight_reps' : 'duration',
+      mediaIds: [],
     }
   );
 }

@@ -11,10 +11,10 @@ import type {
 import { AppText } from '../../../components/AppText';
 import { IconButton } from '../../../components/IconButton';
 import { IconLabel } from '../../../components/IconLabel';
-import { MuscleThumbnail } from '../../../components/MuscleThumbnail';
 import { isWorkingSet } from '../../../domain/sets';
 import { formatSetList } from '../../../domain/setText';
 import { spacing } from '../../../theme';
+import { ExerciseMediaButton } from '../../exercises/components/ExerciseMediaButton';
 import { getExerciseName } from '../../history/historyText';
 import { SupersetLabel } from '../../workouts/components/SupersetLabel';
 import { formatRest, formatTargetWithWeight } from '../../workouts/itemDisplay';
@@ -48,7 +48,7 @@ export function ExerciseHeader({
   return (
     <View style={styles.header}>
       <View style={styles.titleRow}>
-        <MuscleThumbnail muscleGroup={exercise?.muscleGroup ?? 'full_body'} />
+        <ExerciseMediaButton exercise={exercise ?? { name, muscleGroup: 'full_body' }} />
         <View style={styles.title}>
           <AppText role="heading" variant="heading">
             {name}

@@ -7,10 +7,10 @@ import { AppPressable } from '../../../../components/AppPressable';
 import { AppText } from '../../../../components/AppText';
 import { Card } from '../../../../components/Card';
 import { IconButton } from '../../../../components/IconButton';
-import { MuscleThumbnail } from '../../../../components/MuscleThumbnail';
 import { useActionMenu, useConfirmation } from '../../../../components/OverlayProvider';
 import type { MenuAction } from '../../../../components/overlays/OverlayContext';
 import { colors, sizes, spacing } from '../../../../theme';
+import { ExerciseImage } from '../../../exercises/components/ExerciseImage';
 import type { ItemActions } from '../../hooks/useWorkoutItems';
 import type { ItemExercise } from '../../itemDisplay';
 import type { ItemFormValues } from '../../itemSchema';
@@ -101,7 +101,7 @@ export function ItemCard({
     <View>
       <Card padding="compact" style={[styles.card, isDragged && styles.draggedCard]}>
         <View style={styles.titleRow}>
-          <MuscleThumbnail muscleGroup={exercise.muscleGroup} />
+          <ExerciseImage exercise={exercise} />
           <View style={styles.title}>
             <SupersetLabel supersetGroup={item.supersetGroup} />
             <AppText variant="bodyStrong">{exercise.name}</AppText>
