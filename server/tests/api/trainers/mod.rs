@@ -2,7 +2,7 @@ mod assignment_edits;
 mod assignments;
 mod clients;
 mod feedback;
-mod fixture;
+pub mod fixture;
 mod hub;
 mod invites;
 mod links;
