@@ -19,6 +19,7 @@ export interface ClientStatus {
   /** The current time, shifted so that its local fields are those of the client's time zone. */
   localNow: Date;
   week: WeekSummary;
+  hasAssignment: boolean;
   /** The scheduled days of this week, or the done days if there are more of those. */
   targetDayCount: number;
   /** The missed days of this week, less the unscheduled days on which the client trained. */
@@ -55,6 +56,7 @@ export function getClientStatus(summary: ClientSummary, now: Date): ClientStatus
     summary,
     localNow,
     week,
+    hasAssignment: schedules.length > 0,
     targetDayCount: Math.max(scheduledWeekdays.size, week.doneWeekdays.length),
     overdueDayCount: Math.max(week.missedWeekdays.length - extraWeekdays.length, 0),
     inactiveDayCount: differenceInCalendarDays(localNow, lastActiveDay),
@@ -70,14 +72,18 @@ function getInactivityRank(status: ClientStatus): number {
   return isInactive(status) ? status.inactiveDayCount : 0;
 }
 
-/** Orders inactive clients first, then those with overdue days, then the rest as in `clients`. */
+/**
+ * Orders inactive clients first, then those with overdue days, then those with no assignment. Ties
+ * keep the order of `clients`.
+ */
 export function listClientStatuses(clients: readonly ClientSummary[], now: Date): ClientStatus[] {
   return clients
     .map((summary) => getClientStatus(summary, now))
     .sort(
       (first, second) =>
         getInactivityRank(second) - getInactivityRank(first) ||
-        second.overdueDayCount - first.overdueDayCount,
+        second.overdueDayCount - first.overdueDayCount ||
+        Number(first.hasAssignment) - Number(second.hasAssignment),
     );
 }
 

@@ -19,9 +19,7 @@ export function ClientStatusLabels({ status }: ClientStatusLabelsProps): ReactEl
         <IconLabel icon="alert-circle" tone="streak" label={attentionReason} />
       )}
       {personalBests !== null && <IconLabel icon="trophy" tone="accent" label={personalBests} />}
-      {status.summary.schedules.length === 0 && (
-        <IconLabel icon="barbell" label="Nothing assigned" />
-      )}
+      {!status.hasAssignment && <IconLabel icon="barbell" label="Nothing assigned" />}
     </View>
   );
 }

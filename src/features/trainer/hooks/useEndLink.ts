@@ -25,7 +25,7 @@ export function useEndLink(viewerRole: keyof typeof CONSEQUENCES): [EndLink, boo
     const isConfirmed = await requestConfirmation({
       title: `End link with ${displayName}?`,
       message: CONSEQUENCES[viewerRole],
-      confirmLabel: 'End link',
+      confirmLabel: 'End link now',
       isDestructive: true,
     });
     if (!isConfirmed) return;

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
@@ -16,6 +16,7 @@ import type { RootScreenProps } from '../../../navigation/types';
 import { spacing } from '../../../theme';
 import { ClientOption } from '../components/assignment/ClientOption';
 import { WorkoutField } from '../components/assignment/WorkoutField';
+import { WorkoutSheet } from '../components/assignment/WorkoutSheet';
 import { ConnectionBanner } from '../components/ConnectionBanner';
 import { QueryFallback } from '../components/QueryFallback';
 import { useAssignmentForm } from '../hooks/useAssignmentForm';
@@ -29,6 +30,7 @@ export function AssignWorkoutScreen({
   const clients = query.currentData?.clients;
   const form = useAssignmentForm(route.params, clients ?? []);
   const { workout, clientIds, setClientIds } = form;
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const screenHeader = <ScreenHeader title="Assign workout" leading="close" />;
 
   if (clients === undefined) {
@@ -70,10 +72,7 @@ export function AssignWorkoutScreen({
         )}
         ListHeaderComponent={
           <View style={styles.fields}>
-            <WorkoutField
-              workout={workout}
-              onChange={(workoutId) => navigation.setParams({ workoutId })}
-            />
+            <WorkoutField workout={workout} onPress={() => setIsSheetOpen(true)} />
             <View style={styles.schedule}>
               <SectionHeader title="Days" detail="Optional" />
               <WeekdaySelector value={form.weekdays} onChange={form.setWeekdays} />
@@ -101,6 +100,12 @@ export function AssignWorkoutScreen({
           onPress={form.submitAssignment}
         />
       </ScreenFooter>
+      {isSheetOpen && (
+        <WorkoutSheet
+          onSelect={(workoutId) => navigation.setParams({ workoutId })}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
     </Screen>
   );
 }

@@ -28,8 +28,13 @@ export function AssignmentEditorScreen({
   const { clientId, workoutId } = route.params;
   const query = useGetClientQuery({ clientId });
   const client = query.currentData;
+  // A refetch that is in flight when the screen opens may contain the trainer's previous edit.
+  const [hasSettled, setHasSettled] = useState(false);
+  if (!hasSettled && !query.isFetching) {
+    setHasSettled(true);
+  }
 
-  if (!client) {
+  if (!client || !hasSettled) {
     return (
       <Screen>
         <ScreenHeader leading="close" />

@@ -16,7 +16,10 @@ export function JoinTrainerScreen({
   const [preview, setPreview] = useState<InvitePreview | null>(null);
 
   function openLibrary({ trainer }: InvitePreview): void {
-    showToast({ message: `${trainer.user.displayName} is now your trainer`, tone: 'success' });
+    showToast({
+      message: `${trainer.user.displayName} is now your trainer. Their workouts will appear here.`,
+      tone: 'success',
+    });
     if (navigation.isFocused()) navigation.popTo('Tabs', { screen: 'Library' });
   }
 

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { ClientDetail } from '../../../../api/generated';
+import type { Assignment, ClientDetail } from '../../../../api/generated';
 import { AppText } from '../../../../components/AppText';
 import { Button } from '../../../../components/Button';
 import { Card } from '../../../../components/Card';
@@ -19,6 +19,10 @@ interface ClientPlanProps extends RefreshProps {
   client: ClientDetail;
 }
 
+function getFirstWeekday({ workout }: Assignment): number {
+  return workout.scheduledWeekdays[0] ?? Number.MAX_SAFE_INTEGER;
+}
+
 /** The client's week and the workouts that the viewer assigned to them. */
 export function ClientPlan({ client, ...refreshProps }: ClientPlanProps): ReactElement {
   const navigation = useNavigation();
@@ -28,7 +32,9 @@ export function ClientPlan({ client, ...refreshProps }: ClientPlanProps): ReactE
     <>
       <PagedList
         {...refreshProps}
-        data={client.assignments}
+        data={[...client.assignments].sort(
+          (first, second) => getFirstWeekday(first) - getFirstWeekday(second),
+        )}
         keyExtractor={({ workout }) => workout.id}
         renderItem={({ item }) => (
           <AssignmentRow workout={item.workout} exercisesById={exercisesById} />
