@@ -36,7 +36,7 @@ export function deriveExerciseId(userId: string, exerciseKey: string): string {
   return createUuidV5(`exercise/${exerciseKey}`, userId);
 }
 
-/** Every other custom exercise has a UUID version 7. */
+/** An exercise that the user creates has a UUID version 7. */
 export function isDerivedExerciseId(customExerciseId: string): boolean {
   return version(customExerciseId) === 5;
 }

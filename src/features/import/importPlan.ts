@@ -7,6 +7,7 @@ import { findOutlierSets } from './outliers';
 import { getLocalDate } from './parser/times';
 import type { ParsedExercise, ParsedSet } from './parser/types';
 
+type DraftRecords = Pick<ImportDraft, 'sessions' | 'bodyWeights'>;
 type DraftSession = ImportDraft['sessions'][number];
 
 /** What the user changed in the preview. */
@@ -35,7 +36,7 @@ export interface ExerciseMatch {
 }
 
 /** What an import adds. */
-export interface ImportPlan extends Pick<ImportDraft, 'sessions' | 'bodyWeights'> {
+export interface ImportPlan extends DraftRecords {
   targets: ExerciseTargets;
   /** Names without a catalogue match first, then by set count. */
   matches: ExerciseMatch[];
@@ -127,6 +128,6 @@ export function createImportPlan(
   };
 }
 
-export function countPlannedRecords({ sessions, bodyWeights }: ImportPlan): number {
+export function countRecords({ sessions, bodyWeights }: DraftRecords): number {
   return sessions.length + bodyWeights.length;
 }

@@ -68,7 +68,7 @@ function ExportOptions(): ReactElement {
         description={
           sessionCount === 0
             ? 'Available once you’ve finished a session.'
-            : 'One row for each set. Opens in any spreadsheet, and Knurl can import it again.'
+            : 'One row for each set, for a spreadsheet or a later import.'
         }
         isDisabled={sessionCount === 0}
       />
@@ -103,5 +103,5 @@ function ExportCard({ format, isDisabled, ...rowProps }: ExportCardProps): React
 
 const styles = StyleSheet.create({
   headline: { gap: spacing.xs },
-  card: { gap: spacing.sm, paddingTop: spacing.sm },
+  card: { gap: spacing.md },
 });

@@ -8,8 +8,8 @@ import { buildStrongCsv, readFixture } from './helpers';
 
 const FILE_WITH_TYPO = buildStrongCsv({ Weight: '75' }, { Weight: '750' });
 
-async function pressButton(name: string | RegExp): Promise<void> {
-  const button = await screen.findByRole('button', { name });
+async function pressButton(label: string): Promise<void> {
+  const button = await screen.findByLabelText(label);
   await act(async () => fireEvent.press(button));
 }
 
@@ -44,8 +44,10 @@ test('a file that states its unit opens the preview with its date range', async 
 
 test('a flagged set is left out by default', async () => {
   const store = await pickFile(FILE_WITH_TYPO);
-
   await pressButton('Kilograms');
+
+  await pressButton('Check 1 possible typo');
+  await pressButton('Done');
 
   expect(await importSession(store)).toMatchObject({ sets: [{ weightKg: 75 }] });
 });
@@ -54,8 +56,8 @@ test('a flagged set is imported once the user confirms it', async () => {
   const store = await pickFile(FILE_WITH_TYPO);
   await pressButton('Kilograms');
 
-  await pressButton(/1 possible typo/);
-  fireEvent.press(await screen.findByRole('switch', { name: '750 kg × 5' }));
+  await pressButton('Check 1 possible typo');
+  fireEvent.press(await screen.findByLabelText('750 kg × 5'));
   await pressButton('Done');
 
   expect(await importSession(store)).toMatchObject({ sets: [{ weightKg: 75 }, { weightKg: 750 }] });
@@ -68,7 +70,7 @@ test('the user can match an unknown name to a catalogue exercise', async () => {
   await pressButton('Kniebeuge, 1 set, imported as New custom exercise');
   fireEvent.press(await screen.findByText('Choose an exercise'));
   fireEvent.press(await screen.findByText('Back Squat'));
-  await screen.findByRole('button', { name: 'Kniebeuge, 1 set, imported as Back Squat' });
+  await screen.findByLabelText('Kniebeuge, 1 set, imported as Back Squat');
 
   expect(await importSession(store)).toMatchObject({ exerciseId: getCatalogueId('Back Squat') });
 });

@@ -17,8 +17,8 @@ import { UndoImportButton } from './UndoImportButton';
 
 const SOURCES = [
   { label: 'Strong', description: 'Export your data in Settings' },
-  { label: 'Hevy', description: 'Export workouts or measurements in Settings' },
-  { label: 'FitNotes', description: 'Choose Spreadsheet Export in Settings' },
+  { label: 'Hevy', description: 'Export workouts or measurements' },
+  { label: 'FitNotes', description: 'Use Spreadsheet Export' },
 ];
 
 interface ImportIntroProps {
@@ -36,8 +36,7 @@ export function ImportIntro({ onPickFile }: ImportIntroProps): ReactElement {
             Bring your history
           </AppText>
           <AppText tone="secondary" align="center">
-            Your graphs and records pick up where you left off. You’ll see a preview first, and
-            nothing is posted.
+            Keep your graphs and records. You’ll see a preview first, and nothing is posted.
           </AppText>
         </View>
         {pastImports.length > 0 && (

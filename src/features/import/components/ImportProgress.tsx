@@ -5,7 +5,7 @@ import { EmptyState } from '../../../components/EmptyState';
 import { ProgressBar } from '../../../components/ProgressBar';
 import { formatCount } from '../../../domain/numbers';
 import { spacing } from '../../../theme';
-import { countPlannedRecords, type ImportPlan } from '../importPlan';
+import { countRecords, type ImportPlan } from '../importPlan';
 import { formatRecordCount } from '../importText';
 
 interface ImportProgressProps {
@@ -14,7 +14,7 @@ interface ImportProgressProps {
 }
 
 export function ImportProgress({ plan, savedCount }: ImportProgressProps): ReactElement {
-  const totalCount = countPlannedRecords(plan);
+  const totalCount = countRecords(plan);
   return (
     <EmptyState
       illustration="history"

@@ -9,7 +9,7 @@ import { ScreenFooter } from '../../../components/ScreenFooter';
 import { SettingsCard } from '../../../components/SettingsCard';
 import { spacing } from '../../../theme';
 import { SyncStatusRow } from '../../syncStatus/components/SyncStatusRow';
-import { countPlannedRecords, type ImportPlan } from '../importPlan';
+import { countRecords, type ImportPlan } from '../importPlan';
 import { formatRecordCount } from '../importText';
 import { PlanStats } from './PlanStats';
 import { UndoImportButton } from './UndoImportButton';
@@ -18,7 +18,7 @@ const DESTINATIONS = {
   sessions: {
     screen: 'Progress',
     label: 'See your progress',
-    message: 'Your graphs and records are up to date.',
+    message: 'Your graphs and records are ready.',
   },
   bodyWeights: {
     screen: 'Profile',
@@ -35,7 +35,7 @@ interface ImportResultProps {
 
 export function ImportResult({ plan, importId, onUndone }: ImportResultProps): ReactElement {
   const navigation = useNavigation();
-  const recordCountText = formatRecordCount(countPlannedRecords(plan), plan);
+  const recordCountText = formatRecordCount(countRecords(plan), plan);
   const { screen, label, message } =
     DESTINATIONS[plan.sessions.length > 0 ? 'sessions' : 'bodyWeights'];
   return (

@@ -7,18 +7,17 @@ import { SectionHeader } from '../../../components/SectionHeader';
 import { SettingsCard } from '../../../components/SettingsCard';
 import { SettingsRow } from '../../../components/SettingsRow';
 import { SwitchRow } from '../../../components/SwitchRow';
-import { formatQuantity } from '../../../domain/numbers';
+import { formatCount, formatQuantity } from '../../../domain/numbers';
 import { spacing } from '../../../theme';
-import type { ImportChoicesState } from '../hooks/useImportChoices';
-import type { ImportDraft } from '../importDraft';
+import type { PreviewState } from '../hooks/useImportPreview';
 import { formatDateRange, formatRecordCount } from '../importText';
 import { getLocalDate } from '../parser/times';
-import { OutliersRow } from './OutliersRow';
 import { PlanStats } from './PlanStats';
-import { RowMessagesRow } from './RowMessagesRow';
+import type { PreviewSheetKind } from './PreviewSheet';
 
-interface PreviewNoticesProps extends Omit<ImportChoicesState, 'showMatchMenu'> {
-  draft: ImportDraft;
+interface PreviewNoticesProps {
+  preview: PreviewState;
+  onOpenSheet: (kind: PreviewSheetKind) => void;
 }
 
 interface PreviewSummaryProps extends PreviewNoticesProps {
@@ -26,7 +25,7 @@ interface PreviewSummaryProps extends PreviewNoticesProps {
 }
 
 export function PreviewSummary({ fileName, ...noticeProps }: PreviewSummaryProps): ReactElement {
-  const { draft, plan } = noticeProps;
+  const { draft, plan } = noticeProps.preview;
   const times = [
     ...draft.sessions.map(({ startTime }) => startTime),
     ...draft.bodyWeights.map(({ time }) => time),
@@ -37,9 +36,9 @@ export function PreviewSummary({ fileName, ...noticeProps }: PreviewSummaryProps
         <AppText role="heading" variant="largeTitle">
           From {draft.source}
         </AppText>
-        <AppText tone="secondary">
-          {formatDateRange(times.map(getLocalDate)) || 'None of its rows can be imported'}
-        </AppText>
+        {times.length > 0 && (
+          <AppText tone="secondary">{formatDateRange(times.map(getLocalDate))}</AppText>
+        )}
         <IconLabel icon="document-text-outline" label={fileName} />
       </View>
       <PlanStats plan={plan} />
@@ -49,12 +48,17 @@ export function PreviewSummary({ fileName, ...noticeProps }: PreviewSummaryProps
   );
 }
 
-function PreviewNotices({
-  draft,
-  plan,
-  choices,
-  updateChoices,
-}: PreviewNoticesProps): ReactElement | null {
+function describeOutliers({ plan, choices }: PreviewState): string {
+  const confirmedCount = plan.outliers.filter(({ lineNumber }) =>
+    choices.confirmedLineNumbers.includes(lineNumber),
+  ).length;
+  return confirmedCount > 0
+    ? `${formatCount(confirmedCount)} confirmed`
+    : 'Left out unless confirmed';
+}
+
+function PreviewNotices({ preview, onOpenSheet }: PreviewNoticesProps): ReactElement | null {
+  const { draft, plan, choices, updateChoices } = preview;
   const { skippedRows, warnings } = draft;
   const records = [...draft.sessions, ...draft.bodyWeights];
   const existingCount = records.filter(({ status }) => status === 'existing').length;
@@ -82,24 +86,27 @@ function PreviewNotices({
         />
       )}
       {plan.outliers.length > 0 && (
-        <OutliersRow
-          outliers={plan.outliers}
-          confirmedLineNumbers={choices.confirmedLineNumbers}
-          onChange={(confirmedLineNumbers) => updateChoices({ confirmedLineNumbers })}
+        <SettingsRow
+          icon="warning-outline"
+          label={formatQuantity(plan.outliers.length, 'possible typo')}
+          description={describeOutliers(preview)}
+          onPress={() => onOpenSheet('outliers')}
         />
       )}
       {skippedRows.length > 0 && (
-        <RowMessagesRow
+        <SettingsRow
           icon="remove-circle-outline"
           label={`${formatQuantity(skippedRows.length, 'row')} skipped`}
-          messages={skippedRows}
+          description="See which and why"
+          onPress={() => onOpenSheet('skipped_rows')}
         />
       )}
       {warnings.length > 0 && (
-        <RowMessagesRow
+        <SettingsRow
           icon="cut-outline"
           label={`${formatQuantity(warnings.length, 'value')} adjusted`}
-          messages={warnings}
+          description="See what changed"
+          onPress={() => onOpenSheet('warnings')}
         />
       )}
     </SettingsCard>

@@ -7,7 +7,7 @@ import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { DetailSkeleton } from '../../../components/Skeleton';
 import { ImportIntro } from '../components/ImportIntro';
-import { ImportPreview } from '../components/ImportPreview';
+import { ImportReview } from '../components/ImportReview';
 import { UnitQuestion } from '../components/UnitQuestion';
 import { useImportFile } from '../hooks/useImportFile';
 
@@ -52,7 +52,7 @@ function ImportStep(): ReactElement {
       );
     case 'loaded':
       return (
-        <ImportPreview
+        <ImportReview
           fileName={state.document.name}
           draft={state.draft}
           onPickFile={pickFile}

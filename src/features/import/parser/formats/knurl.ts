@@ -1,6 +1,9 @@
+import { validate as isUuid } from 'uuid';
+
 import type { Equipment, MeasurementType, SetType } from '../../../../api/generated';
 import { EQUIPMENT_LABELS, MUSCLE_GROUPS } from '../../../../domain/exercises';
 import { type Limit, LIMITS } from '../../../../domain/limits';
+import { ImportRowError } from '../errors';
 import { readMeasurements } from '../measurements';
 import type { SetRow } from '../types';
 import {
@@ -83,13 +86,21 @@ function readOptionalEnum<Value>(
   return row.readText(column) === '' ? undefined : row.readEnum(column, values);
 }
 
+function readId(row: Row, column: KnurlColumn): string | undefined {
+  const id = row.readText(column).toLowerCase();
+  if (id !== '' && !isUuid(id)) {
+    throw new ImportRowError(row.describeCell(column, 'isn’t an id from Knurl, so leave it empty'));
+  }
+  return id || undefined;
+}
+
 function readRow(row: Row): SetRow {
   const startTime = row.readLocalTime('startTime');
   const hasCompletionTime = row.readText('completionTime') !== '';
   return {
     kind: 'set',
     session: {
-      sourceId: row.readText('sessionId').toLowerCase() || undefined,
+      sourceId: readId(row, 'sessionId'),
       title: readEscapedText(row, 'title'),
       note: readEscapedText(row, 'sessionNote'),
       startTime,
@@ -97,7 +108,7 @@ function readRow(row: Row): SetRow {
       utcOffsetMinutes: row.readInteger('utcOffset', UTC_OFFSET_LIMIT) ?? undefined,
     },
     exercise: {
-      sourceId: row.readText('exerciseId').toLowerCase() || undefined,
+      sourceId: readId(row, 'exerciseId'),
       name: readEscapedText(row, 'exercise'),
       muscleGroup: readOptionalEnum(row, 'muscleGroup', MUSCLE_GROUPS_BY_NAME),
       equipment: readOptionalEnum(row, 'equipment', EQUIPMENT_BY_NAME),

@@ -26,7 +26,9 @@ const COLUMNS = {
     names: [
       'Distance',
       'Distance (meters)',
+      'Distance (m)',
       'Distance (km)',
+      'Distance (mi)',
       'Distance (miles)',
       'km',
       'mi',

@@ -19,7 +19,8 @@ import {
 import type { ParsedExercise } from '../parser/types';
 import { selectExerciseMatcher } from '../selectors';
 
-export interface ImportChoicesState {
+export interface PreviewState {
+  draft: ImportDraft;
   plan: ImportPlan;
   choices: ImportChoices;
   updateChoices: (changes: Partial<ImportChoices>) => void;
@@ -27,7 +28,7 @@ export interface ImportChoicesState {
 }
 
 /** Holds the user's changes to the preview of `draft`, and the plan that results from them. */
-export function useImportChoices(draft: ImportDraft): ImportChoicesState {
+export function useImportPreview(draft: ImportDraft): PreviewState {
   const store = useStore<RootState>();
   const pickExercises = useExercisePicker();
   const showActionMenu = useActionMenu();
@@ -63,7 +64,7 @@ export function useImportChoices(draft: ImportDraft): ImportChoicesState {
   function showMatchMenu(exercise: ParsedExercise): void {
     showActionMenu({
       title: exercise.name,
-      message: 'Which exercise should these sets count toward?',
+      message: 'Where should these sets go?',
       actions: [
         { label: 'Choose an exercise', icon: 'search', onPress: () => pickTarget(exercise) },
         {
@@ -79,5 +80,5 @@ export function useImportChoices(draft: ImportDraft): ImportChoicesState {
     setChoices((previous) => ({ ...previous, ...changes }));
   }
 
-  return { plan, choices, updateChoices, showMatchMenu };
+  return { draft, plan, choices, updateChoices, showMatchMenu };
 }
