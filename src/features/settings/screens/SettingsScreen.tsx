@@ -4,6 +4,7 @@ import { FormScrollView } from '../../../components/FormScrollView';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { SettingsCard } from '../../../components/SettingsCard';
+import { DeleteAccountRow } from '../../accountDeletion/components/DeleteAccountRow';
 import { ExportRow } from '../../export/components/ExportRow';
 import { ImportRow } from '../../import/components/ImportRow';
 import { FollowerApprovalSwitch } from '../../profile/components/FollowerApprovalSwitch';
@@ -37,6 +38,7 @@ export function SettingsScreen(): ReactElement {
         </SettingsCard>
         <SettingsCard title="Account">
           <SignOutRow />
+          <DeleteAccountRow />
         </SettingsCard>
       </FormScrollView>
     </Screen>
