@@ -12,7 +12,7 @@ const KIND_BADGES: Record<ActivityKind, { icon: IconName; tone: Tone }> = {
   follow: { icon: 'person', tone: 'accent' },
   follow_request: { icon: 'person-add', tone: 'accent' },
   follow_accepted: { icon: 'checkmark', tone: 'accent' },
-  like: { icon: 'heart', tone: 'destructive' },
+  like: { icon: 'heart', tone: 'accent' },
   comment: { icon: 'chatbubble', tone: 'primary' },
   save: { icon: 'bookmark', tone: 'volume' },
   workout_assigned: { icon: 'barbell', tone: 'gain' },

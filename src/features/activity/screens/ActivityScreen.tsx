@@ -26,10 +26,14 @@ export function ActivityScreen({ navigation }: RootScreenProps<'Activity'>): Rea
     const isNew = index < newCount;
     const startsSection = newCount > 0 && (index === 0 || index === newCount);
     return (
-      <View style={styles.item}>
-        {startsSection && <SectionHeader title={isNew ? 'New' : 'Earlier'} />}
+      <>
+        {startsSection && (
+          <View style={styles.sectionHeader}>
+            <SectionHeader title={isNew ? 'New' : 'Earlier'} />
+          </View>
+        )}
         <ActivityRow activity={item} isNew={isNew} />
-      </View>
+      </>
     );
   }
 
@@ -66,5 +70,5 @@ export function ActivityScreen({ navigation }: RootScreenProps<'Activity'>): Rea
 }
 
 const styles = StyleSheet.create({
-  item: { gap: spacing.sm },
+  sectionHeader: { paddingVertical: spacing.sm },
 });

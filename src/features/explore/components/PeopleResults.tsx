@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { UserListEntry } from '../../../api/generated';
-import { Card } from '../../../components/Card';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { spacing } from '../../../theme';
 import { FollowableUserRow } from '../../profile/components/UserRow';
@@ -24,11 +23,9 @@ export function PeopleResults({ searchText, entries }: PeopleResultsProps): Reac
   return (
     <View style={styles.column}>
       <SectionHeader title="People" action={entries.length > MAX_ROW_COUNT ? seeAll : undefined} />
-      <Card padding="compact" style={styles.column}>
-        {entries.slice(0, MAX_ROW_COUNT).map((entry) => (
-          <FollowableUserRow key={entry.user.id} entry={entry} />
-        ))}
-      </Card>
+      {entries.slice(0, MAX_ROW_COUNT).map((entry) => (
+        <FollowableUserRow key={entry.user.id} entry={entry} />
+      ))}
     </View>
   );
 }

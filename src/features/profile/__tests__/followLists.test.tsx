@@ -17,7 +17,8 @@ beforeEach(() => {
 });
 
 async function pressControl(label: string): Promise<void> {
-  fireEvent.press(await screen.findByLabelText(label));
+  const control = await screen.findByLabelText(label);
+  await act(async () => fireEvent.press(control));
 }
 
 describe('follower and following lists', () => {

@@ -39,7 +39,7 @@ export function FollowerApprovalSwitch(): ReactElement {
       label="Approve followers"
       description={
         approvesFollowers
-          ? 'New followers have to ask you first.'
+          ? 'Only people you accept can follow you from now on.'
           : 'With this off, anyone can follow you and see what you share.'
       }
       value={approvesFollowers}

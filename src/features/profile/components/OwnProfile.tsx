@@ -1,6 +1,6 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useCallback, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button } from '../../../components/Button';
 import { IconButton } from '../../../components/IconButton';
@@ -23,6 +23,9 @@ import { ProfileTabs } from './ProfileTabs';
 import { ProfileWorkouts } from './ProfileWorkouts';
 import { ShareProfileButton } from './ShareProfileButton';
 
+/** Below this window width, the label "Edit profile" would wrap. */
+const COMPACT_WINDOW_WIDTH = 360;
+
 const TABS = [
   { label: 'Posts', List: ProfilePosts },
   { label: 'Workouts', List: ProfileWorkouts },
@@ -33,6 +36,7 @@ const TABS = [
 export function OwnProfile(): ReactElement {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
+  const isCompact = useWindowDimensions().width < COMPACT_WINDOW_WIDTH;
   const account = useAppSelector(selectAccount);
   const sessionCount = useAppSelector(selectSessionCount);
   const isOnline = useAppSelector(selectIsOnline);
@@ -67,7 +71,8 @@ export function OwnProfile(): ReactElement {
       <StatRow stats={[createCountStat(sessionCount, 'Session', 'Sessions'), ...followStats]} />
       <View style={styles.buttons}>
         <Button
-          label="Edit profile"
+          label={isCompact ? 'Edit' : 'Edit profile'}
+          aria-label="Edit profile"
           variant="secondary"
           size="medium"
           onPress={() => navigation.navigate('EditProfile')}
@@ -82,5 +87,5 @@ export function OwnProfile(): ReactElement {
 
 const styles = StyleSheet.create({
   buttons: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  button: { flex: 1 },
+  button: { flexGrow: 1, flexShrink: 1 },
 });
