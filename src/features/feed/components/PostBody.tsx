@@ -27,11 +27,14 @@ interface ContentByTypeProps {
 
 export function PostBody({ post, isExpanded = false }: PostBodyProps): ReactElement {
   const maxLineCount = isExpanded ? undefined : TRUNCATED_LINE_COUNT;
+  const content = <ContentByType content={post.content} maxLineCount={maxLineCount} />;
+  // The image of a graph contains the same figures as its text.
+  const hasGraphImage = post.content.type === 'graph' && post.mediaId !== null;
   return (
     <View style={styles.body}>
       {post.caption ? <AppText numberOfLines={maxLineCount}>{post.caption}</AppText> : null}
-      <ContentByType content={post.content} maxLineCount={maxLineCount} />
-      <PostImage post={post} />
+      {!hasGraphImage && content}
+      <PostImage post={post} placeholder={hasGraphImage ? content : undefined} />
     </View>
   );
 }

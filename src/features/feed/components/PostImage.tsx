@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { FeedPost } from '../../../api/generated';
@@ -8,16 +8,18 @@ import { UploadBadge } from '../../media/components/UploadBadge';
 
 const IMAGE_LAYOUTS = {
   session: { description: 'Session photo', aspectRatio: 1, contentFit: 'cover' },
-  graph: { description: 'Progress graph', aspectRatio: 4 / 3, contentFit: 'contain' },
+  graph: { description: 'Progress graph', aspectRatio: 1, contentFit: 'contain' },
   timeline: { description: 'Progress photo', aspectRatio: 4 / 5, contentFit: 'cover' },
 } as const;
 
 interface PostImageProps {
   post: FeedPost;
+  /** Shown in the frame until the image covers it. */
+  placeholder?: ReactNode;
 }
 
 /** The frame has its final size while the image uploads or loads, so the list does not shift. */
-export function PostImage({ post }: PostImageProps): ReactElement | null {
+export function PostImage({ post, placeholder }: PostImageProps): ReactElement | null {
   const { author, content, imageUrl, mediaId } = post;
   if (mediaId === null || content.type === 'workout') {
     return null;
@@ -29,6 +31,7 @@ export function PostImage({ post }: PostImageProps): ReactElement | null {
       url={imageUrl}
       label={`${description} by ${author.displayName}`}
       contentFit={contentFit}
+      placeholder={placeholder}
       style={[styles.frame, { aspectRatio }]}
     >
       <UploadBadge mediaId={mediaId} />

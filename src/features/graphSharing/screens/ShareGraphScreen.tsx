@@ -74,6 +74,12 @@ function CardPreview({ content }: { content: CardContent | null }): ReactElement
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.lg, paddingHorizontal: spacing.screen, paddingVertical: spacing.sm },
+  content: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    gap: spacing.lg,
+    paddingHorizontal: spacing.screen,
+    paddingVertical: spacing.sm,
+  },
   preview: { alignSelf: 'center', borderWidth: BORDER_WIDTH },
 });

@@ -14,20 +14,26 @@ const OUTLINE_WIDTH = 2;
 
 interface PhotoSelectorProps {
   label: string;
+  /** Newest first. */
   entries: readonly PhotoEntry[];
+  /** The end of the list that is visible before scrolling. */
+  initialEnd: 'oldest' | 'newest';
   selectedId: string;
   today: Date;
   onSelect: (entryId: string) => void;
 }
 
-/** A horizontal list of thumbnails that selects one photo. It includes the screen margin. */
+/** Selects one photo from a row of thumbnails, oldest at the left. Includes the screen margin. */
 export function PhotoSelector({
   label,
   entries,
+  initialEnd,
   selectedId,
   today,
   onSelect,
 }: PhotoSelectorProps): ReactElement {
+  const isInverted = initialEnd === 'newest';
+
   function renderOption({ id, date, photoMediaId }: PhotoEntry): ReactElement {
     const isSelected = id === selectedId;
     return (
@@ -59,11 +65,12 @@ export function PhotoSelector({
       </AppText>
       <FlatList
         horizontal
-        data={entries}
+        inverted={isInverted}
+        data={isInverted ? entries : [...entries].reverse()}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => renderOption(item)}
         showsHorizontalScrollIndicator={false}
-        contentContainerStyle={styles.options}
+        contentContainerStyle={[styles.options, isInverted && styles.invertedOptions]}
       />
     </View>
   );
@@ -73,6 +80,8 @@ const styles = StyleSheet.create({
   field: { gap: spacing.sm },
   label: { paddingHorizontal: spacing.screen },
   options: { gap: spacing.sm, paddingHorizontal: spacing.screen },
+  // Aligns a list that is narrower than the screen to the left.
+  invertedOptions: { flexGrow: 1, justifyContent: 'flex-end' },
   option: { alignItems: 'center', gap: spacing.xs },
   outline: {
     padding: OUTLINE_WIDTH,

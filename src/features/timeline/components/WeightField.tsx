@@ -22,7 +22,7 @@ export function WeightField({ control, hint, autoFocus }: WeightFieldProps): Rea
   } = useController({ control, name: 'weightText' });
   const {
     field: { value: unit, onChange: setUnit },
-  } = useController({ control, name: 'enteredUnit', rules: { deps: 'weightText' } });
+  } = useController({ control, name: 'enteredUnit' });
 
   return (
     <View style={styles.field}>

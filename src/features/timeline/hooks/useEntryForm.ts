@@ -1,7 +1,7 @@
 import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
-import { useForm, type Control } from 'react-hook-form';
+import { useEffect, useState } from 'react';
+import { useForm, useWatch, type Control } from 'react-hook-form';
 
 import { useAsyncAction } from '../../../components/useAsyncAction';
 import { useDiscardConfirmation } from '../../../components/useDiscardConfirmation';
@@ -44,11 +44,20 @@ export function useEntryForm(entryId: string): EntryForm {
     },
   );
 
-  const { control, formState, handleSubmit } = useForm<EntryInput, unknown, EntryValues>({
+  const { control, formState, handleSubmit, trigger } = useForm<EntryInput, unknown, EntryValues>({
     resolver: valibotResolver(createEntryFormSchema(initialValues, today)),
     defaultValues: toEntryInput(initialValues),
   });
-  const markAsSaved = useDiscardConfirmation(formState.isDirty);
+  const { isDirty, isSubmitted } = formState;
+  const markAsSaved = useDiscardConfirmation(isDirty);
+
+  // The weight's error also depends on these two fields.
+  const [enteredUnit, photoMediaId] = useWatch({ control, name: ['enteredUnit', 'photoMediaId'] });
+  useEffect(() => {
+    if (isSubmitted) {
+      trigger('weightText');
+    }
+  }, [enteredUnit, photoMediaId, isSubmitted, trigger]);
 
   async function submitValues(values: EntryValues): Promise<void> {
     const data = {

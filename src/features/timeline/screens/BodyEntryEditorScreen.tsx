@@ -21,7 +21,7 @@ import { formatEntryWeight } from '../entryText';
 import { useEntryForm } from '../hooks/useEntryForm';
 import { selectIsEntryShared, selectIsPhotoShared, selectWeightEntries } from '../selectors';
 
-const PRIVATE_PHOTO_HINT = 'Only you can see it, until you share it.';
+const PRIVATE_PHOTO_HINT = 'Only you can see it until you share it.';
 const SHARED_PHOTO_HINT = 'The photo you save here shows in your post.';
 
 export function BodyEntryEditorScreen({ route }: RootScreenProps<'BodyEntryEditor'>): ReactElement {
@@ -74,7 +74,6 @@ export function BodyEntryEditorScreen({ route }: RootScreenProps<'BodyEntryEdito
         <Controller
           control={control}
           name="photoMediaId"
-          rules={{ deps: 'weightText' }}
           render={({ field }) => (
             <PhotoField
               mediaId={field.value}

@@ -68,6 +68,7 @@ export function PhotoComparisonScreen({
         </View>
         <PhotoSelector
           label="Left photo"
+          initialEnd="oldest"
           entries={entries}
           selectedId={left.id}
           today={today}
@@ -75,6 +76,7 @@ export function PhotoComparisonScreen({
         />
         <PhotoSelector
           label="Right photo"
+          initialEnd="newest"
           entries={entries}
           selectedId={right.id}
           today={today}
