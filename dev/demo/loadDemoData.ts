@@ -6,9 +6,11 @@ import { generateSessions } from './sessions';
 import { loadAvatars } from './steps/avatars';
 import { loadCustomExercise } from './steps/customExercise';
 import { loadFollows } from './steps/follows';
+import { loadGraphPosts } from './steps/graphPosts';
 import { loadPosts } from './steps/posts';
 import { loadReactions } from './steps/reactions';
 import { loadSaves } from './steps/saves';
+import { loadTimelines } from './steps/timelines';
 import { loadTraining } from './steps/training';
 import type { DemoLifter, DemoUser } from './types';
 import { generateWorkouts } from './workouts';
@@ -20,6 +22,8 @@ const STEPS: Record<string, (users: DemoUser[], now: Date) => Promise<void>> = {
   customExercise: loadCustomExercise,
   follows: loadFollows,
   posts: loadPosts,
+  graphPosts: loadGraphPosts,
+  timelines: loadTimelines,
   reactions: loadReactions,
   saves: loadSaves,
 };
