@@ -42,6 +42,16 @@ test('the test login sam has a full first page in Feed', async () => {
   expect(feed.posts).toHaveLength(20);
 });
 
+test('the first page of sam’s Feed has every post type', async () => {
+  const sam = await signInUser(settings, 'sam');
+
+  const feed = await requireSuccess(sam.api.GET('/feed'));
+
+  expect(new Set(feed.posts.map(({ content }) => content.type))).toEqual(
+    new Set(['workout', 'session', 'graph', 'timeline']),
+  );
+});
+
 test('running every demo step again adds no rows', async () => {
   const initialRowCounts = await countDemoRows();
   await executeStatement(settings.databaseUrl, "UPDATE demo.load_state SET completed_steps = '{}'");

@@ -41,7 +41,12 @@ function generateSessionPosts(user: DemoUser): Post[] {
     }));
 }
 
-function createPost(author: DemoUser, type: PostType, refId: string, createdAt: string): Post {
+export function createPost(
+  author: DemoUser,
+  type: PostType,
+  refId: string,
+  createdAt: string,
+): Post {
   return {
     id: createSeededId(author.loginName, 'post', refId),
     createdAt,
