@@ -1,6 +1,6 @@
 import { useEvent } from 'expo';
 import { useVideoPlayer, VideoView } from 'expo-video';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { ErrorState } from '../../../components/ErrorState';
@@ -14,9 +14,7 @@ interface VideoPlayerProps {
 
 /** Plays a video in a loop, with the system's controls. */
 export function VideoPlayer({ uri, label, onRetry }: VideoPlayerProps): ReactElement {
-  // A renewed signature changes `uri`, which would restart playback.
-  const [initialUri] = useState(uri);
-  const player = useVideoPlayer(initialUri, (newPlayer) => {
+  const player = useVideoPlayer(uri, (newPlayer) => {
     newPlayer.loop = true;
     // The default mode would stop the music that the user trains to.
     newPlayer.audioMixingMode = 'mixWithOthers';

@@ -56,7 +56,8 @@ function PageContent({ mediaId, label, onRetry }: PageContentProps): ReactElemen
 
   const { kind, source } = media;
   if (kind === 'video') {
-    return <VideoPlayer uri={source.uri} label={label} onRetry={onRetry} />;
+    // A renewed URL gets a new player, without the error that an expired URL caused.
+    return <VideoPlayer key={source.uri} uri={source.uri} label={label} onRetry={onRetry} />;
   }
   if (source.uri === failedUri) {
     return (

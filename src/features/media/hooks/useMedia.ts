@@ -45,14 +45,7 @@ export function useMedia(mediaId: string | null, imageUrl: string | null = null)
 function useRemoteMedia(mediaId: string | null): MediaState {
   const { getMedia } = mediaApi.endpoints;
   const cachedUri = useCachedImageUri(mediaId);
-  const query = getMedia.useQueryState(mediaId ?? skipToken);
-  const {
-    currentData: media,
-    error,
-    isFetching,
-    startedTimeStamp = 0,
-    fulfilledTimeStamp = 0,
-  } = query;
+  const { currentData: media, error, isFetching } = getMedia.useQueryState(mediaId ?? skipToken);
   const isUploading = media?.status === 'uploading' || media?.status === 'processing';
   const { refetch } = getMedia.useQuerySubscription(mediaId ?? skipToken, {
     refetchOnMountOrArgChange: MAX_URL_AGE_SEC,
@@ -64,12 +57,6 @@ function useRemoteMedia(mediaId: string | null): MediaState {
   }
   if (cachedUri !== null) {
     return { status: 'available', kind: 'image', source: { uri: cachedUri } };
-  }
-  // A video player keeps its first URL, so it must not get one that is being renewed for its age.
-  const isRenewingUrl =
-    isFetching && startedTimeStamp - fulfilledTimeStamp >= MAX_URL_AGE_SEC * 1000;
-  if (media?.kind === 'video' && isRenewingUrl) {
-    return { status: 'loading' };
   }
   if (media?.url && media.kind) {
     const source = { uri: media.url, cacheKey: media.id };
