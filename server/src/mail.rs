@@ -8,6 +8,7 @@ use lettre::message::header::ContentType;
 use lettre::transport::smtp;
 use lettre::{AsyncSmtpTransport, AsyncTransport, Message, Tokio1Executor};
 use tokio::time::timeout;
+use uuid::Uuid;
 
 use crate::config::MailConfig;
 
@@ -43,8 +44,9 @@ impl Mailer {
         subject: &str,
         body: String,
     ) -> anyhow::Result<()> {
+        let message_id = format!("<{}@{}>", Uuid::new_v4(), self.sender.email.domain());
         let message = Message::builder()
-            .message_id(None)
+            .message_id(Some(message_id))
             .from(self.sender.clone())
             .to(recipient.clone())
             .subject(subject)

@@ -12,9 +12,11 @@ const BODY: &str = "\
 As you asked, we've deleted your Knurl account. Your profile, workouts,
 sessions, body entries, posts, comments, photos and videos are gone.
 
-People who saved one of your workouts keep their own copy, without your name.
+People who saved one of your workouts keep their own copy, without
+your name.
 
-You're welcome back any time. Signing in again starts a new, empty account.
+You're welcome back any time. Signing in again starts a new, empty
+account.
 ";
 
 pub async fn enqueue_confirmation(

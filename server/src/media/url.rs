@@ -10,10 +10,10 @@ use serde::{Deserialize, Serialize, Serializer, ser};
 use utoipa::ToSchema;
 use uuid::Uuid;
 
-use crate::storage::DownloadUrlSigner;
+use crate::storage::{DownloadUrlSigner, PreparedSigner};
 
 tokio::task_local! {
-    static URL_SIGNER: Arc<DownloadUrlSigner>;
+    static URL_SIGNER: PreparedSigner;
 }
 
 // Read from the database as the id of ready media that the viewer may see. Serialization fails
@@ -27,7 +27,7 @@ pub struct MediaUrl(Uuid);
 impl Serialize for MediaUrl {
     fn serialize<S: Serializer>(&self, serializer: S) -> Result<S::Ok, S::Error> {
         let url = URL_SIGNER
-            .try_with(|signer| signer.sign_url(self.0, Utc::now()))
+            .try_with(|signer| signer.sign_url(self.0))
             .map_err(|_| ser::Error::custom("MediaUrl requires provide_url_signer"))?;
         serializer.serialize_str(&url)
     }
@@ -39,5 +39,6 @@ pub async fn provide_url_signer(
     request: Request,
     next: Next,
 ) -> Response {
+    let signer = signer.prepare_signer(Utc::now());
     URL_SIGNER.scope(signer, next.run(request)).await
 }

@@ -34,9 +34,10 @@ pub async fn format_media_urls(
         !report.media_ids.is_empty(),
         "report {report_id} has no media"
     );
+    let signer = signer.prepare_signer(Utc::now());
     let media_ids = report.media_ids.into_iter();
     Ok(media_ids
-        .map(|media_id| signer.sign_url(media_id, Utc::now()))
+        .map(|media_id| signer.sign_url(media_id))
         .join("\n"))
 }
 

@@ -13,6 +13,8 @@ use aws_sdk_s3::primitives::ByteStream;
 use aws_sdk_s3::types::Object;
 use chrono::{DateTime, Utc};
 use tempfile::NamedTempFile;
+use tokio::fs::File;
+use tokio::io::BufWriter;
 use url::Url;
 use uuid::Uuid;
 
@@ -22,6 +24,8 @@ use crate::config::StorageConfig;
 const UPLOAD_URL_LIFETIME: Duration = Duration::from_mins(15);
 const CONNECT_TIMEOUT: Duration = Duration::from_secs(3);
 const OPERATION_TIMEOUT: Duration = Duration::from_mins(2);
+/// Each file operation of tokio is a round trip to a thread, so small ones dominate a transfer.
+const FILE_BUFFER_BYTES: usize = 256 * 1024;
 
 /// Contacts the store only when an object is read, written, listed or deleted.
 #[derive(Clone)]
@@ -69,7 +73,8 @@ impl ObjectStorage {
             result => result.with_context(|| format!("failed to get object {key}"))?,
         };
         let file = NamedTempFile::new()?;
-        let mut writer = tokio::fs::File::from_std(file.reopen()?);
+        let mut writer =
+            BufWriter::with_capacity(FILE_BUFFER_BYTES, File::from_std(file.reopen()?));
         tokio::io::copy_buf(&mut object.body.into_async_read(), &mut writer)
             .await
             .with_context(|| format!("failed to download object {key}"))?;
@@ -82,12 +87,15 @@ impl ObjectStorage {
         source_path: &Path,
         content_type: &str,
     ) -> anyhow::Result<()> {
+        let body = ByteStream::read_from()
+            .path(source_path)
+            .buffer_size(FILE_BUFFER_BYTES);
         self.client
             .put_object()
             .bucket(&self.bucket)
             .key(key.to_string())
             .content_type(content_type)
-            .body(ByteStream::from_path(source_path).await?)
+            .body(body.build().await?)
             .send()
             .await
             .with_context(|| format!("failed to put object {key}"))?;

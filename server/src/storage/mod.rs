@@ -6,5 +6,5 @@ mod download_url;
 mod object_key;
 
 pub use client::{ObjectStorage, build_s3_client};
-pub use download_url::DownloadUrlSigner;
+pub use download_url::{DownloadUrlSigner, PreparedSigner};
 pub use object_key::ObjectKey;

@@ -39,8 +39,9 @@ async fn download_url_equals_that_of_sdk_presigner() {
         .await
         .unwrap();
 
-    let url =
-        DownloadUrlSigner::new(config).sign_url(Uuid::nil(), signed_at + TimeDelta::minutes(9));
+    let url = DownloadUrlSigner::new(config)
+        .prepare_signer(signed_at + TimeDelta::minutes(9))
+        .sign_url(Uuid::nil());
 
     assert_eq!(url, expected.uri());
 }
@@ -66,7 +67,9 @@ async fn download_url_expires(pool: PgPool) {
     let photo = app.upload_photo(&app.create_user("user").await).await;
     let signer = DownloadUrlSigner::new(app.bucket.config.clone());
 
-    let url = signer.sign_url(photo.id, Utc::now() - TimeDelta::minutes(31));
+    let url = signer
+        .prepare_signer(Utc::now() - TimeDelta::minutes(31))
+        .sign_url(photo.id);
 
     assert_eq!(request_url(&url).await.status(), StatusCode::FORBIDDEN);
 }
