@@ -114,6 +114,6 @@ pub async fn download_url(url: &Value) -> Vec<u8> {
     response.bytes().await.unwrap().to_vec()
 }
 
-fn build_http_client() -> reqwest::Client {
+pub fn build_http_client() -> reqwest::Client {
     reqwest::Client::builder().no_proxy().build().unwrap()
 }
