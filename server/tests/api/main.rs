@@ -1,6 +1,7 @@
 //! HTTP tests. Each test gets its own database on the PostgreSQL server at `DATABASE_URL`.
 
 mod access_rules;
+mod account_deletion;
 mod accounts;
 mod activity;
 mod auth;
@@ -17,8 +18,11 @@ mod http;
 mod likes;
 mod list_paging;
 mod media;
+mod moderation;
+mod outages;
 mod post_visibility;
 mod posts;
+mod reports;
 mod saves;
 mod social_access;
 mod suggestions;

@@ -1,4 +1,5 @@
 mod app;
+mod binary;
 mod bucket;
 mod device;
 mod issuer;
