@@ -31,10 +31,10 @@ pub async fn list_client_summaries(
                     'utcOffsetMinutes', session.utc_offset_minutes,
                     'personalBestExerciseNames', array(
                         select name from exercises
-                        where session.personal_best_count > 0
-                            and id = any(session.exercise_ids)
-                            and record.document #> '{data,personalBests}'
-                                @> jsonb_build_array(jsonb_build_object('exerciseId', id))
+                        where session.personal_best_count > 0 and id = any(array(
+                            select (best ->> 'exerciseId')::uuid
+                            from jsonb_array_elements(record.document #> '{data,personalBests}') best
+                        ))
                         order by array_position(session.exercise_ids, id)
                     )
                 )
