@@ -1,8 +1,7 @@
-import { requireSuccess, signInUser } from '../stack/apiUser';
 import type { StackSettings } from '../stack/settings';
+import { createDemoUser } from './demoUser';
 import { DEMO_LIFTERS } from './lifters';
 import { markStepCompleted, readLoadState } from './loadState';
-import { generateSessions } from './sessions';
 import { loadAvatars } from './steps/avatars';
 import { loadCustomExercise } from './steps/customExercise';
 import { loadFollows } from './steps/follows';
@@ -11,12 +10,14 @@ import { loadPosts } from './steps/posts';
 import { loadReactions } from './steps/reactions';
 import { loadSaves } from './steps/saves';
 import { loadTimelines } from './steps/timelines';
+import { loadTrainer } from './steps/trainer';
 import { loadTraining } from './steps/training';
-import type { DemoLifter, DemoUser } from './types';
-import { generateWorkouts } from './workouts';
+import type { DemoUser } from './types';
+
+type DemoStep = (users: DemoUser[], now: Date, settings: StackSettings) => Promise<void>;
 
 /** The steps, in order. Each must be idempotent, because an interrupted step runs again. */
-const STEPS: Record<string, (users: DemoUser[], now: Date) => Promise<void>> = {
+const STEPS: Record<string, DemoStep> = {
   training: loadTraining,
   avatars: loadAvatars,
   customExercise: loadCustomExercise,
@@ -26,6 +27,7 @@ const STEPS: Record<string, (users: DemoUser[], now: Date) => Promise<void>> = {
   timelines: loadTimelines,
   reactions: loadReactions,
   saves: loadSaves,
+  trainer: loadTrainer,
 };
 
 /** Runs, through the API, each step that has not yet completed on this database. */
@@ -40,25 +42,7 @@ export async function loadDemoData(settings: StackSettings): Promise<void> {
   );
   for (const [name, loadStep] of pendingSteps) {
     console.log(`Loading demo data: ${name}`);
-    await loadStep(users, startedAt);
+    await loadStep(users, startedAt, settings);
     await markStepCompleted(settings.databaseUrl, name);
   }
-}
-
-async function createDemoUser(
-  settings: StackSettings,
-  lifter: DemoLifter,
-  now: Date,
-): Promise<DemoUser> {
-  const user = await signInUser(settings, lifter.loginName);
-  const catalogue = await requireSuccess(user.api.GET('/exercises'));
-  const exercisesById = new Map(
-    catalogue.exercises.map((exercise) => [
-      exercise.id,
-      { ...exercise, isCustom: false, mediaIds: [] },
-    ]),
-  );
-  const workouts = generateWorkouts(lifter, user.id, exercisesById, now);
-  const sessions = generateSessions(lifter, workouts, exercisesById, now);
-  return { ...user, lifter, workouts, sessions };
 }

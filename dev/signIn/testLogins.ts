@@ -7,6 +7,7 @@ interface TestLogin {
 
 export const TEST_LOGINS: TestLogin[] = [
   { label: 'Sam Keller', description: 'A lifter with a year of history', getSubject: () => 'sam' },
+  { label: 'Lena Marx', description: 'A trainer with six clients', getSubject: () => 'lena' },
   {
     label: 'New user',
     description: 'A new, empty account each time',
