@@ -85,7 +85,7 @@ export class ParsedFileBuilder {
     session.note = this.mergeNotes(session.note, row.session.note, lineNumber);
     entry.note = this.mergeNotes(entry.note, row.entry.note, lineNumber);
 
-    const set = { ...row.set, lineNumber };
+    const set = { lineNumber, ...row.set };
     entry.sets.push(set);
     this.upsertExercise(row.exercise, lineNumber).sets.push(set);
   }

@@ -88,8 +88,10 @@ function readRpe(row: RowReader<MeasurementColumn>): number | null {
 export function readMeasurements(
   row: RowReader<MeasurementColumn>,
 ): SetValues & { rpe: number | null } {
+  const { weightKg, enteredUnit } = readWeight(row);
   return {
-    ...readWeight(row),
+    weightKg,
+    enteredUnit,
     reps: row.readNumber('reps') === 0 ? null : row.readInteger('reps', LIMITS.reps),
     durationSec: readSetDurationSec(row),
     distanceMeters: readDistanceMeters(row),

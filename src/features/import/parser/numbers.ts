@@ -2,6 +2,7 @@ import { ImportRowError } from './errors';
 
 export type DecimalSeparator = '.' | ',';
 
+const INTEGER_PATTERN = /^\d+$/;
 const NUMBER_PATTERNS: Record<DecimalSeparator, RegExp> = {
   '.': /^[+-]?(?=\.?\d)(\d*|[1-9]\d{0,2}([,\s'’]\d{3})+)(\.\d*)?(e[+-]?\d+)?$/i,
   ',': /^[+-]?(?=,?\d)(\d*|[1-9]\d{0,2}([.\s'’]\d{3})+)(,\d*)?(e[+-]?\d+)?$/i,
@@ -37,6 +38,9 @@ export function detectDecimalSeparator(texts: readonly string[]): DecimalSeparat
 
 /** `fileSeparator` decides only a `text` that is valid with either separator, such as "1,250". */
 export function parseNumber(text: string, fileSeparator: DecimalSeparator | null): number | null {
+  if (INTEGER_PATTERN.test(text)) {
+    return Number(text);
+  }
   const valueWithPoint = parseWithSeparator(text, '.');
   const valueWithComma = parseWithSeparator(text, ',');
   if (valueWithPoint === null || valueWithComma === null || valueWithPoint === valueWithComma) {

@@ -31,7 +31,7 @@ export interface ExerciseFields extends Partial<
 }
 
 /** The fields of one occurrence of an exercise in a session. */
-export interface EntryFields {
+interface EntryFields {
   /** Separates adjacent entries of the same exercise. */
   position?: number | null;
   note: string;
@@ -39,7 +39,7 @@ export interface EntryFields {
   supersetGroup?: number | null;
 }
 
-export interface SetFields extends SetValues, Pick<SetLog, 'setType' | 'rpe' | 'done'> {
+interface SetFields extends SetValues, Pick<SetLog, 'setType' | 'rpe' | 'done'> {
   completionTime?: LocalTime;
 }
 

@@ -3,7 +3,7 @@ import type { MeasurementColumn } from '../measurements';
 import type { RowReader } from '../RowReader';
 import type { BodyWeightRow, ImportSource, SetRow } from '../types';
 
-export interface ColumnDefinition {
+interface ColumnDefinition {
   /** The accepted headers, compared without case or punctuation. Messages use the first. */
   names: readonly [string, ...string[]];
   /** The cells of typed columns determine the file's date order and decimal separator. */
