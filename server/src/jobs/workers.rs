@@ -12,6 +12,9 @@ use super::schedule::run_schedule;
 const CONCURRENT_JOBS_PER_QUEUE: usize = 2;
 /// A notification announces each new job. Polling finds those whose notification was missed.
 const POLL_INTERVAL: Duration = Duration::from_secs(2);
+// The jobs of a crashed worker run again after the product of these two, 5 minutes by default.
+const HEARTBEAT_INTERVAL: Duration = Duration::from_secs(5);
+const MAX_MISSED_HEARTBEATS: usize = 4;
 const SHUTDOWN_TIMEOUT: Duration = Duration::from_secs(10);
 
 /// Returns a pool with the settings of `request_pool`, so that a slow job delays no request.
@@ -53,6 +56,8 @@ fn register_worker(monitor: Monitor, queue_name: &'static str, context: JobConte
     monitor.register(move |_restart_count| {
         let config = Config::default()
             .queue(queue_name)
+            .heartbeat_interval(HEARTBEAT_INTERVAL)
+            .missed_heartbeats(MAX_MISSED_HEARTBEATS)
             .batch_size(CONCURRENT_JOBS_PER_QUEUE);
         let backend = PostgresStorage::new(&context.pool)
             .with_config(config)
