@@ -9,7 +9,7 @@ import { openTestStore } from '../../../testing/openTestStore';
 import { buildUserProfile, OTHER_USER } from '../../../testing/profileBuilders';
 import { buildWorkout } from '../../../testing/recordBuilders';
 import { profileApi } from '../../profile/profileEndpoints';
-import { addPushMessageListener } from '../pushMessages';
+import { addPushMessageListener, pushMessageReceived } from '../pushMessages';
 
 async function launchStore() {
   const services = createFakeServices();
@@ -19,6 +19,18 @@ async function launchStore() {
   await waitFor(() => expect(store.getState().sync.pullProgress.hasReachedEnd).toBe(true));
   return { services, store, onSignOut };
 }
+
+test('dispatches a message as pushMessageReceived', async () => {
+  const { services, store } = await launchStore();
+  const listener = jest.fn();
+  store.dispatch(
+    addActionListener(pushMessageReceived.match, (action) => listener(action.payload)),
+  );
+
+  services.push.sendMessage({ type: 'activity_changed' });
+
+  expect(listener.mock.calls).toEqual([[{ type: 'activity_changed' }]]);
+});
 
 test('passes a message to a push message listener', async () => {
   const { services, store } = await launchStore();

@@ -18,7 +18,9 @@ beforeEach(() => {
 
 async function pressControl(label: string): Promise<void> {
   const control = await screen.findByLabelText(label);
-  await act(async () => fireEvent.press(control));
+  await act(async () => {
+    fireEvent.press(control);
+  });
 }
 
 describe('follower and following lists', () => {
