@@ -39,7 +39,7 @@ function PageContent({ mediaId, label, onRetry }: PageContentProps): ReactElemen
     case 'uploading':
       return (
         <EmptyState
-          illustration="sync"
+          illustration="timeline"
           title="Still uploading"
           message="It shows here as soon as the upload finishes."
         />
