@@ -49,7 +49,7 @@ test('check 9: a trainer sees a client’s sessions until the client ends the li
   await tapButtons(clientPage, 'Accept and join');
 
   await tapButtons(trainerPage, /Ravi Shah/);
-  await tapTab(trainerPage, 'Sessions');
+  await tapTab(trainerPage, 'History');
   await expect(getButton(trainerPage, /^Dawn Bench/)).toContainText('100 kg × 5');
   expect(await trainerPage.evaluate(() => JSON.stringify(localStorage))).not.toMatch(
     /Dawn Bench|Ravi/,

@@ -61,15 +61,15 @@ async function renderSection(name: string): ReturnType<typeof renderScreen> {
   return result;
 }
 
-test('Sessions loads only the pages that cover the last 12 weeks', async () => {
-  const { services } = await renderSection('Sessions');
+test('History loads only the pages that cover the last 12 weeks', async () => {
+  const { services } = await renderSection('History');
 
   expect(await screen.findAllByText('Dawn Press')).toHaveLength(3);
   expect(services.api.listRequests('get', '/trainer/clients/{id}/sessions')).toHaveLength(3);
 });
 
 test('the calendar loads the rest of an earlier month', async () => {
-  await renderSection('Sessions');
+  await renderSection('History');
 
   for (let stepCount = 0; stepCount < 3; stepCount += 1) {
     await pressButton('Previous month');
@@ -93,14 +93,14 @@ test('Weight shows the change in body weight', async () => {
 });
 
 test('no client data is written to local storage', async () => {
-  const { services } = await renderSection('Sessions');
+  const { services } = await renderSection('History');
   await screen.findAllByText('Dawn Press');
 
   expect([...services.storage.values.values()].join()).not.toMatch(CLIENT_DATA_PATTERN);
 });
 
 test('the screen and the query cache are cleared when the link ends', async () => {
-  const { services, store } = await renderSection('Sessions');
+  const { services, store } = await renderSection('History');
   await screen.findAllByText('Dawn Press');
   for (const path of ['/trainer/clients/{id}', '/trainer/clients/{id}/sessions'] as const) {
     services.api.setRoute('get', path, () => createErrorResponse(404, 'not_found'));

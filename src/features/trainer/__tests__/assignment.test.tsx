@@ -4,7 +4,7 @@ import { createErrorResponse } from '../../../../dev/fakes/api/FakeRouter';
 import type { FakeServices } from '../../../../dev/fakes/fakeServices';
 import type { AssignmentEditStatus, NewAssignment, Workout } from '../../../api/generated';
 import { OTHER_USER } from '../../../testing/profileBuilders';
-import { buildWorkout } from '../../../testing/recordBuilders';
+import { buildExercise, buildWorkout, buildWorkoutItem } from '../../../testing/recordBuilders';
 import { renderScreen } from '../../../testing/renderScreen';
 import { pressButton, pressControl, typeText } from '../../workouts/__tests__/helpers';
 import { buildClientSummary, buildScheduledClient, createTrainerServices } from './builders';
@@ -84,13 +84,18 @@ describe('assigning', () => {
 });
 
 describe('an assigned workout', () => {
-  const COPY = buildWorkout({ title: 'Lower A', ownerId: OTHER_USER.id });
+  const EXERCISE = buildExercise({ name: 'Viking Press', mediaIds: ['media-1'] });
+  const COPY = buildWorkout({
+    title: 'Lower A',
+    ownerId: OTHER_USER.id,
+    items: [buildWorkoutItem({ exerciseId: EXERCISE.id })],
+  });
 
   function setAssignmentVersions(services: FakeServices, versions: number[]): void {
     services.api.setRoute('get', '/trainer/clients/{id}', () => ({
       summary: buildClientSummary(),
       assignments: versions.map((version) => ({ version, workout: COPY })),
-      exercises: [],
+      exercises: [EXERCISE],
     }));
   }
 
@@ -120,6 +125,16 @@ describe('an assigned workout', () => {
     expect(services.api.listRequests('put', '/trainer/assignments/{id}')).toMatchObject([
       { body: { baseVersion: 7, content: { title: 'Lower B' } } },
     ]);
+  });
+
+  test('does not download the exercise media of the client', async () => {
+    const services = await renderClient();
+    services.api.setRoute('get', '/media/{id}', () => createErrorResponse(404, 'not_found'));
+
+    await pressButton(/^Lower A/);
+
+    await screen.findByText('Viking Press');
+    expect(services.api.listRequests('get', '/media/{id}')).toEqual([]);
   });
 
   test('reports an edit that lost a conflict', async () => {

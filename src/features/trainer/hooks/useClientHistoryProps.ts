@@ -6,6 +6,7 @@ import { useToday } from '../../../services/useToday';
 import { useAppSelector } from '../../../store/hooks';
 import { selectWeightUnit } from '../../account/accountSlice';
 import type { HistoryViewProps } from '../../history/historyViewProps';
+import { indexClientExercises } from '../clientExercises';
 
 /** Connects a history view to a client's exercises and sessions. Weights use the trainer's unit. */
 export function useClientHistoryProps(
@@ -16,10 +17,7 @@ export function useClientHistoryProps(
   return {
     unit: useAppSelector(selectWeightUnit),
     today: useToday(),
-    exercisesById: useMemo(
-      () => new Map(exercises?.map((exercise) => [exercise.id, exercise])),
-      [exercises],
-    ),
+    exercisesById: useMemo(() => indexClientExercises(exercises ?? []), [exercises]),
     onOpenSession: useCallback(
       (sessionId: string) => navigation.navigate('ClientSession', { clientId, sessionId }),
       [navigation, clientId],

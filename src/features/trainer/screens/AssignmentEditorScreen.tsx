@@ -15,6 +15,7 @@ import { WorkoutUnavailable } from '../../workouts/components/WorkoutUnavailable
 import type { WorkoutValues } from '../../workouts/workoutSchema';
 import { editAssignment, toAssignmentContent } from '../assignmentThunks';
 import { useGetClientQuery } from '../clientEndpoints';
+import { indexClientExercises } from '../clientExercises';
 import { QueryFallback } from '../components/QueryFallback';
 
 interface AssignmentFormProps {
@@ -59,11 +60,7 @@ function AssignmentForm(props: AssignmentFormProps): ReactElement {
   const showToast = useToast();
   const ownExercisesById = useAppSelector(selectExercisesById);
   const exercisesById = useMemo(
-    () =>
-      new Map([
-        ...ownExercisesById,
-        ...client.exercises.map((exercise) => [exercise.id, exercise] as const),
-      ]),
+    () => new Map([...ownExercisesById, ...indexClientExercises(client.exercises)]),
     [ownExercisesById, client.exercises],
   );
 

@@ -23,7 +23,7 @@ import { useQueryRefresh } from '../hooks/useQueryRefresh';
 
 const SECTIONS = [
   { value: 'plan', label: 'Plan' },
-  { value: 'sessions', label: 'Sessions' },
+  { value: 'history', label: 'History' },
   { value: 'graphs', label: 'Graphs' },
   { value: 'bodyWeight', label: 'Weight' },
 ] as const;
@@ -65,7 +65,7 @@ export function ClientDetailScreen({ route }: RootScreenProps<'ClientDetail'>): 
         />
       </View>
       {section === 'plan' && <ClientPlan client={client} {...refreshProps} />}
-      {section === 'sessions' && <ClientSessions clientId={clientId} />}
+      {section === 'history' && <ClientSessions clientId={clientId} />}
       {section === 'graphs' && <ClientGraphs clientId={clientId} />}
       {section === 'bodyWeight' && <ClientBodyWeights clientId={clientId} />}
     </Screen>

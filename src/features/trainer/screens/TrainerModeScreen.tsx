@@ -38,10 +38,15 @@ export function TrainerModeScreen({ navigation }: RootScreenProps<'TrainerMode'>
 
   async function submitValues({ bio }: v.InferOutput<typeof formSchema>): Promise<void> {
     await dispatch(enableTrainerMode(bio));
-    showToast({ message: isTrainer ? 'Bio saved' : 'Trainer mode is on', tone: 'success' });
     markAsSaved();
-    // If the hub is not in the stack, it replaces this screen.
-    if (navigation.isFocused()) navigation.popTo('TrainerHub');
+    if (!navigation.isFocused()) return;
+    if (isTrainer) {
+      showToast({ message: 'Bio saved', tone: 'success' });
+      navigation.goBack();
+    } else {
+      // If the hub is not in the stack, it replaces this screen.
+      navigation.popTo('TrainerHub');
+    }
   }
 
   const [saveBio, isSaving] = useAsyncAction(() => form.handleSubmit(submitValues)());
