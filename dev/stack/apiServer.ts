@@ -1,7 +1,7 @@
 import path from 'node:path';
 
 import { SERVER_BINARY_NAME } from './cargo';
-import { startProcess, type RunningProcess } from './processes';
+import { startProcess, type ProcessOptions, type RunningProcess } from './processes';
 import { S3_ENVIRONMENT } from './s3StandIn';
 import {
   getServiceAddress,
@@ -11,17 +11,24 @@ import {
   type StackSettings,
 } from './settings';
 
-export function startApiServer(settings: StackSettings, binaryDirectory: string): RunningProcess {
+export function startApiServer(
+  settings: StackSettings,
+  binaryDirectory: string,
+  options: ProcessOptions = {},
+): RunningProcess {
   const browserOrigins = [
     getServiceUrl(settings, 'app'),
     `http://localhost:${getServicePort(settings, 'app')}`,
   ];
   return startProcess(path.join(binaryDirectory, SERVER_BINARY_NAME), ['serve'], {
     stdio: ['ignore', 'inherit', 'inherit'],
+    ...options,
     env: {
       DATABASE_URL: settings.databaseUrl,
       DATABASE_POOL_SIZE: process.env.DATABASE_POOL_SIZE || '8',
       LISTEN_ADDRESS: getServiceAddress(settings, 'api'),
+      // Demo data, tests and benchmarks sign in many users from one address.
+      RATE_LIMIT_MULTIPLIER: process.env.RATE_LIMIT_MULTIPLIER || '1000000',
       OIDC_ISSUER: getServiceUrl(settings, 'oidc'),
       OIDC_CLIENT_ID,
       ...S3_ENVIRONMENT,
@@ -32,6 +39,7 @@ export function startApiServer(settings: StackSettings, binaryDirectory: string)
       MODERATOR_EMAIL: 'moderator@example.com',
       CORS_ALLOWED_ORIGINS: browserOrigins.join(','),
       RUST_LOG: process.env.RUST_LOG || 'warn',
+      ...options.env,
     },
   });
 }

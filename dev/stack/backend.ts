@@ -9,11 +9,19 @@ import { startS3StandIn } from './s3StandIn';
 import { getServiceUrl, type StackSettings } from './settings';
 import { startSmtpStandIn } from './smtpStandIn';
 
+interface BackendOptions {
+  startServer?: typeof startApiServer;
+  handleMail?: (source: string) => void;
+}
+
 /**
  * Starts the stand-ins and the API server, and resolves when the server is healthy. In the result,
- * `exit` is that of the API server, and `stop` stops every service.
+ * `processId` and `exit` are those of the API server, and `stop` stops every service.
  */
-export async function startBackend(settings: StackSettings): Promise<RunningProcess> {
+export async function startBackend(
+  settings: StackSettings,
+  { startServer = startApiServer, handleMail }: BackendOptions = {},
+): Promise<RunningProcess> {
   // The ports are checked first, so that a second run does not drop the database of the first.
   await requireFreePorts(settings);
   await prepareDatabase(settings);
@@ -22,14 +30,14 @@ export async function startBackend(settings: StackSettings): Promise<RunningProc
   const services: RunningService[] = [];
   try {
     services.push(await startOidcStandIn(settings));
-    services.push(await startSmtpStandIn(settings));
+    services.push(await startSmtpStandIn(settings, handleMail));
     const s3StandIn = await startS3StandIn(settings, binaryDirectory);
     services.push(s3StandIn);
     await waitUntilHealthy(getServiceUrl(settings, 's3'), s3StandIn);
-    const apiServer = startApiServer(settings, binaryDirectory);
+    const apiServer = startServer(settings, binaryDirectory);
     services.push(apiServer);
     await waitUntilHealthy(getServiceUrl(settings, 'api'), apiServer);
-    return { exit: apiServer.exit, stop: () => stopServices(services) };
+    return { ...apiServer, stop: () => stopServices(services) };
   } catch (error) {
     await stopServices(services);
     throw error;

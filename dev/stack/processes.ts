@@ -11,6 +11,8 @@ interface ProcessExit {
 }
 
 export interface RunningProcess extends RunningService {
+  /** Undefined if the process failed to start. */
+  processId: number | undefined;
   /** Resolves when the process exits or fails to start. */
   exit: Promise<ProcessExit>;
 }
@@ -49,6 +51,7 @@ export function startProcess(
   }).finally(() => process.off('exit', terminateChild));
 
   return {
+    processId: child.pid,
     exit,
     stop: async () => {
       terminateChild();
