@@ -18,11 +18,15 @@ export async function buildServerBinaries(): Promise<string> {
   }
   // `--examples` selects the same crate features as `cargo test`, so both share one build.
   await runCargo(['build', '--locked', '--bins', '--examples']);
+  return path.join(findTargetDirectory(), 'debug');
+}
+
+export function findTargetDirectory(): string {
   const metadata: { target_directory: string } = JSON.parse(
     execFileSync('cargo', ['metadata', '--no-deps', '--format-version=1'], {
       cwd: SERVER_DIRECTORY,
       encoding: 'utf8',
     }),
   );
-  return path.join(metadata.target_directory, 'debug');
+  return metadata.target_directory;
 }

@@ -9,15 +9,18 @@ import { getServicePort, type StackSettings } from './settings';
 
 const CLOSE_TIMEOUT_MS = 100;
 
-/** Starts an SMTP server that prints each mail and delivers none. */
-export async function startSmtpStandIn(settings: StackSettings): Promise<RunningService> {
+/** Starts an SMTP server that passes each mail to `handleMail` and delivers none. */
+export async function startSmtpStandIn(
+  settings: StackSettings,
+  handleMail: (source: string) => void = printMail,
+): Promise<RunningService> {
   const server = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: CLOSE_TIMEOUT_MS,
     onData: (stream, _session, finish) => {
       text(stream)
-        .then(printMail)
+        .then(handleMail)
         .then(() => finish(), finish);
     },
   });
