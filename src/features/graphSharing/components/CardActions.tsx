@@ -14,7 +14,8 @@ import { GraphCard } from './GraphCard';
 
 interface CardActionsProps {
   exerciseId: string;
-  content: CardContent;
+  /** Null disables the actions. */
+  content: CardContent | null;
 }
 
 /**
@@ -36,7 +37,7 @@ export function CardActions({ exerciseId, content }: CardActionsProps): ReactEle
     const uri = await viewCapture.capturePng(cardRef);
     const mediaId = await dispatch(queueMediaFile({ kind: 'image', uri }));
     // The user can close the screen during the capture.
-    if (navigation.isFocused()) {
+    if (content && navigation.isFocused()) {
       navigation.navigate('PostGraph', { exerciseId, mediaId, graph: content.summary });
     }
   });
@@ -44,7 +45,7 @@ export function CardActions({ exerciseId, content }: CardActionsProps): ReactEle
   return (
     <>
       <View aria-hidden style={[styles.offScreen, { left: -2 * cardSize }]}>
-        <GraphCard ref={cardRef} content={content} size={cardSize} />
+        {content && <GraphCard ref={cardRef} content={content} size={cardSize} />}
       </View>
       <ScreenFooter>
         <Button
@@ -52,9 +53,15 @@ export function CardActions({ exerciseId, content }: CardActionsProps): ReactEle
           icon="share-outline"
           variant="secondary"
           isLoading={isSharing}
+          isDisabled={content === null}
           onPress={shareImage}
         />
-        <Button label="Post to Feed" isLoading={isComposing} onPress={composePost} />
+        <Button
+          label="Post to Feed"
+          isLoading={isComposing}
+          isDisabled={content === null}
+          onPress={composePost}
+        />
       </ScreenFooter>
     </>
   );

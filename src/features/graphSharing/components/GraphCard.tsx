@@ -8,6 +8,9 @@ import type { CardContent } from '../cardContent';
 import { CARD_PADDING, CARD_SIZE } from '../cardGeometry';
 import { CardArtwork } from './CardArtwork';
 
+/** A longer title needs a smaller font to fit on two lines. */
+const MAX_HEADING_LENGTH = 48;
+
 interface GraphCardProps {
   content: CardContent;
   /** The width and height in pt. */
@@ -42,6 +45,7 @@ export function GraphCard({ content, size, ref }: GraphCardProps): ReactElement 
 
 function CardHeadline({ content, scale }: CardSectionProps): ReactElement {
   const { title, subtitle, valueText, gainText, hasImproved } = content;
+  const titleVariant = title.length > MAX_HEADING_LENGTH ? 'labelStrong' : 'heading';
   const badgeStyle = {
     paddingHorizontal: spacing.md * scale,
     paddingVertical: spacing.xs * scale,
@@ -50,7 +54,7 @@ function CardHeadline({ content, scale }: CardSectionProps): ReactElement {
   };
   return (
     <View>
-      <ScaledText variant="heading" scale={scale} numberOfLines={2}>
+      <ScaledText variant={titleVariant} scale={scale} numberOfLines={3}>
         {title}
       </ScaledText>
       <ScaledText variant="label" tone="secondary" scale={scale}>

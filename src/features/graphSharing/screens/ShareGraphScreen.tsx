@@ -41,7 +41,7 @@ export function ShareGraphScreen({ route }: RootScreenProps<'ShareGraph'>): Reac
         <CardPreview content={content} />
         <GraphRangeControl value={range} onChange={setRange} />
       </ScrollView>
-      {content && <CardActions exerciseId={exerciseId} content={content} />}
+      <CardActions exerciseId={exerciseId} content={content} />
     </Screen>
   );
 }

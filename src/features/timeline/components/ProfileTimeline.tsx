@@ -57,7 +57,7 @@ export function ProfileTimeline({ header, refreshHeader }: ProfileTabProps): Rea
             <EmptyState
               illustration="timeline"
               title="Start your timeline"
-              message="Log your weight and photos. Photos stay private until you share them."
+              message="Log your weight, and add photos that stay private."
               action={addAction}
             />
           </HistoryGuard>
