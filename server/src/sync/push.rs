@@ -163,7 +163,7 @@ impl PushBatch {
         }
 
         let record = self.prepare_record(mutation.record)?;
-        let status = self.write_record(&record, mutation.base_version);
+        let status = self.write_record(&record, mutation.base_version.unwrap_or(0));
         self.references.register_record(&record, &self.writer);
         self.last_mutation_ids.insert(id, mutation.mutation_id);
         Ok(status)
@@ -188,13 +188,13 @@ impl PushBatch {
         Ok(record)
     }
 
-    fn write_record(&mut self, incoming: &SyncRecord, base_version: Option<i64>) -> PushStatus {
+    fn write_record(&mut self, incoming: &SyncRecord, base_version: i64) -> PushStatus {
         let Some(stored) =
             self.writer
                 .find_concurrent_edit(incoming.id(), self.device_id, base_version)
         else {
             self.writer
-                .write_as_device(incoming.clone(), self.device_id);
+                .write_as_device(incoming.clone(), self.device_id, base_version);
             return PushStatus::Applied;
         };
         if stored.has_same_content(incoming) {
@@ -203,7 +203,8 @@ impl PushBatch {
 
         let Resolution { winner, loser } = merge_edits(stored, incoming);
         if winner == *incoming {
-            self.writer.write_as_device(winner, self.device_id);
+            self.writer
+                .write_as_device(winner, self.device_id, base_version);
         } else if winner != *stored {
             // Neither device has seen the merged record, so a further edit of either one conflicts
             // with it and cannot widen its visibility.

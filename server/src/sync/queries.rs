@@ -16,7 +16,19 @@ pub struct StoredRecord {
     pub version: i64,
     pub content_version: i64,
     pub writer_device_id: Option<Uuid>,
+    pub inherited_version: i64,
     pub document: SyncRecord,
+}
+
+impl StoredRecord {
+    /// Returns the version of the last edit in the document by a writer other than `device_id`.
+    pub fn get_other_writer_version(&self, device_id: Uuid) -> i64 {
+        if self.writer_device_id == Some(device_id) {
+            self.inherited_version
+        } else {
+            self.content_version
+        }
+    }
 }
 
 #[derive(Serialize)]
@@ -48,7 +60,7 @@ pub async fn fetch_records(
 ) -> sqlx::Result<Vec<(Uuid, Option<StoredRecord>)>> {
     sqlx::query!(
         r#"
-        select id, version, content_version, writer_device_id,
+        select id, version, content_version, writer_device_id, inherited_version,
             case when owner_id = $1 then document end as "document: Json<SyncRecord>"
         from sync_records
         where id = any($2)
@@ -62,6 +74,7 @@ pub async fn fetch_records(
             version: row.version,
             content_version: row.content_version,
             writer_device_id: row.writer_device_id,
+            inherited_version: row.inherited_version,
             document,
         });
         (row.id, own_record)
@@ -130,13 +143,16 @@ pub async fn store_changes(
                 select $1, version, document, media_ids
                 from jsonb_populate_recordset(null::sync_conflicts, $4)
             )
-        insert into sync_records (id, owner_id, version, content_version, writer_device_id, document)
-        select id, $1, version, content_version, writer_device_id, document
+        insert into sync_records (
+            id, owner_id, version, content_version, writer_device_id, inherited_version, document
+        )
+        select id, $1, version, content_version, writer_device_id, inherited_version, document
         from jsonb_populate_recordset(null::sync_records, $3)
         on conflict (id) do update
         set version = excluded.version,
             content_version = excluded.content_version,
             writer_device_id = excluded.writer_device_id,
+            inherited_version = excluded.inherited_version,
             document = excluded.document
         where sync_records.owner_id = excluded.owner_id
         ",

@@ -83,26 +83,29 @@ impl RecordWriter {
         })
     }
 
-    /// Returns the record if its content is an edit, made after `base_version`, of a writer other
-    /// than `device_id`.
+    /// Returns the record if it includes an edit, made after `base_version`, of a writer other than
+    /// `device_id`.
     pub fn find_concurrent_edit(
         &self,
         id: Uuid,
         device_id: Uuid,
-        base_version: Option<i64>,
+        base_version: i64,
     ) -> Option<&SyncRecord> {
         let stored = self.records.get(&id)?;
-        let is_concurrent = stored.content_version > base_version.unwrap_or(0)
-            && stored.writer_device_id != Some(device_id);
+        let is_concurrent = stored.get_other_writer_version(device_id) > base_version;
         is_concurrent.then_some(&stored.document)
     }
 
-    pub fn write_as_device(&mut self, record: SyncRecord, device_id: Uuid) {
-        self.write_content(record, Some(device_id));
+    pub fn write_as_device(&mut self, record: SyncRecord, device_id: Uuid, base_version: i64) {
+        // `record` does not inherit an edit after `base_version`: that edit lost a conflict to it.
+        let inherited_version = self.records.get(&record.id()).map_or(0, |stored| {
+            stored.get_other_writer_version(device_id).min(base_version)
+        });
+        self.write_content(record, Some(device_id), inherited_version);
     }
 
     pub fn write_as_server(&mut self, record: SyncRecord) {
-        self.write_content(record, None);
+        self.write_content(record, None, 0);
     }
 
     /// Replaces a loaded record. Devices pull the change, but it conflicts with no edit.
@@ -154,7 +157,12 @@ impl RecordWriter {
         Ok(())
     }
 
-    fn write_content(&mut self, document: SyncRecord, writer_device_id: Option<Uuid>) {
+    fn write_content(
+        &mut self,
+        document: SyncRecord,
+        writer_device_id: Option<Uuid>,
+        inherited_version: i64,
+    ) {
         self.version += 1;
         let id = document.id();
         let stored = StoredRecord {
@@ -162,6 +170,7 @@ impl RecordWriter {
             version: self.version,
             content_version: self.version,
             writer_device_id,
+            inherited_version,
             document,
         };
         self.changed_ids.insert(id);

@@ -171,6 +171,45 @@ async fn second_edit_from_stale_version_does_not_widen_visibility(pool: PgPool) 
 }
 
 #[sqlx::test]
+async fn stale_edit_conflicts_with_other_writers_edit_inside_own_write(pool: PgPool) {
+    let app = TestApp::new(pool).await;
+    let user = app.create_user("user").await;
+    let workout = build_workout("private");
+    let phone_edit = edit_earlier(&workout).with("/title", "Phone");
+    user.store([&workout]).await;
+    user.store([&phone_edit]).await;
+    let tablet = user.create_device();
+    tablet
+        .push(&phone_edit.with("/description", "Deload"), Some(2))
+        .await;
+
+    tablet
+        .push(&edit_later(&workout).with("/title", "Tablet"), Some(1))
+        .await;
+
+    assert_eq!(list_losing_titles(&user).await, json!(["Phone"]));
+}
+
+#[sqlx::test]
+async fn edit_after_won_conflict_does_not_conflict_again(pool: PgPool) {
+    let app = TestApp::new(pool).await;
+    let user = app.create_user("user").await;
+    let workout = build_workout("private");
+    user.store([&workout]).await;
+    user.store([&edit_earlier(&workout).with("/title", "Phone")])
+        .await;
+    let tablet = user.create_device();
+    let first_edit = edit_later(&workout).with("/title", "First");
+    tablet.push(&first_edit, Some(1)).await;
+
+    let result = tablet
+        .push(&first_edit.with("/title", "Second"), Some(1))
+        .await;
+
+    assert_eq!(result["status"], "applied");
+}
+
+#[sqlx::test]
 async fn unshared_body_entry_stays_unshared(pool: PgPool) {
     let app = TestApp::new(pool).await;
     let user = app.create_user("user").await;
