@@ -15,6 +15,8 @@ create table sync_records (
     content_version bigint not null,
     -- The device whose edit the document is. Null if the server made or merged it.
     writer_device_id uuid,
+    -- The version of the last edit of another writer that the document is based on, or 0.
+    inherited_version bigint not null default 0,
     document jsonb not null,
     byte_count integer not null generated always as (octet_length(document::text)) stored
 );

@@ -41,7 +41,10 @@ pub fn apply_middleware(router: Router, config: &HttpConfig) -> Router {
         .layer(CompressionLayer::new().quality(CompressionLevel::Fastest))
         .layer(build_cors_layer(config))
         .layer(CatchPanicLayer::custom(build_panic_response));
-    router.layer(limits).layer(transport)
+    router
+        .layer(limits)
+        .layer(map_response(disable_caching))
+        .layer(transport)
 }
 
 /// Omits the query string, which can contain search text.
@@ -61,6 +64,11 @@ fn build_cors_layer(config: &HttpConfig) -> CorsLayer {
         .allow_headers([header::AUTHORIZATION, header::CONTENT_TYPE])
         .expose_headers([REQUEST_ID_HEADER, header::RETRY_AFTER])
         .max_age(CORS_MAX_AGE)
+}
+
+/// The HTTP clients of iOS and Android write responses to a disk cache, which outlives sign-out.
+async fn disable_caching(response: Response) -> impl IntoResponse {
+    ([(header::CACHE_CONTROL, "no-store")], response)
 }
 
 /// `TimeoutLayer` responds with an empty body.

@@ -202,3 +202,13 @@ async fn preflight_does_not_allow_other_origin(pool: PgPool) {
 
     assert_eq!(response.maybe_header("access-control-allow-origin"), None);
 }
+
+#[sqlx::test]
+async fn response_is_not_cacheable(pool: PgPool) {
+    let app = TestApp::new(pool).await;
+    let user = app.create_user("user").await;
+
+    let response = user.get("/sync").await;
+
+    response.assert_header("cache-control", "no-store");
+}
