@@ -7,6 +7,7 @@ const settings = readTestSettings();
 
 export default defineConfig({
   testDir: 'e2e',
+  testIgnore: 'e2e/screens/**',
   globalSetup: './e2e/support/globalSetup.ts',
   forbidOnly: Boolean(process.env.CI),
   retries: 0,

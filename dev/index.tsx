@@ -7,6 +7,7 @@ import { readAppConfig } from '../src/services/appConfig';
 import type { AppServices } from '../src/services/AppServices';
 import { createDeviceServices } from '../src/services/deviceServices';
 import { createBrowserServices } from './browser/browserServices';
+import { exposeNavigation } from './browser/exposeNavigation';
 import { installPreviewStyles } from './browser/previewStyles';
 import { TestLoginChooser } from './signIn/TestLoginChooser';
 import { TestSignInService } from './signIn/TestSignInService';
@@ -15,6 +16,7 @@ import { FakeWatchPanel } from './watch/FakeWatchPanel';
 
 if (Platform.OS === 'web') {
   installPreviewStyles();
+  exposeNavigation();
 }
 
 const config = readAppConfig();

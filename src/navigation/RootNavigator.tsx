@@ -1,4 +1,5 @@
 import {
+  createNavigationContainerRef,
   DarkTheme,
   type InitialState,
   NavigationContainer,
@@ -38,6 +39,9 @@ const NAVIGATION_THEME: Theme = {
   },
 };
 
+/** Gives an entry point access to navigation from outside the component tree. */
+export const navigationRef = createNavigationContainerRef();
+
 interface RootNavigatorProps {
   initialState?: InitialState;
 }
@@ -49,7 +53,7 @@ export function RootNavigator({ initialState }: RootNavigatorProps): ReactElemen
   }
 
   return (
-    <NavigationContainer theme={NAVIGATION_THEME} initialState={initialState}>
+    <NavigationContainer ref={navigationRef} theme={NAVIGATION_THEME} initialState={initialState}>
       <RootStack.Navigator screenOptions={{ headerShown: false }}>
         <RootStack.Screen name="Tabs" component={TabNavigator} />
         {dataScreens}
