@@ -1,4 +1,4 @@
-import { hasErrorStatus } from '../api/ApiError';
+import { hasErrorCode } from '../api/ApiError';
 import type { SyncConflict, SyncRecord } from '../api/generated';
 import type { AppThunk, RootState } from '../store/types';
 import { saveRecord } from './editRecords';
@@ -7,11 +7,14 @@ import { selectRecordData } from './selectors';
 import { CONFLICT_KEY_PREFIX } from './storageKeys';
 import { conflictsRemoved, conflictsStored, syncRequested } from './syncSlice';
 
-/** Makes the losing copy the current one. Works offline. */
-export function restoreConflict(conflict: SyncConflict): AppThunk {
+/**
+ * Makes the losing copy the current one. Works offline. `baseVersion` is the version of the copy
+ * that the user chose to replace.
+ */
+export function restoreConflict(conflict: SyncConflict, baseVersion: number | null): AppThunk {
   return async (dispatch, getState) => {
     await dispatch(loadHistory());
-    await dispatch(saveRecord(keepCurrentAudience(getState(), conflict.record)));
+    await dispatch(saveRecord(keepCurrentAudience(getState(), conflict.record), baseVersion));
     await dispatch(discardConflict(conflict));
   };
 }
@@ -32,7 +35,7 @@ export function pushResolvedConflicts(): AppThunk {
           client.DELETE('/sync/conflicts/{id}', { params: { path: { id } } }),
         );
       } catch (error) {
-        if (!hasErrorStatus(error, 404)) {
+        if (!hasErrorCode(error, 'not_found')) {
           throw error;
         }
       }

@@ -36,19 +36,24 @@ function queueEdits(
   edits: readonly { record: SyncRecord; baseVersion?: number | null }[],
 ): AppThunk {
   return async (dispatch, getState, { recordMutex, services }) => {
+    // Read before the mutex: a pull that holds it stores a version that the user has not seen.
+    const versionedEdits = edits.map(({ record, baseVersion }) => {
+      const stored = selectLocalRecord(getState(), record.kind, record.data.id);
+      return {
+        record,
+        version: baseVersion === undefined ? (stored?.version ?? null) : baseVersion,
+      };
+    });
     await recordMutex.runExclusive(async () => {
       const mutationId = await dispatch(allocateMutationId());
       const updatedAt = services.getCurrentTime().toISOString();
-      const pendingRecords = edits.map(({ record, baseVersion }): LocalRecord => {
-        const stored = selectLocalRecord(getState(), record.kind, record.data.id);
-        return {
-          ...copySyncRecord(record, { updatedAt }),
-          syncState: 'pending',
-          version: baseVersion === undefined ? (stored?.version ?? null) : baseVersion,
-          mutationId,
-          error: null,
-        };
-      });
+      const pendingRecords = versionedEdits.map(({ record, version }): LocalRecord => ({
+        ...copySyncRecord(record, { updatedAt }),
+        syncState: 'pending',
+        version,
+        mutationId,
+        error: null,
+      }));
       await dispatch(writeRecords(pendingRecords));
     });
     dispatch(syncRequested());

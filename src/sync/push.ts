@@ -101,7 +101,6 @@ function applyResult(sent: LocalRecord, { status, current, error }: PushResult):
   if (status === 'missing_reference') {
     return { ...sent, error };
   }
-  // The server stores no tombstone for a record that it never had.
   return current ? createSyncedRecord(current) : { ...sent, syncState: 'synced', error: null };
 }
 

@@ -5,6 +5,7 @@ import type { UserStore } from '../../store/userStore';
 import { openTestStore } from '../../testing/openTestStore';
 import { buildExercise, buildWorkout, buildWorkoutItem } from '../../testing/recordBuilders';
 import { saveRecord, saveRecords } from '../editRecords';
+import { storeServerRecords } from '../recordStorage';
 import { selectRecordData, selectSyncState } from '../selectors';
 import { syncRecords } from '../syncRecords';
 
@@ -129,6 +130,16 @@ test('an edit carries the version from when editing began', async () => {
   services.api.storeRecord({ kind: 'workout', data: { ...workout, title: 'Version 2' } });
   await store.dispatch(syncRecords());
   await store.dispatch(saveRecord({ kind: 'workout', data: workout }, 1));
+
+  await store.dispatch(syncRecords());
+
+  expect(listPushedBatches()[0]?.[0]?.baseVersion).toBe(1);
+});
+
+test('an edit made while a pull is being stored carries the version that the user saw', async () => {
+  const record = { kind: 'workout' as const, data: workout };
+  await store.dispatch(storeServerRecords([{ version: 1, record }]));
+  await Promise.all([store.dispatch(storeServerRecords([{ version: 2, record }])), saveWorkout()]);
 
   await store.dispatch(syncRecords());
 

@@ -3,6 +3,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createFakeServices, type FakeServices } from '../../../../dev/fakes/fakeServices';
 import type { PushResult } from '../../../api/generated';
 import { saveRecord } from '../../../sync/editRecords';
+import { syncRecords } from '../../../sync/syncRecords';
 import { buildWorkout } from '../../../testing/recordBuilders';
 import { renderScreen } from '../../../testing/renderScreen';
 
@@ -34,7 +35,7 @@ async function renderWithConflict() {
     { id: 'c1', record: { kind: 'workout', data }, createdAt: data.updatedAt, resolved: false },
   ];
   const records = [{ kind: 'workout' as const, data: workout }];
-  await renderScreen('SyncStatus', undefined, { services, records });
+  return renderScreen('SyncStatus', undefined, { services, records });
 }
 
 async function pressAndConfirm(buttonName: string, confirmLabel: string) {
@@ -95,4 +96,16 @@ test('restoring the other version keeps the current, stricter visibility', async
   await pressAndConfirm('Restore other', 'Restore');
 
   expect(getServerWorkout()).toMatchObject({ title: 'Losing title', visibility: 'private' });
+});
+
+test('a restored version is based on the version that the card showed', async () => {
+  const { store } = await renderWithConflict();
+  fireEvent.press(await screen.findByRole('button', { name: 'Restore other' }));
+  services.api.storeRecord({ kind: 'workout', data: { ...workout, title: 'Version 2' } });
+  await act(() => store.dispatch(syncRecords()));
+
+  fireEvent.press(screen.getByRole('button', { name: 'Restore' }));
+  await screen.findByText('Everything is synced');
+
+  expect(services.api.listRequests('post', '/sync')[0]?.body.mutations[0]?.baseVersion).toBe(1);
 });

@@ -50,7 +50,7 @@ export function ConflictCard({ conflict }: ConflictCardProps): ReactElement {
       confirmLabel,
     });
     if (isConfirmed) {
-      await dispatch(createThunk(conflict));
+      await dispatch(createThunk(conflict, current?.version ?? null));
     }
   });
 
