@@ -43,7 +43,8 @@ export function createApiCaller(
 
     const body = typeof result.error === 'object' && 'code' in result.error ? result.error : null;
     const error = new ApiError(result.response, body);
-    if (error.status === 401) {
+    // The 401 of a proxy says nothing about the access token.
+    if (error.status === 401 && body !== null) {
       authorization?.onUnauthorized?.(error);
     }
     throw error;

@@ -3,7 +3,7 @@ import * as v from 'valibot';
 import { createApiCaller } from '../../api/apiClient';
 import { type ApiError, hasErrorCode, hasErrorStatus } from '../../api/ApiError';
 import type { AppServices } from '../../services/AppServices';
-import { ScopedStorage } from '../../services/scopedStorage';
+import { ScopedStorage, StorageError } from '../../services/scopedStorage';
 import { clearSyncedData } from '../../sync/clearSyncedData';
 import { clearSentMedia } from '../media/queue/uploadStorage';
 
@@ -14,7 +14,7 @@ export interface Credentials {
 
 export type SignOutReason = 'requested' | 'token_rejected' | 'account_deleted';
 
-/** Written after the token and removed after it, so it never names another token's user. */
+/** Absent while a token is written, so it never names another token's user. */
 const USER_ID_KEY = 'userId';
 
 function openDeviceStorage(services: AppServices): ScopedStorage {
@@ -35,8 +35,10 @@ export async function signIn(services: AppServices): Promise<'signed_in' | 'canc
   const { accessToken, account } = await callApi((client) =>
     client.POST('/auth/signin', { body: { idToken } }),
   );
+  const deviceStorage = openDeviceStorage(services);
+  await deviceStorage.removeValues([USER_ID_KEY]);
   await services.tokenStorage.writeToken(accessToken);
-  await openDeviceStorage(services).writeValue(USER_ID_KEY, account.id);
+  await deviceStorage.writeValue(USER_ID_KEY, account.id);
   return 'signed_in';
 }
 
@@ -68,10 +70,18 @@ export async function clearCredentials(
     await userStorage.removeValues(await userStorage.listKeys());
   }
   await services.tokenStorage.deleteToken();
-  await clearSentMedia(services, userId, userStorage);
-  await clearSyncedData(userStorage);
   await services.documents.deleteTemporaryFiles();
-  await deviceStorage.removeValues([USER_ID_KEY]);
+  try {
+    await clearSentMedia(services, userId, userStorage);
+    await clearSyncedData(userStorage);
+    await deviceStorage.removeValues([USER_ID_KEY]);
+  } catch (error) {
+    if (!(error instanceof StorageError && error.operation === 'read')) {
+      throw error;
+    }
+    // An unreadable value must not block Sign-in for every user. The next launch tries again.
+    console.error(`Clearing the local data of user ${userId} failed`, error);
+  }
 }
 
 /** Asks the server whose token this is. On iOS a token survives a reinstall, and other data does not. */

@@ -1,4 +1,5 @@
 import type { AppThunk, RootState } from '../../store/types';
+import { loadHistory } from '../../sync/loadRecords';
 import { selectUnsentRecords } from '../../sync/selectors';
 import { syncRecords } from '../../sync/syncRecords';
 import { selectIsOnline } from '../../sync/syncSlice';
@@ -9,10 +10,12 @@ import { selectOrphanedSets } from '../watch/watchSlice';
 /** Counts what sign-out keeps on the device because the server has no copy of it. */
 function countUnsentItems(state: RootState): number {
   const activeSessionCount = selectActiveSession(state) === null ? 0 : 1;
+  const preferencesCount = state.account.unsentPreferences === null ? 0 : 1;
   return (
     selectUnsentRecords(state).length +
     selectUnsentUploads(state).length +
     activeSessionCount +
+    preferencesCount +
     selectOrphanedSets(state).length
   );
 }
@@ -20,10 +23,9 @@ function countUnsentItems(state: RootState): number {
 /** Tries to sync, and resolves to the number of items that remain unsent. */
 export function prepareSignOut(): AppThunk<Promise<number>> {
   return async (dispatch, getState) => {
-    if (selectIsOnline(getState())) {
-      // A failure shows in the count.
-      await Promise.allSettled([dispatch(syncRecords())]);
-    }
+    // Both load the unsent sessions. A failed sync shows in the count.
+    const operation = selectIsOnline(getState()) ? syncRecords() : loadHistory();
+    await Promise.allSettled([dispatch(operation)]);
     return countUnsentItems(getState());
   };
 }

@@ -2,9 +2,12 @@ import { createFakeServices, type FakeServices } from '../../../../dev/fakes/fak
 import { saveRecord } from '../../../sync/editRecords';
 import { selectWorkouts } from '../../../sync/selectors';
 import { syncRecords } from '../../../sync/syncRecords';
+import { connectivityChanged } from '../../../sync/syncSlice';
 import { openTestStore } from '../../../testing/openTestStore';
-import { buildWorkout } from '../../../testing/recordBuilders';
+import { buildSession, buildWorkout } from '../../../testing/recordBuilders';
+import { updatePreferences } from '../../account/accountThunks';
 import { clearCredentials, restoreCredentials, signIn } from '../credentials';
+import { prepareSignOut } from '../signOutThunks';
 
 let services: FakeServices;
 
@@ -49,6 +52,50 @@ test('an interrupted sign-out is completed at the next launch', async () => {
   await restoreCredentials(services);
 
   expect(await services.storage.getAllKeys()).toEqual([]);
+});
+
+test('an unreadable record does not block Sign-in after sign-out', async () => {
+  jest.spyOn(console, 'error').mockImplementationOnce(() => {});
+  services.storage.shouldFailRead = (key) => key.includes('/records/');
+  await services.tokenStorage.deleteToken();
+
+  expect(await restoreCredentials(services)).toBeNull();
+});
+
+test('an interrupted sign-in never pairs its token with the previous user', async () => {
+  services.api.account.id = '00000000-0000-7000-8000-000000000002';
+  jest.spyOn(services.storage, 'multiSet').mockRejectedValueOnce(new Error('Disk full'));
+  await expect(signIn(services)).rejects.toThrow('Disk full');
+
+  const credentials = await restoreCredentials(services);
+
+  expect(credentials?.userId).toBe('00000000-0000-7000-8000-000000000002');
+});
+
+test('the 401 of a proxy does not sign the user out', async () => {
+  const onSignOut = jest.fn();
+  const store = await openTestStore(services, onSignOut);
+  services.api.setRoute('get', '/sync', () => new Response('<h1>Log in</h1>', { status: 401 }));
+
+  await expect(store.dispatch(syncRecords())).rejects.toMatchObject({ status: 401 });
+
+  expect(onSignOut).not.toHaveBeenCalled();
+});
+
+test('an offline sign-out counts a pending session that is not loaded yet', async () => {
+  const previousStore = await openTestStore(services);
+  await previousStore.dispatch(saveRecord({ kind: 'session', data: buildSession() }));
+  const store = await openTestStore(services);
+  store.dispatch(connectivityChanged(false));
+
+  expect(await store.dispatch(prepareSignOut())).toBe(1);
+});
+
+test('sign-out counts unsent preferences', async () => {
+  const store = await openTestStore(services);
+  await store.dispatch(updatePreferences({ unit: 'lb' }));
+
+  expect(await store.dispatch(prepareSignOut())).toBe(1);
 });
 
 test('signing in again pulls the records that sign-out removed', async () => {
