@@ -6,7 +6,7 @@ const DIRECTION_MESSAGE =
   'Imports go one way: navigation -> features -> sync, api, services, components -> domain, theme.';
 
 const DEV_CODE_PATTERN = {
-  regex: '^(\\.\\.?/)+(src/)?(dev|e2e|bench|scripts|testing)(/|$)',
+  regex: '^(\\.\\.?/)+(src/)?(dev|e2e|bench|integration|scripts|testing)(/|$)',
   message: 'Production code must not import development or test code.',
 };
 const PLATFORM_PATTERN = {
@@ -65,7 +65,7 @@ module.exports = defineConfig([
   },
   {
     // These files run in Node, where `process.env` is an ordinary object.
-    files: ['{bench,dev/stack,e2e,scripts}/**'],
+    files: ['{bench,dev/stack,e2e,integration,scripts}/**'],
     rules: { 'expo/no-dynamic-env-var': 'off' },
   },
   restrictImports(['index.ts', 'src/**'], []),
