@@ -1,6 +1,8 @@
+import { freeze } from '@reduxjs/toolkit';
+
 import type { AppThunk } from '../store/types';
 import { splitIntoBatches } from './batches';
-import type { RecordKind } from './localRecord';
+import type { LocalRecord, RecordKind } from './localRecord';
 import { recordsStored } from './recordsSlice';
 import { selectLocalRecord } from './selectors';
 import { CONFLICT_KEY_PREFIX, getRecordKey, listRecordIds, PULL_PROGRESS_KEY } from './storageKeys';
@@ -13,8 +15,11 @@ import {
 } from './syncSlice';
 
 /** Enough recent sessions to prefill the logger, and few enough to load within a frame or two. */
-const FIRST_SESSION_BATCH_SIZE = 25;
-export const READ_BATCH_SIZE = 250;
+const LATEST_SESSION_COUNT = 20;
+/** More than a year of training, which also prefills a workout that is seldom used. */
+const RECENT_SESSION_COUNT = 270;
+/** Touches and renders wait while a batch is parsed and validated. */
+export const READ_BATCH_SIZE = 50;
 
 /** Loads what the first screen needs, which excludes the records that grow with history. */
 export function loadLocalRecords(): AppThunk {
@@ -59,8 +64,11 @@ function readHistory(): AppThunk {
       const keys = await userStorage.listKeys();
       // Ids sort by creation time, so this loads the newest sessions first.
       const sessionIds = listRecordIds(keys, 'session').sort().reverse();
-      await dispatch(loadRecords('session', sessionIds.slice(0, FIRST_SESSION_BATCH_SIZE)));
-      await dispatch(loadRecords('session', sessionIds.slice(FIRST_SESSION_BATCH_SIZE)));
+      const loadSessions = (startIndex: number, endIndex?: number): Promise<void> =>
+        dispatch(loadRecords('session', sessionIds.slice(startIndex, endIndex)));
+      await loadSessions(0, LATEST_SESSION_COUNT);
+      await loadSessions(LATEST_SESSION_COUNT, RECENT_SESSION_COUNT);
+      await loadSessions(RECENT_SESSION_COUNT);
       await dispatch(loadRecords('body_entry', listRecordIds(keys, 'body_entry')));
       await dispatch(loadRecords('post', listRecordIds(keys, 'post')));
       dispatch(historyStatusChanged('loaded'));
@@ -71,15 +79,19 @@ function readHistory(): AppThunk {
   };
 }
 
+/** Updates the store once, because each update recomputes the selectors of the whole table. */
 function loadRecords(kind: RecordKind, ids: readonly string[]): AppThunk {
   return async (dispatch, getState, { recordMutex, userStorage }) => {
-    for (const batch of splitIntoBatches(ids, READ_BATCH_SIZE)) {
-      await recordMutex.runExclusive(async () => {
-        const keys = batch
-          .filter((id) => selectLocalRecord(getState(), kind, id) === undefined)
-          .map((id) => getRecordKey(kind, id));
-        dispatch(recordsStored(await userStorage.readValues(keys, localRecordSchema)));
-      });
+    const isAbsent = (id: string): boolean => selectLocalRecord(getState(), kind, id) === undefined;
+    const records: LocalRecord[] = [];
+    for (const batch of splitIntoBatches(ids.filter(isAbsent), READ_BATCH_SIZE)) {
+      const keys = batch.map((id) => getRecordKey(kind, id));
+      // The reducer would otherwise freeze the records of all batches in one long task.
+      records.push(...freeze(await userStorage.readValues(keys, localRecordSchema), true));
     }
+    await recordMutex.runExclusive(() => {
+      // A record that was written since its batch was read is already in the store, and is newer.
+      dispatch(recordsStored(records.filter(({ data }) => isAbsent(data.id))));
+    });
   };
 }

@@ -37,6 +37,28 @@ test('history is read newest first, each session once', async () => {
   expect(readIds).toEqual([newer.id, older.id]);
 });
 
+test('a history that spans several batches loads completely', async () => {
+  const store = await restartWithSessions(Array.from({ length: 340 }, () => buildSession()));
+
+  await store.dispatch(loadHistory());
+
+  expect(selectSessions(store.getState())).toHaveLength(340);
+});
+
+test('an edit saved during the history read is not replaced by the copy that was read', async () => {
+  const session = buildSession();
+  const store = await restartWithSessions([session]);
+  jest.spyOn(services.storage, 'multiGet').mockImplementationOnce(async (keys) => {
+    const entries = await services.storage.multiGet(keys);
+    await store.dispatch(saveRecord({ kind: 'session', data: { ...session, title: 'Edited' } }));
+    return entries;
+  });
+
+  await store.dispatch(loadHistory());
+
+  expect(selectSessions(store.getState())).toMatchObject([{ title: 'Edited' }]);
+});
+
 test('a failed history read stops sync before anything is overwritten', async () => {
   const session = buildSession();
   const store = await restartWithSessions([session]);
