@@ -13,6 +13,13 @@ export type ExerciseHistory = ReadonlyMap<string, readonly ExerciseHistoryEntry[
 
 export type SessionStart = Pick<Session, 'id' | 'startedAt'>;
 
+interface SessionEntry extends ExerciseHistoryEntry {
+  exerciseId: string;
+}
+
+/** Sessions are immutable, so a rebuild after one edit reuses the entries of all the others. */
+const entryCache = new WeakMap<Session, SessionEntry[]>();
+
 /** Timestamps have a fixed width and are in UTC, so string order is chronological order. */
 function compareNewestFirst(first: Session, second: Session): number {
   if (first.startedAt === second.startedAt) return 0;
@@ -34,14 +41,26 @@ export function groupDoneSetsByExercise(
   return setsByExerciseId;
 }
 
+function listSessionEntries(session: Session): SessionEntry[] {
+  const cachedEntries = entryCache.get(session);
+  if (cachedEntries) return cachedEntries;
+
+  const entries: SessionEntry[] = [];
+  groupDoneSetsByExercise(session.exercises).forEach((sets, exerciseId) => {
+    entries.push({ exerciseId, session, sets });
+  });
+  entryCache.set(session, entries);
+  return entries;
+}
+
 /** Indexes `sessions`, which may be in any order. Deleted sessions are skipped. */
 export function buildExerciseHistory(sessions: readonly Session[]): ExerciseHistory {
   const history = new Map<string, ExerciseHistoryEntry[]>();
   for (const session of sessions.filter(({ deleted }) => !deleted).sort(compareNewestFirst)) {
-    for (const [exerciseId, sets] of groupDoneSetsByExercise(session.exercises)) {
-      const entries = history.get(exerciseId) ?? [];
-      entries.push({ session, sets });
-      history.set(exerciseId, entries);
+    for (const entry of listSessionEntries(session)) {
+      const entries = history.get(entry.exerciseId) ?? [];
+      entries.push(entry);
+      history.set(entry.exerciseId, entries);
     }
   }
   return history;
