@@ -11,6 +11,7 @@ import {
   type SignOutReason,
 } from '../features/auth/credentials';
 import { loadCatalogue, startCatalogueRefresh } from '../features/exercises/catalogueThunks';
+import { loadCachedFeed } from '../features/feed/feedEndpoints';
 import { startSharedContentRefresh } from '../features/feed/postThunks';
 import { startUploadQueue } from '../features/media/queue/uploadQueue';
 import { loadUploads } from '../features/media/queue/uploadStorage';
@@ -35,6 +36,7 @@ const LOADERS: (() => AppThunk)[] = [
   loadUploads,
   loadActiveSession,
   loadWatchState,
+  loadCachedFeed,
 ];
 
 const BACKGROUND_TASKS: (() => BackgroundTask)[] = [

@@ -120,6 +120,13 @@ function updateListedReactions(postId: string, getChanges: ReactionUpdate): AppT
   };
 }
 
+/** Loads the page that Feed opens with, so that its read does not queue behind those of history. */
+export function loadCachedFeed(): AppThunk {
+  return async (dispatch) => {
+    await dispatch(feedApi.endpoints.listCachedPosts.initiate('following', { subscribe: false }));
+  };
+}
+
 export const {
   useListFeedPostsInfiniteQuery,
   useListCachedPostsQuery,
