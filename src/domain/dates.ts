@@ -1,12 +1,10 @@
-import {
-  addMinutes,
-  differenceInCalendarDays,
-  differenceInHours,
-  differenceInMinutes,
-  format,
-  isSameYear,
-  parseISO,
-} from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { differenceInHours } from 'date-fns/differenceInHours';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+import { format } from 'date-fns/format';
+import { isSameYear } from 'date-fns/isSameYear';
+import { parseISO } from 'date-fns/parseISO';
 
 import type { Session } from '../api/generated';
 

@@ -1,4 +1,4 @@
-import { subMonths } from 'date-fns';
+import { subMonths } from 'date-fns/subMonths';
 
 import type { GraphRange, MeasurementType, ProgressMetric, Session } from '../api/generated';
 import { getSessionDate, toCalendarDate } from './dates';

@@ -1,5 +1,5 @@
-import { getISODay } from 'date-fns';
 import { millisecondsInMinute, millisecondsInWeek } from 'date-fns/constants';
+import { getISODay } from 'date-fns/getISODay';
 
 import { getSessionDate, getUtcOffsetMinutes, parseCalendarDate } from './dates';
 import { filterSessionsByPeriod, getWeekPeriod, type DatedSession } from './periods';

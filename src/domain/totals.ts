@@ -1,4 +1,4 @@
-import { differenceInSeconds } from 'date-fns';
+import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 
 import type { MuscleGroup, Session, WorkoutItem } from '../api/generated';
 import type { ExercisesById } from './exercises';

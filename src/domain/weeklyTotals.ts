@@ -1,4 +1,4 @@
-import { subWeeks } from 'date-fns';
+import { subWeeks } from 'date-fns/subWeeks';
 
 import type { Session } from '../api/generated';
 import type { ExercisesById } from './exercises';

@@ -1,4 +1,4 @@
-import { subDays } from 'date-fns';
+import { subDays } from 'date-fns/subDays';
 
 import type { ExerciseSummary, PostDetail, SetLog, WeightUnit } from '../../api/generated';
 import { groupDoneSetsByExercise, type ExerciseHistory } from '../../domain/exerciseHistory';

@@ -1,4 +1,4 @@
-import { addMinutes } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
 import Papa from 'papaparse';
 
 import type { Session, SetLog } from '../../api/generated';

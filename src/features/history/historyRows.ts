@@ -1,4 +1,4 @@
-import { isSameMonth } from 'date-fns';
+import { isSameMonth } from 'date-fns/isSameMonth';
 
 import type { Session } from '../../api/generated';
 import { getSessionDate } from '../../domain/dates';

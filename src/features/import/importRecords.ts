@@ -1,4 +1,5 @@
-import { minutesToMilliseconds, parseISO } from 'date-fns';
+import { minutesToMilliseconds } from 'date-fns/minutesToMilliseconds';
+import { parseISO } from 'date-fns/parseISO';
 
 import type {
   BodyEntry,

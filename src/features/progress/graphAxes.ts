@@ -1,5 +1,5 @@
-import { endOfDay } from 'date-fns';
 import { millisecondsInMinute, secondsInMinute } from 'date-fns/constants';
+import { endOfDay } from 'date-fns/endOfDay';
 
 import type { GraphRange, ProgressMetric, WeightUnit } from '../../api/generated';
 import type { ChartPoint } from '../../components/charts/chartGeometry';

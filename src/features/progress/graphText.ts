@@ -1,4 +1,5 @@
-import { differenceInMonths, format } from 'date-fns';
+import { differenceInMonths } from 'date-fns/differenceInMonths';
+import { format } from 'date-fns/format';
 
 import type { GraphRange, ProgressMetric, WeightUnit } from '../../api/generated';
 import { getSessionDate, parseCalendarDate } from '../../domain/dates';

@@ -1,5 +1,5 @@
 import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
-import { addSeconds } from 'date-fns';
+import { addSeconds } from 'date-fns/addSeconds';
 
 import { draftActions, draftReducer } from './draft/draftReducer';
 import { calculateRestSec } from './draft/restRules';

@@ -1,5 +1,5 @@
 import type { UnknownAction } from '@reduxjs/toolkit';
-import { max } from 'date-fns';
+import { max } from 'date-fns/max';
 
 import type { Session } from '../../api/generated';
 import { createDefaultTitle } from '../../domain/muscles';

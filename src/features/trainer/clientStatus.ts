@@ -1,4 +1,5 @@
-import { addMinutes, differenceInCalendarDays } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 
 import type { ClientSummary } from '../../api/generated';
 import {

@@ -1,4 +1,4 @@
-import { differenceInHours } from 'date-fns';
+import { differenceInHours } from 'date-fns/differenceInHours';
 import * as v from 'valibot';
 
 import { ApiError } from '../../api/ApiError';

@@ -1,5 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { min } from 'date-fns';
+import { min } from 'date-fns/min';
 
 import type { AppThunk } from '../../store/types';
 import { loadHistory } from '../../sync/loadRecords';

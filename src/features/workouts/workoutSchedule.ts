@@ -1,4 +1,5 @@
-import { differenceInCalendarDays, setISODay } from 'date-fns';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { setISODay } from 'date-fns/setISODay';
 
 import type { Workout } from '../../api/generated';
 

@@ -1,4 +1,4 @@
-import { millisecondsToMinutes } from 'date-fns';
+import { millisecondsToMinutes } from 'date-fns/millisecondsToMinutes';
 
 import { type Limit, LIMITS, TEXT_LIMITS } from '../../../domain/limits';
 import { normalizeName } from '../../../domain/names';

@@ -1,5 +1,5 @@
-import { isExists } from 'date-fns';
 import { millisecondsInDay, millisecondsInSecond, secondsInDay } from 'date-fns/constants';
+import { isExists } from 'date-fns/isExists';
 
 import type { CalendarDate } from '../../../domain/dates';
 import { ImportFileError } from './errors';

@@ -1,4 +1,4 @@
-import { max } from 'date-fns';
+import { max } from 'date-fns/max';
 
 import type { Session, SessionExercise, SetLog } from '../../../api/generated';
 import { calculateSetEstimatedMax } from '../../../domain/estimatedMax';

@@ -1,4 +1,7 @@
-import { addMilliseconds, addMinutes, differenceInMinutes, parseISO } from 'date-fns';
+import { addMilliseconds } from 'date-fns/addMilliseconds';
+import { addMinutes } from 'date-fns/addMinutes';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+import { parseISO } from 'date-fns/parseISO';
 
 import type { Session, SessionExercise } from '../../../api/generated';
 import { formatSessionTime, getSessionDate, getUtcOffsetMinutes } from '../../../domain/dates';

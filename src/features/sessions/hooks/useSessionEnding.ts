@@ -1,5 +1,6 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { differenceInMinutes, differenceInSeconds } from 'date-fns';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import { useStore } from 'react-redux';
 
 import { useActionMenu, useConfirmation, useToast } from '../../../components/OverlayProvider';

@@ -1,4 +1,4 @@
-import { secondsToMilliseconds } from 'date-fns';
+import { secondsToMilliseconds } from 'date-fns/secondsToMilliseconds';
 
 import type { SetType } from '../../../../api/generated';
 import { normalizeName } from '../../../../domain/names';

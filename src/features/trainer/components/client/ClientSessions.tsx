@@ -1,4 +1,5 @@
-import { min, subWeeks } from 'date-fns';
+import { min } from 'date-fns/min';
+import { subWeeks } from 'date-fns/subWeeks';
 import { useEffect, useMemo, useState, type ReactElement } from 'react';
 
 import type { PersonalBest, Session } from '../../../../api/generated';

@@ -1,4 +1,4 @@
-import { getISODay } from 'date-fns';
+import { getISODay } from 'date-fns/getISODay';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
