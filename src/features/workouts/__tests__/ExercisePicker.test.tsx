@@ -95,3 +95,15 @@ test('the selection is limited to the remaining capacity of the workout', async 
   expect(screen.getByText('There’s only room for 2 more exercises.')).toBeOnTheScreen();
   expect(screen.getByRole('checkbox', { name: 'Pull Up' })).not.toBeChecked();
 });
+
+test('an exercise that is created in the picker is added to the workout', async () => {
+  await openPicker();
+  await pressControl('radio', 'Back');
+  await typeText('Search exercises', 'Garage Row');
+  await pressButton('Create this exercise');
+  await pressButton('Save');
+
+  await pressButton('Add 1 exercise');
+
+  expect(screen.getByRole('button', { name: 'Options for Garage Row' })).toBeOnTheScreen();
+});

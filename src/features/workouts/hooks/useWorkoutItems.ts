@@ -1,12 +1,14 @@
 import { useController, type UseFormReturn } from 'react-hook-form';
 import { reorderItems } from 'react-native-reorderable-list';
+import { useStore } from 'react-redux';
 
 import type { ExerciseSummary, WorkoutItem } from '../../../api/generated';
-import type { ExercisesById } from '../../../domain/exercises';
 import { LIMITS } from '../../../domain/limits';
 import { createDefaultTitle } from '../../../domain/muscles';
 import { normalizeSupersets, setSupersetLink } from '../../../domain/supersets';
 import { useServices } from '../../../services/ServicesContext';
+import type { RootState } from '../../../store/types';
+import { selectExercisesById } from '../../exercises/catalogueSlice';
 import { useExercisePicker } from '../../exercises/hooks/useExercisePicker';
 import { assignPositions, createWorkoutItem, replaceItemExercise } from '../workoutRecords';
 import type { WorkoutFormValues } from '../workoutSchema';
@@ -28,10 +30,8 @@ interface WorkoutItems {
 }
 
 /** Edits the `items` field of `form`, keeping positions and superset groups consistent. */
-export function useWorkoutItems(
-  form: UseFormReturn<WorkoutFormValues>,
-  exercisesById: ExercisesById,
-): WorkoutItems {
+export function useWorkoutItems(form: UseFormReturn<WorkoutFormValues>): WorkoutItems {
+  const store = useStore<RootState>();
   const { generateId } = useServices();
   const pickExerciseIds = useExercisePicker();
   const {
@@ -45,6 +45,8 @@ export function useWorkoutItems(
 
   async function pickExercises(maxCount: number): Promise<ExerciseSummary[]> {
     const exerciseIds = await pickExerciseIds({ maxCount });
+    // Selected after the picker has closed, because the user can create an exercise in it.
+    const exercisesById = selectExercisesById(store.getState());
     return exerciseIds.flatMap((id) => exercisesById.get(id) ?? []);
   }
 
@@ -59,7 +61,7 @@ export function useWorkoutItems(
     ];
     setItems(nextItems);
     if (form.getValues('title') === '') {
-      const title = createDefaultTitle(nextItems, exercisesById);
+      const title = createDefaultTitle(nextItems, selectExercisesById(store.getState()));
       form.setValue('title', title, { shouldDirty: true, shouldValidate: true });
     }
   }

@@ -48,7 +48,7 @@ export function ItemList({
   ref,
 }: ItemListProps): ReactElement {
   const { playSelection } = useServices().haptics;
-  const { items, error, actions } = useWorkoutItems(form, exercisesById);
+  const { items, error, actions } = useWorkoutItems(form);
   const [sheetTarget, setSheetTarget] = useState<SheetTarget | null>(null);
   const panGesture = useMemo(
     () => Gesture.Pan().activeOffsetY([-DRAG_ACTIVATION_OFFSET, DRAG_ACTIVATION_OFFSET]),
