@@ -2,6 +2,7 @@ import type { SetLog, WeightUnit, Workout, WorkoutItem } from '../../../api/gene
 import type { ExerciseHistory, ExerciseHistoryEntry } from '../../../domain/exerciseHistory';
 import { LIMITS } from '../../../domain/limits';
 import { isWorkingSet } from '../../../domain/sets';
+import { areWeightsEqual } from '../../../domain/weight';
 import type { PlannedExercise, PlannedSet, SessionPlan } from './sessionPlan';
 
 /** Prefers the same workout, so that a heavy day and a light day keep their own numbers. */
@@ -55,21 +56,43 @@ function planWorkingSets(item: WorkoutItem, previousSets: readonly SetLog[]): Pl
 }
 
 /**
+ * Returns true if the target weight of `item` takes precedence over `entries`, its exercise's history.
+ * `updatedAt` also changes when a workout is renamed, scheduled or shared, so an edit does not
+ * restore a target that was already lifted in `workout`, unless a trainer prescribes it.
+ */
+function hasNewTargetWeight(
+  workout: Workout,
+  { targetWeightKg }: WorkoutItem,
+  entries: readonly ExerciseHistoryEntry[],
+): boolean {
+  if (targetWeightKg === null) return false;
+
+  const workoutEntries = entries.filter(({ session }) => session.workoutId === workout.id);
+  const [latestEntry] = workoutEntries;
+  if (latestEntry === undefined) return true;
+  if (workout.updatedAt <= latestEntry.session.endedAt) return false;
+  if (workout.assignedById !== null) return true;
+
+  return !workoutEntries
+    .flatMap(({ sets }) => sets.filter(isWorkingSet))
+    .some((set) => areWeightsEqual(set.weightKg ?? 0, targetWeightKg));
+}
+
+/**
  * Prefills each item with its previous sets, warm-ups included. The targets apply instead if there
- * is no history, or if the item has a target weight and the workout was edited since those sets.
+ * is no history, or if the target weight is new.
  */
 export function planWorkoutSession(workout: Workout, history: ExerciseHistory): SessionPlan {
   const exercises = workout.items.map((item): PlannedExercise => {
     const { id, exerciseId, restSec, supersetGroup } = item;
-    const entry = findPreviousEntry(history.get(exerciseId) ?? [], workout.id);
+    const entries = history.get(exerciseId) ?? [];
+    const entry = findPreviousEntry(entries, workout.id);
     const occurrences = workout.items.filter((other) => other.exerciseId === exerciseId);
     const previousSets = listOccurrenceSets(entry, exerciseId, occurrences.indexOf(item));
 
-    const hasNewTarget =
-      item.targetWeightKg !== null && workout.updatedAt > (entry?.session.endedAt ?? '');
     const workingSets = planWorkingSets(
       item,
-      hasNewTarget ? [] : previousSets.filter(isWorkingSet),
+      hasNewTargetWeight(workout, item, entries) ? [] : previousSets.filter(isWorkingSet),
     );
     const warmupSets = previousSets
       .filter((set) => set.setType === 'warmup')
