@@ -110,3 +110,23 @@ test('updating the workout adds the new exercise and keeps the targets of the ot
     { position: 1, exerciseId: getCatalogueId('Bench Press'), targetSets: 4, note: 'Pause' },
   ]);
 });
+
+test('the offer states that target weights change', async () => {
+  const workout = buildWorkout({ items: [buildWorkoutItem({ targetWeightKg: 60 })] });
+
+  await renderSummary(buildSessionOf(workout.id, ['Bench Press', 'Deadlift']), [workout]);
+
+  expect(
+    screen.getByText('Adds Deadlift. Target weights become what you lifted.'),
+  ).toBeOnTheScreen();
+});
+
+test('updating the workout keeps the rest of its items', async () => {
+  const workout = buildWorkout({ items: [buildWorkoutItem({ restSec: 180 })] });
+  const session = buildSessionOf(workout.id, ['Bench Press', 'Deadlift']);
+  const { store } = await renderSummary(session, [workout]);
+
+  await pressControl('Update workout');
+
+  expect(selectWorkouts(store.getState())[0]?.items[0]?.restSec).toBe(180);
+});

@@ -38,7 +38,9 @@ function describeChanges(changes: WorkoutChanges, exercisesById: ExercisesById):
     ...describeList('Adds', changes.addedExerciseIds),
     ...describeList('Removes', changes.removedExerciseIds),
   ];
-  return sentences.join(' ') || 'Uses the order and supersets of this session.';
+  if (sentences.length === 0) sentences.push('Uses the order and supersets of this session.');
+  if (changes.hasTargetWeights) sentences.push('Target weights become what you lifted.');
+  return sentences.join(' ');
 }
 
 /** Offers to save `session` as a workout, or to apply its changed exercises to its workout. */

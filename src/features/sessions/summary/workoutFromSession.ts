@@ -7,6 +7,7 @@ import { findHeaviestDoneSet } from '../draft/sessionDraft';
 export interface WorkoutChanges {
   addedExerciseIds: string[];
   removedExerciseIds: string[];
+  hasTargetWeights: boolean;
 }
 
 /** Returns the item of each exercise. The nth occurrence of an exercise matches its nth item. */
@@ -38,10 +39,11 @@ export function findWorkoutChanges(session: Session, workout: Workout): WorkoutC
     removedExerciseIds: workout.items
       .filter((item) => !matchedItems.includes(item))
       .map(({ exerciseId }) => exerciseId),
+    hasTargetWeights: matchedItems.some((item) => item && item.targetWeightKg !== null),
   };
 }
 
-function createItem(id: string, { exerciseId, sets }: SessionExercise): WorkoutItem {
+function createItem(id: string, { exerciseId, sets, restSec }: SessionExercise): WorkoutItem {
   const workingSets = sets.filter(isWorkingSet);
   const firstSet = workingSets[0] ?? sets[0];
   return {
@@ -53,21 +55,21 @@ function createItem(id: string, { exerciseId, sets }: SessionExercise): WorkoutI
     targetDurationSec: firstSet?.durationSec ?? null,
     targetWeightKg: null,
     enteredUnit: firstSet?.enteredUnit ?? 'kg',
-    restSec: null,
+    restSec,
     // A session's notes are private, and a workout can be shared.
     note: null,
     supersetGroup: null,
   };
 }
 
-/** The target weight of an edited workout overrides history in prefill, so it must be current. */
+/** The target weight of an edited workout can override history in prefill, so it must be current. */
 function updateTargetWeight(item: WorkoutItem, { sets }: SessionExercise): WorkoutItem {
   const heaviestSet = findHeaviestDoneSet(sets.filter(isWorkingSet));
   if (item.targetWeightKg === null || !heaviestSet) return item;
   return { ...item, targetWeightKg: heaviestSet.weightKg, enteredUnit: heaviestSet.enteredUnit };
 }
 
-/** Returns an item per exercise. Those in `existingItems` keep their sets, reps and note. */
+/** Returns an item per exercise. Those in `existingItems` keep their sets, reps, rest and note. */
 export function buildWorkoutItems(
   session: Session,
   existingItems: readonly WorkoutItem[],
@@ -76,7 +78,6 @@ export function buildWorkoutItems(
   const matchedItems = matchItems(session.exercises, existingItems);
   const items = session.exercises.map((exercise, index) => ({
     ...updateTargetWeight(matchedItems[index] ?? createItem(generateId(), exercise), exercise),
-    restSec: exercise.restSec,
     supersetGroup: exercise.supersetGroup,
   }));
   return assignPositions(normalizeSupersets(items));
