@@ -92,6 +92,10 @@ describe('a changed weight', () => {
 
 describe('the list of sets', () => {
   const addition = draftActions.setAdded({ sessionExerciseId: 'exercise', setId: 'new' });
+  const warmupAddition = draftActions.warmupSetAdded({
+    sessionExerciseId: 'exercise',
+    setId: 'new',
+  });
 
   test('an added set has the values of the last one', () => {
     expect(applyActions([{}, { weightKg: 90, reps: 8 }], addition)[2]).toMatchObject({
@@ -100,6 +104,26 @@ describe('the list of sets', () => {
       reps: 8,
       done: false,
     });
+  });
+
+  test('the first warm-up is inserted first, without a weight', () => {
+    expect(applyActions([{}], warmupAddition)).toMatchObject([
+      { id: 'new', setType: 'warmup', weightKg: null },
+      { id: '1' },
+    ]);
+  });
+
+  test('a further warm-up repeats the last one', () => {
+    const sets = applyActions([{ setType: 'warmup', weightKg: 60 }, {}], warmupAddition);
+
+    expect(sets[1]).toMatchObject({ id: 'new', setType: 'warmup', weightKg: 60 });
+  });
+
+  test('a set is not inserted twice', () => {
+    const set = applyActions([{}])[0]!;
+    const insertion = draftActions.setInserted({ sessionExerciseId: 'exercise', set, index: 0 });
+
+    expect(applyActions([{}], insertion)).toHaveLength(1);
   });
 
   test('an exercise holds at most 20 sets', () => {

@@ -5,8 +5,9 @@ import type { ExerciseSummary } from '../../../api/generated';
 import { ActionMenu } from '../../../components/overlays/ActionMenu';
 import type { MenuAction } from '../../../components/overlays/OverlayContext';
 import { isLinkedToNext } from '../../../domain/supersets';
+import { useServices } from '../../../services/ServicesContext';
 import { getExerciseName } from '../../history/historyText';
-import { draftActions } from '../draft/draftReducer';
+import { canAddSet, draftActions } from '../draft/draftReducer';
 import type { DraftExercise, SessionDraft } from '../draft/sessionDraft';
 import type { ExerciseEdits } from '../hooks/useExerciseEdits';
 import type { DraftCommands } from './draftCommands';
@@ -29,12 +30,19 @@ export function ExerciseMenu({
   onClose,
 }: ExerciseMenuProps): ReactElement {
   const navigation = useNavigation();
+  const { generateId } = useServices();
   const { id: sessionExerciseId, exerciseId, note, sets } = draftExercise;
   const index = draft.exercises.indexOf(draftExercise);
   const isLinked = isLinkedToNext(draft.exercises, index);
   const nextSet = sets.find((set) => !set.done) ?? sets.at(-1);
 
   const actions: (MenuAction | false)[] = [
+    canAddSet(draftExercise) && {
+      label: 'Add warm-up set',
+      icon: 'flame-outline',
+      onPress: () =>
+        editDraft(draftActions.warmupSetAdded({ sessionExerciseId, setId: generateId() })),
+    },
     {
       label: note ? 'Edit note' : 'Add note',
       icon: 'create-outline',

@@ -105,7 +105,21 @@ const draftSlice = createSlice({
         exercise.sets.push(createDraftSet(payload.setId, { ...lastSet, setType: 'normal' }));
       }
     },
+    /** Inserts a warm-up after the last one, or else first and without a weight. */
+    warmupSetAdded(draft, { payload }: ExerciseAction<{ setId: string }>) {
+      const exercise = findExercise(draft, payload.sessionExerciseId);
+      const firstSet = exercise?.sets[0];
+      if (!exercise || !firstSet || !canAddSet(exercise)) return;
+
+      const lastWarmupIndex = exercise.sets.findLastIndex(({ setType }) => setType === 'warmup');
+      const values = exercise.sets[lastWarmupIndex] ?? { ...firstSet, weightKg: null };
+      const warmupSet = createDraftSet(payload.setId, { ...values, setType: 'warmup' });
+      exercise.sets.splice(lastWarmupIndex + 1, 0, warmupSet);
+    },
     setInserted(draft, { payload }: ExerciseAction<{ set: DraftSet; index: number }>) {
+      // The watch can log a removed set before the user presses Undo.
+      if (findSetLocation(draft, payload.set.id)) return;
+
       const exercise = findExercise(draft, payload.sessionExerciseId);
       if (exercise && canAddSet(exercise)) exercise.sets.splice(payload.index, 0, payload.set);
     },
