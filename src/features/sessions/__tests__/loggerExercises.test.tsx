@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { enterText, pressControl, renderLogger, toggleSet } from '../../../testing/loggerActions';
+import { buildSession, buildSessionExercise } from '../../../testing/recordBuilders';
 import { buildSingleSetRecord } from '../../../testing/sessionHistory';
 import { buildPlannedExercise, buildSessionPlan } from '../../../testing/sessionPlans';
 
@@ -77,6 +78,29 @@ test('linking labels both exercises as one superset', async () => {
   await selectBenchPressOption('Superset with next exercise');
 
   expect(screen.getAllByText('Superset A')).toHaveLength(2);
+});
+
+test('the menu adds a warm-up set', async () => {
+  await renderLogger({ plan });
+
+  await selectBenchPressOption('Add warm-up set');
+
+  expect(screen.getByLabelText('Bench Press warm-up 1 weight')).toBeOnTheScreen();
+});
+
+test('an exercise with only a warm-up in its history is not labelled "First time"', async () => {
+  await renderLogger({ records: [buildSingleSetRecord('2026-01-05', { setType: 'warmup' })] });
+
+  expect(screen.queryByText('First time')).toBeNull();
+});
+
+test('the note of the previous session is shown', async () => {
+  const exercises = [buildSessionExercise({ note: 'Rack pin 7' })];
+  const session = buildSession({ startedAt: '2026-01-05T12:00:00.000Z', exercises });
+
+  await renderLogger({ records: [{ kind: 'session', data: session }] });
+
+  expect(screen.getByText('Last note: Rack pin 7')).toBeOnTheScreen();
 });
 
 test('a note is kept when its sheet is dismissed', async () => {

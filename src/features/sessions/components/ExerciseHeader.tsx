@@ -4,13 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import type {
   ExerciseSummary,
   MeasurementType,
-  SetLog,
   WeightUnit,
   WorkoutItem,
 } from '../../../api/generated';
 import { AppText } from '../../../components/AppText';
 import { IconButton } from '../../../components/IconButton';
 import { IconLabel } from '../../../components/IconLabel';
+import type { ExerciseHistoryEntry } from '../../../domain/exerciseHistory';
 import { isWorkingSet } from '../../../domain/sets';
 import { formatSetList } from '../../../domain/setText';
 import { spacing } from '../../../theme';
@@ -24,7 +24,7 @@ interface ExerciseHeaderProps {
   draftExercise: DraftExercise;
   exercise: ExerciseSummary | undefined;
   measurementType: MeasurementType;
-  previousSets: readonly SetLog[];
+  previousEntry: ExerciseHistoryEntry | undefined;
   isFirstTime: boolean;
   workoutItem: WorkoutItem | undefined;
   unit: WeightUnit;
@@ -32,17 +32,20 @@ interface ExerciseHeaderProps {
 }
 
 export function ExerciseHeader({
-  draftExercise: { note, restSec, supersetGroup },
+  draftExercise: { exerciseId, note, restSec, supersetGroup },
   exercise,
   measurementType,
-  previousSets,
+  previousEntry,
   isFirstTime,
   workoutItem,
   unit,
   onOpenMenu,
 }: ExerciseHeaderProps): ReactElement {
   const name = getExerciseName(exercise);
-  const previousWorkingSets = previousSets.filter(isWorkingSet);
+  const previousWorkingSets = previousEntry?.sets.filter(isWorkingSet) ?? [];
+  const previousNote = previousEntry?.session.exercises.find(
+    (other) => other.exerciseId === exerciseId && other.note !== null,
+  )?.note;
   const hasDetails = workoutItem !== undefined || restSec !== null || supersetGroup !== null;
 
   return (
@@ -85,6 +88,11 @@ export function ExerciseHeader({
       )}
       {workoutItem?.note ? (
         <IconLabel icon="clipboard-outline" variant="label" label={workoutItem.note} />
+      ) : null}
+      {previousNote ? (
+        <AppText variant="label" tone="secondary" numberOfLines={2}>
+          Last note: {previousNote}
+        </AppText>
       ) : null}
       {note ? (
         <IconLabel icon="create-outline" variant="label" tone="primary" label={note} />

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { PersonalBest, SetLog } from '../../../api/generated';
 import { Button } from '../../../components/Button';
+import { SwipeableRow } from '../../../components/SwipeableRow';
 import { LIMITS } from '../../../domain/limits';
 import { detectExercisePersonalBests } from '../../../domain/personalBests';
 import { useServices } from '../../../services/ServicesContext';
@@ -12,7 +13,6 @@ import { spacing } from '../../../theme';
 import { selectWeightUnit } from '../../account/accountSlice';
 import { selectExercisesById } from '../../exercises/catalogueSlice';
 import { getExerciseName } from '../../history/historyText';
-import { SwipeableRow } from '../../workouts/components/library/SwipeableRow';
 import { canAddSet, draftActions } from '../draft/draftReducer';
 import { findPreviousEntry } from '../draft/prefill';
 import type { DraftExercise, DraftSet, SessionDraft } from '../draft/sessionDraft';
@@ -85,8 +85,8 @@ export const ExerciseSection = memo(function ExerciseSection({
         draftExercise={draftExercise}
         exercise={exercise}
         measurementType={measurementType}
-        previousSets={previousEntry?.sets ?? []}
-        isFirstTime={isHistoryLoaded && bests === null}
+        previousEntry={previousEntry}
+        isFirstTime={isHistoryLoaded && entries.length === 0}
         workoutItem={workoutItem}
         unit={unit}
         onOpenMenu={() => commands.openSheet({ kind: 'exercise_menu', sessionExerciseId })}

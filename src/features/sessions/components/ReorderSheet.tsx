@@ -6,12 +6,12 @@ import type { ExerciseSummary } from '../../../api/generated';
 import { AppText } from '../../../components/AppText';
 import { BottomSheet } from '../../../components/BottomSheet';
 import { Button } from '../../../components/Button';
+import { DragHandle } from '../../../components/DragHandle';
 import { MuscleThumbnail } from '../../../components/MuscleThumbnail';
 import { useAppSelector } from '../../../store/hooks';
 import { colors, spacing } from '../../../theme';
 import { selectExercisesById } from '../../exercises/catalogueSlice';
 import { getExerciseName } from '../../history/historyText';
-import { DragHandle } from '../../workouts/components/builder/DragHandle';
 import { draftActions, type EditDraft } from '../draft/draftReducer';
 import type { DraftExercise } from '../draft/sessionDraft';
 

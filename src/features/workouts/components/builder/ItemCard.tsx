@@ -6,6 +6,7 @@ import type { WorkoutItem } from '../../../../api/generated';
 import { AppPressable } from '../../../../components/AppPressable';
 import { AppText } from '../../../../components/AppText';
 import { Card } from '../../../../components/Card';
+import { DragHandle } from '../../../../components/DragHandle';
 import { IconButton } from '../../../../components/IconButton';
 import { useActionMenu, useConfirmation } from '../../../../components/OverlayProvider';
 import type { MenuAction } from '../../../../components/overlays/OverlayContext';
@@ -15,7 +16,6 @@ import type { ItemActions } from '../../hooks/useWorkoutItems';
 import type { ItemExercise } from '../../itemDisplay';
 import type { ItemFormValues } from '../../itemSchema';
 import { SupersetLabel } from '../SupersetLabel';
-import { DragHandle } from './DragHandle';
 import { ItemTargets } from './ItemTargets';
 
 interface ItemCardProps {

@@ -9,6 +9,7 @@ import { Card } from '../../../../components/Card';
 import { IconButton } from '../../../../components/IconButton';
 import { IconLabel } from '../../../../components/IconLabel';
 import { useActionMenu } from '../../../../components/OverlayProvider';
+import { SwipeableRow } from '../../../../components/SwipeableRow';
 import { SyncStateLabel } from '../../../../components/SyncStateLabel';
 import { calculateWorkoutTotals } from '../../../../domain/totals';
 import { formatWeekdays } from '../../../../domain/workoutText';
@@ -22,7 +23,6 @@ import { useWorkoutActions } from '../../hooks/useWorkoutActions';
 import { getMainMuscleGroup } from '../../itemDisplay';
 import { VISIBILITY_OPTIONS } from '../../visibilityOptions';
 import { formatWorkoutSource } from '../../workoutSource';
-import { SwipeableRow } from './SwipeableRow';
 import { WorkoutRowContent } from './WorkoutRowContent';
 
 interface WorkoutRowProps {

@@ -1,12 +1,12 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 
-import { AppPressable } from '../../../../components/AppPressable';
-import { AppText } from '../../../../components/AppText';
-import { Icon } from '../../../../components/Icon';
-import type { MenuAction } from '../../../../components/overlays/OverlayContext';
-import { colors, maxFontScales, radii, sizes, spacing } from '../../../../theme';
+import { AppPressable } from './AppPressable';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import type { MenuAction } from './overlays/OverlayContext';
+import { colors, maxFontScales, radii, sizes, spacing } from '../theme';
 
 interface SwipeableRowProps {
   /** The buttons that a swipe to the left reveals. */
@@ -16,9 +16,12 @@ interface SwipeableRowProps {
 
 export function SwipeableRow({ actions, children }: SwipeableRowProps): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
+  const { width: windowWidth } = useWindowDimensions();
   return (
     <Swipeable
       overshootRight={false}
+      // A closed row ignores a swipe to the right, which is the back gesture on iOS.
+      dragOffsetFromLeftEdge={isOpen ? undefined : windowWidth}
       rightThreshold={sizes.touchTarget}
       childrenContainerStyle={styles.foreground}
       onSwipeableWillOpen={() => setIsOpen(true)}

@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useReorderableDrag } from 'react-native-reorderable-list';
 
-import { getAccessibilityActionProps } from '../../../../components/accessibilityActions';
-import { AppPressable } from '../../../../components/AppPressable';
-import { Icon } from '../../../../components/Icon';
-import type { LabeledAction } from '../../../../components/labeledAction';
-import { useServices } from '../../../../services/ServicesContext';
-import { sizes } from '../../../../theme';
+import { getAccessibilityActionProps } from './accessibilityActions';
+import { AppPressable } from './AppPressable';
+import { Icon } from './Icon';
+import type { LabeledAction } from './labeledAction';
+import { useServices } from '../services/ServicesContext';
+import { sizes } from '../theme';
 
 /** Long enough that a scroll which starts on the handle does not start a drag. */
 const DRAG_DELAY_MS = 120;
