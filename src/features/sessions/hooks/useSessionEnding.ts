@@ -1,17 +1,14 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { differenceInSeconds } from 'date-fns/differenceInSeconds';
-import { useStore } from 'react-redux';
 
-import { useActionMenu, useConfirmation, useToast } from '../../../components/OverlayProvider';
+import { useActionMenu, useConfirmation } from '../../../components/OverlayProvider';
 import { useAsyncAction } from '../../../components/useAsyncAction';
 import { formatRelativeTime } from '../../../domain/dates';
 import { formatSessionDuration } from '../../../domain/duration';
 import { formatQuantity } from '../../../domain/numbers';
 import { useServices } from '../../../services/ServicesContext';
 import { useAppDispatch } from '../../../store/hooks';
-import type { RootState } from '../../../store/types';
-import { selectActiveDraft } from '../activeSessionSlice';
 import { discardActiveSession } from '../activeSessionStorage';
 import {
   countSets,
@@ -20,6 +17,7 @@ import {
   type SessionDraft,
 } from '../draft/sessionDraft';
 import { finishActiveSession } from '../sessionThunks';
+import { useDiscardGuard } from './useDiscardGuard';
 
 /** After this long without a completed set, Finish offers the last set's time as the end. */
 const IDLE_THRESHOLD_MINUTES = 60;
@@ -35,12 +33,11 @@ export function useSessionEnding(
   validateDraft: () => Promise<boolean>,
 ): SessionEnding {
   const dispatch = useAppDispatch();
-  const store = useStore<RootState>();
   const navigation = useNavigation();
   const { getCurrentTime, haptics } = useServices();
   const requestConfirmation = useConfirmation();
   const showActionMenu = useActionMenu();
-  const showToast = useToast();
+  const canDiscard = useDiscardGuard();
   const { doneCount } = countSets(draft);
 
   const [finishSession, isSaving] = useAsyncAction(async (endTime: Date) => {
@@ -63,13 +60,8 @@ export function useSessionEnding(
       cancelLabel: 'Keep training',
       isDestructive: true,
     });
-    if (!isConfirmed) return;
+    if (!isConfirmed || !canDiscard(draft)) return;
 
-    // The confirmation does not cover a set that arrived while its dialog was open.
-    if (countSets(selectActiveDraft(store.getState()) ?? draft).doneCount > doneCount) {
-      showToast({ message: 'Sets just arrived from your watch, so nothing was discarded.' });
-      return;
-    }
     await dispatch(discardActiveSession());
     navigation.goBack();
   });

@@ -13,6 +13,7 @@ import { planWorkoutSession } from '../draft/prefill';
 import { countSets, getDisplayTitle } from '../draft/sessionDraft';
 import type { SessionPlan } from '../draft/sessionPlan';
 import { startActiveSession } from '../sessionThunks';
+import { useDiscardGuard } from './useDiscardGuard';
 
 interface SessionStarter {
   /** Starts a session with the exercises and set values of `plan`. */
@@ -28,6 +29,7 @@ export function useStartSession(): SessionStarter {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const showActionMenu = useActionMenu();
+  const canDiscard = useDiscardGuard();
 
   return useMemo(() => {
     function openLogger(): void {
@@ -58,7 +60,9 @@ export function useStartSession(): SessionStarter {
             label: 'Discard it and start',
             icon: 'trash-outline',
             isDestructive: true,
-            onPress: () => replaceSession(plan),
+            onPress: () => {
+              if (canDiscard(activeDraft)) replaceSession(plan);
+            },
           },
         ],
       });
@@ -71,5 +75,5 @@ export function useStartSession(): SessionStarter {
       startEmptySession: () => startSession({ title: '', workoutId: null, exercises: [] }),
       repeatSession: startSession,
     };
-  }, [dispatch, navigation, showActionMenu, store]);
+  }, [canDiscard, dispatch, navigation, showActionMenu, store]);
 }
