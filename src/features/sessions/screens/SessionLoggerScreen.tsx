@@ -1,5 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState, type ReactElement } from 'react';
+import { Keyboard } from 'react-native';
 
 import { Button } from '../../../components/Button';
 import { useServices } from '../../../services/ServicesContext';
@@ -47,6 +48,11 @@ function SessionLogger({ draft }: SessionLoggerProps): ReactElement {
     validateDraft(draft, 'Finish anyway'),
   );
 
+  function openDetailsSheet(): void {
+    Keyboard.dismiss();
+    setIsEditingDetails(true);
+  }
+
   return (
     <>
       <LoggerHeader draft={draft} isSaving={isSaving} onFinish={requestFinish} />
@@ -62,7 +68,7 @@ function SessionLogger({ draft }: SessionLoggerProps): ReactElement {
               label="Title and note"
               icon="create-outline"
               variant="secondary"
-              onPress={() => setIsEditingDetails(true)}
+              onPress={openDetailsSheet}
             />
             <Button label="Discard session" variant="plain" onPress={requestDiscard} />
           </>
