@@ -87,7 +87,7 @@ function SheetPanel({
           <View collapsable={false} style={styles.header}>
             <View style={styles.handle} />
             <View style={styles.titleRow}>
-              <AppText role="heading" variant="heading" style={styles.title}>
+              <AppText role="heading" variant="heading" numberOfLines={2} style={styles.title}>
                 {title}
               </AppText>
               <IconButton icon="close" label="Close" onPress={onClose} />

@@ -14,6 +14,8 @@ interface ChipProps {
   role?: 'button' | 'checkbox' | 'radio';
   icon?: IconName;
   trailingIcon?: IconName;
+  /** Omits the horizontal padding, for a grid cell that sets the width. */
+  hasFixedWidth?: boolean;
 }
 
 export function Chip({
@@ -23,6 +25,7 @@ export function Chip({
   role = isSelected === undefined ? 'button' : 'checkbox',
   icon,
   trailingIcon,
+  hasFixedWidth = false,
 }: ChipProps): ReactElement {
   const tone = isSelected ? 'inverse' : 'primary';
   return (
@@ -33,7 +36,9 @@ export function Chip({
       onPress={() => onPress()}
       style={styles.target}
     >
-      <View style={[styles.surface, isSelected && styles.selected]}>
+      <View
+        style={[styles.surface, !hasFixedWidth && styles.padded, isSelected && styles.selected]}
+      >
         {icon && <Icon name={icon} tone={tone} size={sizes.iconInline} />}
         <AppText variant="labelStrong" tone={tone} numberOfLines={1} style={styles.label}>
           {label}
@@ -52,10 +57,10 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs + 2,
-    paddingHorizontal: spacing.md + 2,
     borderRadius: radii.pill,
     backgroundColor: colors.control,
   },
+  padded: { paddingHorizontal: spacing.md + 2 },
   selected: { backgroundColor: colors.primary },
   label: { flexShrink: 1 },
 });

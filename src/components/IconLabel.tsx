@@ -21,7 +21,9 @@ export function IconLabel({
 }: IconLabelProps): ReactElement {
   return (
     <View style={styles.row}>
-      <Icon name={icon} tone={tone} size={sizes.iconInline} />
+      <View style={styles.icon}>
+        <Icon name={icon} tone={tone} size={sizes.iconInline} />
+      </View>
       <AppText variant={variant} tone={tone} style={styles.label}>
         {label}
       </AppText>
@@ -30,6 +32,8 @@ export function IconLabel({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  row: { flexDirection: 'row', gap: spacing.xs },
+  // The height limit keeps the icon beside the first line of a label that wraps.
+  icon: { maxHeight: spacing.xl, justifyContent: 'center' },
   label: { flexShrink: 1 },
 });

@@ -1,9 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { NetworkError } from '../api/ApiError';
-import { getErrorMessage } from '../api/errorMessages';
-import { ErrorState } from './ErrorState';
+import { RequestErrorState } from './RequestErrorState';
 import { spacing } from '../theme';
 
 interface ListPlaceholderProps {
@@ -25,14 +23,7 @@ export function ListPlaceholder({
     return children;
   }
   if (query.isError) {
-    return (
-      <ErrorState
-        title={errorTitle}
-        message={getErrorMessage(query.error)}
-        illustration={query.error instanceof NetworkError ? 'offline' : 'error'}
-        onRetry={query.refetch}
-      />
-    );
+    return <RequestErrorState title={errorTitle} error={query.error} onRetry={query.refetch} />;
   }
   return <View style={styles.skeleton}>{skeleton}</View>;
 }

@@ -99,7 +99,7 @@ function NextPageFooter({
     return (
       <View style={styles.footer}>
         <AppText variant="label" tone="secondary">
-          Could not load more.
+          Couldn’t load more.
         </AppText>
         <Button
           label="Retry"

@@ -1,11 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { hasErrorStatus, NetworkError } from '../api/ApiError';
-import { getErrorMessage } from '../api/errorMessages';
-import { spacing } from '../theme';
-import { ErrorState } from './ErrorState';
-import { OfflineBanner } from './OfflineBanner';
+import { hasErrorStatus } from '../api/ApiError';
+import { ConnectionBanner } from './ConnectionBanner';
+import { RequestErrorState } from './RequestErrorState';
 import { ListSkeleton } from './Skeleton';
 
 /** The part of an RTK Query infinite query result that a list reads. */
@@ -26,36 +23,21 @@ interface QueryGuardProps {
   children: ReactNode;
 }
 
-/** Renders `children` once `query` has data, below a banner if that data could not be refetched. */
+/** Renders `children` once `query` has data, below a banner if that data may be out of date. */
 export function QueryGuard({ query, errorTitle, children }: QueryGuardProps): ReactElement {
   const { currentData, error, isError, isFetchNextPageError } = query;
 
   // A 404 takes precedence over cached data, which the viewer may no longer see.
   if (isError && (currentData === undefined || hasErrorStatus(error, 404))) {
-    return (
-      <ErrorState
-        title={errorTitle}
-        illustration={error instanceof NetworkError ? 'offline' : 'error'}
-        message={getErrorMessage(error)}
-        onRetry={query.refetch}
-      />
-    );
+    return <RequestErrorState title={errorTitle} error={error} onRetry={query.refetch} />;
   }
   if (currentData === undefined) {
     return <ListSkeleton variant="person" />;
   }
   return (
     <>
-      {isError && !isFetchNextPageError && (
-        <View style={styles.banner}>
-          <OfflineBanner message="Can’t reach Knurl. This may be out of date." />
-        </View>
-      )}
+      <ConnectionBanner isPinned hasFailedRequest={isError && !isFetchNextPageError} />
       {children}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  banner: { paddingHorizontal: spacing.screen, paddingBottom: spacing.md },
-});

@@ -50,8 +50,13 @@ export function SegmentedControl<Value extends string | number>({
 }
 
 const styles = StyleSheet.create({
-  track: { flexDirection: 'row', borderRadius: radii.pill, backgroundColor: colors.card },
-  target: { flex: 1, minWidth: sizes.touchTarget, padding: spacing.xs },
+  track: {
+    flexDirection: 'row',
+    paddingHorizontal: spacing.xs,
+    borderRadius: radii.pill,
+    backgroundColor: colors.card,
+  },
+  target: { flex: 1, minWidth: sizes.touchTarget, paddingVertical: spacing.xs },
   segment: {
     minHeight: sizes.controlSmall,
     alignItems: 'center',

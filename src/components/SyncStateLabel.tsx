@@ -8,7 +8,7 @@ import { IconLabel } from './IconLabel';
 
 const STATE_LABELS = {
   pending: { icon: 'cloud-upload-outline', label: 'Waiting to sync', tone: 'secondary' },
-  failed: { icon: 'alert-circle', label: 'Could not sync', tone: 'destructive' },
+  failed: { icon: 'alert-circle', label: 'Couldn’t sync', tone: 'destructive' },
   conflict: { icon: 'git-compare-outline', label: 'Edited in two places', tone: 'streak' },
 } as const;
 

@@ -16,7 +16,7 @@ export function TabHeader({ title, actions }: TabHeaderProps): ReactElement {
       <AppText role="heading" variant="largeTitle" style={styles.title}>
         {title}
       </AppText>
-      {actions}
+      <View style={styles.actions}>{actions}</View>
     </View>
   );
 }
@@ -25,10 +25,14 @@ const styles = StyleSheet.create({
   header: {
     minHeight: sizes.touchTarget + 2 * spacing.md,
     flexDirection: 'row',
+    // With large text, the actions move below the title.
+    flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.screen,
     paddingVertical: spacing.md,
   },
-  title: { flex: 1 },
+  title: { flexGrow: 1 },
+  actions: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
 });

@@ -85,7 +85,7 @@ export function WeekdaySelector({ value, onChange }: WeekdaySelectorProps): Reac
   }
 
   return (
-    <View role="group" aria-label="Days of the week" style={styles.row}>
+    <View role="group" aria-label="Days of the week" style={styles.selector}>
       {WEEKDAYS.map(({ name, weekday }) => (
         <AppPressable
           key={name}
@@ -93,7 +93,7 @@ export function WeekdaySelector({ value, onChange }: WeekdaySelectorProps): Reac
           aria-label={name}
           aria-checked={value.includes(weekday)}
           onPress={() => toggleWeekday(weekday)}
-          style={[styles.cell, styles.target]}
+          style={styles.target}
         >
           <DayMarker name={name} status={value.includes(weekday) ? 'done' : 'rest'} />
         </AppPressable>
@@ -119,7 +119,15 @@ function DayMarker({ name, status, isToday = false }: DayMarkerProps): ReactElem
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', marginHorizontal: -3 },
   cell: { flex: 1, paddingHorizontal: 3 },
-  target: { minHeight: sizes.touchTarget, justifyContent: 'center' },
+  // The targets extend into the screen margin, so that each is 44 pt wide on a 320 pt screen.
+  selector: { flexDirection: 'row', justifyContent: 'center', marginHorizontal: -spacing.xs },
+  target: {
+    flex: 1,
+    minWidth: sizes.touchTarget,
+    minHeight: sizes.touchTarget,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.xs,
+  },
   marker: {
     height: spacing.xxl,
     alignItems: 'center',

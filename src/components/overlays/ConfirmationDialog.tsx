@@ -54,7 +54,8 @@ const styles = StyleSheet.create({
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    padding: spacing.xl,
+    paddingHorizontal: spacing.screen,
+    paddingVertical: spacing.xl,
     pointerEvents: 'box-none',
   },
   panel: {
