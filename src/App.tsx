@@ -37,7 +37,7 @@ export function App({ services }: AppProps): ReactElement {
 function AppContent(): ReactElement {
   const [areFontsLoaded, fontError] = useFonts(fontAssets);
   const { state, reloadState } = useAuthentication();
-  useWatchSignOut(state.status === 'signed_out');
+  useWatchSignOut(state);
   // LaunchScreen continues the native splash screen.
   useEffect(() => SplashScreen.hide(), []);
 

@@ -120,15 +120,17 @@ export class FakeWatch implements WatchService {
 
   private receiveSnapshot(): void {
     if (!this.state.isReachable || this.undeliveredSnapshot === null) return;
-    const { user } = v.parse(snapshotSchema, JSON.parse(this.undeliveredSnapshot));
+    const { user, deletedUserId } = v.parse(snapshotSchema, JSON.parse(this.undeliveredSnapshot));
     this.undeliveredSnapshot = null;
 
     const hasUserChanged = user?.id !== this.state.user?.id;
     const acknowledgement = user?.acknowledgements.find(({ queueId }) => queueId === this.queueId);
-    const queue = this.state.queue.filter(
-      ({ userId, set }) =>
-        userId !== user?.id || set.sequenceNumber > (acknowledgement?.sequenceNumber ?? 0),
-    );
+    const queue = this.state.queue
+      .filter(({ userId }) => userId !== deletedUserId)
+      .filter(
+        ({ userId, set }) =>
+          userId !== user?.id || set.sequenceNumber > (acknowledgement?.sequenceNumber ?? 0),
+      );
     this.updateState({ user, queue });
     if (hasUserChanged) this.sendQueuedSets();
   }

@@ -40,6 +40,7 @@ export const snapshotSchema: v.GenericSchema<Snapshot> = v.object({
   version: v.literal(PROTOCOL_VERSION),
   senderId: v.string(),
   revision: v.number(),
+  deletedUserId: v.nullable(v.string()),
   user: v.nullable(
     v.object({
       id: v.string(),

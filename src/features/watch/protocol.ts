@@ -62,6 +62,8 @@ export interface Snapshot {
   revision: number;
   /** Null while no user is signed in. */
   user: SnapshotUser | null;
+  /** Set after an account deletion. The watch then deletes that user's queued sets. */
+  deletedUserId: string | null;
 }
 
 const idSchema = v.pipe(v.string(), v.uuid(), v.toLowerCase());

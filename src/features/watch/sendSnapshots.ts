@@ -4,7 +4,7 @@ import type { WatchService } from '../../services/watch';
 import { addStateListener } from '../../store/listeners';
 import type { AppThunk, BackgroundTask } from '../../store/types';
 import { startRetryingTask } from '../../sync/retryingTask';
-import { PROTOCOL_VERSION, type Snapshot, type SnapshotUser } from './protocol';
+import { PROTOCOL_VERSION, type Snapshot } from './protocol';
 import { createSnapshotUser, selectSnapshotSource } from './snapshotContent';
 
 export const snapshotRequested = createAction('watch/snapshotRequested');
@@ -13,11 +13,11 @@ export const snapshotRequested = createAction('watch/snapshotRequested');
 export function createSnapshotSender(
   watch: WatchService,
   senderId: string,
-): (user: SnapshotUser | null) => Promise<void> {
+): (content: Pick<Snapshot, 'user' | 'deletedUserId'>) => Promise<void> {
   let revision = 0;
-  return (user) => {
+  return (content) => {
     revision += 1;
-    const snapshot: Snapshot = { version: PROTOCOL_VERSION, senderId, revision, user };
+    const snapshot: Snapshot = { version: PROTOCOL_VERSION, senderId, revision, ...content };
     return watch.sendSnapshot(JSON.stringify(snapshot));
   };
 }
@@ -30,7 +30,10 @@ export function startSnapshotSender(watch: WatchService): BackgroundTask {
     function sendCurrentSnapshot(): AppThunk {
       return async () => {
         const source = selectSnapshotSource(getState());
-        if (source) await sendSnapshot(createSnapshotUser(source, services.getCurrentTime()));
+        if (source === null) return;
+
+        const user = createSnapshotUser(source, services.getCurrentTime());
+        await sendSnapshot({ user, deletedUserId: null });
       };
     }
 

@@ -1,13 +1,17 @@
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 
+import { createErrorResponse } from '../../../../dev/fakes/api/FakeRouter';
 import { createFakeServices } from '../../../../dev/fakes/fakeServices';
 import { FakeWatch } from '../../../../dev/watch/FakeWatch';
 import setBatch from '../../../../targets/watchTests/Fixtures/setBatch.json';
 import snapshot from '../../../../targets/watchTests/Fixtures/snapshot.json';
 import { App } from '../../../App';
+import { createDeferredResponse } from '../../../testing/deferredResponse';
+import { pressControl } from '../../../testing/loggerActions';
 import { buildSession } from '../../../testing/recordBuilders';
 import { renderScreen } from '../../../testing/renderScreen';
 import { buildSessionPlan } from '../../../testing/sessionPlans';
+import { signIn } from '../../auth/credentials';
 import { discardActiveSession } from '../../sessions/activeSessionStorage';
 import { startActiveSession } from '../../sessions/sessionThunks';
 import { selectOrphanedSets } from '../watchSlice';
@@ -80,6 +84,18 @@ test('sets that arrive during the confirmation of Discard are not deleted', asyn
   expect(listDoneReps(store)).toEqual([8, 7]);
 });
 
+test('sets that arrive during the prompt to start another session are not deleted', async () => {
+  const { store, watch } = await renderWithQueuedSets();
+  await pressControl('Minimize session');
+  await act(async () => fireEvent.press(screen.getByLabelText('Library')));
+  await pressControl('Start empty');
+  await act(async () => watch.setReachable(true));
+
+  await pressControl('Discard it and start');
+
+  expect(listDoneReps(store)).toEqual([8, 7]);
+});
+
 test('sets that arrive while their session is being edited survive its save', async () => {
   const watch = new FakeWatch();
   const services = { ...createFakeServices(), watch };
@@ -103,4 +119,21 @@ test('a signed-out phone clears the watch and leaves its queue', async () => {
 
   await waitFor(() => expect(watch.state.user).toBeNull());
   expect(watch.state.queue).toHaveLength(1);
+});
+
+test('an account deletion empties the queue of the watch', async () => {
+  const { services, store, watch } = await renderWithQueuedSets();
+  screen.unmount();
+  store.close();
+  await signIn(services);
+  const { response, sendResponse } = createDeferredResponse();
+  services.api.setRoute('get', '/sync', () => response);
+  render(<App services={services} />);
+  await screen.findByLabelText('Library');
+  await sendResponse(createErrorResponse(401, 'account_deleted'));
+  await screen.findByText(/Your account was deleted/);
+
+  await act(async () => watch.setReachable(true));
+
+  expect(watch.state.queue).toEqual([]);
 });
