@@ -1,5 +1,5 @@
 import type { ParseResult } from './inputParsing';
-import { isWithinLimit, LIMITS, type Limit } from './limits';
+import { isWithinLimit, LIMITS } from './limits';
 
 function padToTwoDigits(value: number): string {
   return String(value).padStart(2, '0');
@@ -25,22 +25,30 @@ export function formatSessionDuration(durationSec: number): string {
   return minutes === 0 ? `${hours} h` : `${hours} h ${minutes} min`;
 }
 
-/** Parses "90", "1:30" or "1:05:00" to seconds. Blank `text` parses to null. */
-export function parseDurationInput(
-  text: string,
-  limit: Limit = LIMITS.durationSec,
-): ParseResult<number | null> {
-  const trimmedText = text.trim();
-  if (trimmedText === '') return { ok: true, value: null };
-  if (!/^\d+(:[0-5]\d){0,2}$/.test(trimmedText)) {
-    return { ok: false, message: 'Enter a time in minutes and seconds, like 1:30.' };
-  }
+/** The decimal pad has no colon, so typed digits fill a time from the right: "130" is "1:30". */
+export function maskDurationText(text: string): string {
+  const digits = text.replace(/\D/g, '').replace(/^0+/, '');
+  if (digits === '') return '';
+  const paddedDigits = digits.padStart(3, '0');
+  return [paddedDigits.slice(0, -4), paddedDigits.slice(-4, -2), paddedDigits.slice(-2)]
+    .filter((part) => part !== '')
+    .join(':');
+}
 
-  const durationSec = trimmedText.split(':').reduce((total, part) => total * 60 + Number(part), 0);
-  if (!isWithinLimit(durationSec, limit)) {
+/**
+ * Parses the digits of `text`, as `maskDurationText` displays them, to seconds. A part above 59
+ * carries into the next one, so "0:90" is 90. Blank `text` parses to null.
+ */
+export function parseDurationInput(text: string): ParseResult<number | null> {
+  const maskedText = maskDurationText(text);
+  if (maskedText === '') return { ok: true, value: null };
+
+  const durationSec = maskedText.split(':').reduce((total, part) => total * 60 + Number(part), 0);
+  if (!isWithinLimit(durationSec, LIMITS.durationSec)) {
+    const { min, max } = LIMITS.durationSec;
     return {
       ok: false,
-      message: `Enter a time between ${formatDuration(limit.min)} and ${formatDuration(limit.max)}.`,
+      message: `Enter a time between ${formatDuration(min)} and ${formatDuration(max)}.`,
     };
   }
   return { ok: true, value: durationSec };

@@ -63,7 +63,7 @@ function findRepsAtWeightImprovement(set: SetLog, bests: ExerciseBests): Improve
  * Lists the ways in which `set` beats `bests`, most significant first, in constant time. `bests` is
  * null in the first session of an exercise, which has no personal bests.
  */
-export function detectSetPersonalBests(
+function detectSetPersonalBests(
   set: SetLog,
   exercise: Pick<ExerciseSummary, 'id' | 'measurementType'>,
   bests: ExerciseBests | null,

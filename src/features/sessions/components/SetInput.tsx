@@ -5,15 +5,11 @@ import { KeyboardController } from 'react-native-keyboard-controller';
 import type { WeightUnit } from '../../../api/generated';
 import { AppText } from '../../../components/AppText';
 import { AppTextInput } from '../../../components/AppTextInput';
+import { maskDurationText } from '../../../domain/duration';
 import { colors, maxFontScales, radii, sizes, spacing } from '../../../theme';
 import type { PersonalBestMark } from '../draft/personalBestMark';
 import type { DraftSet } from '../draft/sessionDraft';
-import {
-  formatFieldValue,
-  getFieldUnit,
-  maskDurationText,
-  type SetField,
-} from '../draft/setFields';
+import { formatFieldValue, getFieldUnit, type SetField } from '../draft/setFields';
 import { useHasNarrowColumns } from '../hooks/useHasNarrowColumns';
 import { columnStyles } from './SetColumnHeadings';
 
@@ -103,6 +99,8 @@ export function SetInput({
         maxLength={MAX_TEXT_LENGTH}
         maxFontSizeMultiplier={maxFontScales.compact}
         selectTextOnFocus
+        // On Android a centred single-line input scrolls horizontally, which blocks the list's scroll.
+        multiline={Platform.OS === 'android'}
         // On iOS a key hint would add a second toolbar above the decimal pad.
         enterKeyHint={Platform.select({ android: 'next' })}
         submitBehavior="submit"
@@ -139,7 +137,7 @@ const styles = StyleSheet.create({
   },
   invisible: { opacity: 0 },
   unit: { paddingLeft: spacing.xs, paddingTop: 2 },
-  input: { height: sizes.input - 2, textAlign: 'center' },
+  input: { height: sizes.input - 2, textAlign: 'center', textAlignVertical: 'center' },
   prefilled: { color: colors.textSecondary },
   mark: {
     position: 'absolute',

@@ -66,22 +66,6 @@ export function formatFieldValue(set: SetValues, field: SetField, unit: WeightUn
   }
 }
 
-/** The decimal pad has no colon, so typed digits fill a time from the right: "130" is "1:30". */
-export function maskDurationText(text: string): string {
-  const digits = text.replace(/\D/g, '').replace(/^0+/, '');
-  if (digits === '') return '';
-  const paddedDigits = digits.padStart(3, '0');
-  return [paddedDigits.slice(0, -4), paddedDigits.slice(-4, -2), paddedDigits.slice(-2)]
-    .filter((part) => part !== '')
-    .join(':');
-}
-
-/** A part above 59 carries into the next one, so "0:90" is 90 seconds. */
-function parseMaskedDuration(maskedText: string): ParseResult<number | null> {
-  const durationSec = maskedText.split(':').reduce((total, part) => total * 60 + Number(part), 0);
-  return parseDurationInput(maskedText === '' ? '' : String(durationSec));
-}
-
 /** Parses `text` to the changes that it makes to `set`. */
 export function parseFieldText(
   set: SetValues,
@@ -97,7 +81,7 @@ export function parseFieldText(
     case 'distance':
       return assignResult('distanceMeters', parseDistanceInput(text, unit));
     case 'duration':
-      return assignResult('durationSec', parseMaskedDuration(maskDurationText(text)));
+      return assignResult('durationSec', parseDurationInput(text));
   }
 }
 
