@@ -1,5 +1,6 @@
 import { useDeferredValue, useState, type ReactElement } from 'react';
 import { SectionList, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
 import type { MuscleGroup } from '../../../api/generated';
 import { AppText } from '../../../components/AppText';
@@ -12,7 +13,7 @@ import { SearchField } from '../../../components/SearchField';
 import { TEXT_LIMITS } from '../../../domain/limits';
 import { formatQuantity } from '../../../domain/numbers';
 import type { RootScreenProps } from '../../../navigation/types';
-import { colors, spacing } from '../../../theme';
+import { colors, sizes, spacing } from '../../../theme';
 import { ExerciseOption } from '../components/ExerciseOption';
 import { MuscleGroupFilter } from '../components/MuscleGroupFilter';
 import { useExerciseCreation } from '../hooks/useExerciseCreation';
@@ -64,43 +65,45 @@ export function ExercisePickerScreen({ route }: RootScreenProps<'ExercisePicker'
         />
         <MuscleGroupFilter value={muscleGroup} onChange={setMuscleGroup} />
       </View>
-      <SectionList
-        // A new key resets the scroll offset.
-        key={`${muscleGroup}:${deferredQuery}`}
-        sections={sections}
-        keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
-        initialNumToRender={14}
-        windowSize={7}
-        contentContainerStyle={styles.listContent}
-        renderSectionHeader={({ section }) => (
-          <AppText role="heading" variant="labelStrong" tone="secondary" style={styles.heading}>
-            {section.title}
-          </AppText>
-        )}
-        renderItem={({ item }) => (
-          <ExerciseOption
-            exercise={item}
-            selectionIndex={selectedIds.indexOf(item.id)}
-            onPress={toggleExercise}
-          />
-        )}
-        ListEmptyComponent={
-          <EmptyState
-            illustration="search"
-            title="No exercises found"
-            message="Try a shorter name or another muscle, or add it yourself."
-            action={{ label: 'Create this exercise', onPress: createFromFilters }}
-          >
-            <Button
-              label="Show all exercises"
-              variant="plain"
-              size="small"
-              onPress={clearFilters}
+      <KeyboardAvoidingView behavior="padding" style={styles.results}>
+        <SectionList
+          // A new key resets the scroll offset.
+          key={`${muscleGroup}:${deferredQuery}`}
+          sections={sections}
+          keyboardDismissMode="on-drag"
+          keyboardShouldPersistTaps="handled"
+          initialNumToRender={14}
+          windowSize={7}
+          contentContainerStyle={styles.listContent}
+          renderSectionHeader={({ section }) => (
+            <AppText role="heading" variant="labelStrong" tone="secondary" style={styles.heading}>
+              {section.title}
+            </AppText>
+          )}
+          renderItem={({ item }) => (
+            <ExerciseOption
+              exercise={item}
+              selectionIndex={selectedIds.indexOf(item.id)}
+              onPress={toggleExercise}
             />
-          </EmptyState>
-        }
-      />
+          )}
+          ListEmptyComponent={
+            <EmptyState
+              illustration="search"
+              title="No exercises found"
+              message="Try a shorter name or another muscle, or add it yourself."
+              action={{ label: 'Create this exercise', onPress: createFromFilters }}
+            >
+              <Button
+                label="Show all exercises"
+                variant="plain"
+                size="small"
+                onPress={clearFilters}
+              />
+            </EmptyState>
+          }
+        />
+      </KeyboardAvoidingView>
       {selectedIds.length > 0 && (
         <ScreenFooter>
           <Button
@@ -115,7 +118,9 @@ export function ExercisePickerScreen({ route }: RootScreenProps<'ExercisePicker'
 
 const styles = StyleSheet.create({
   filters: { gap: spacing.sm, paddingHorizontal: spacing.screen },
-  listContent: { flexGrow: 1, paddingBottom: spacing.lg },
+  results: { flex: 1 },
+  // While the keyboard is open, the footer covers the end of the list.
+  listContent: { flexGrow: 1, paddingBottom: sizes.controlLarge + 2 * spacing.md },
   heading: {
     paddingHorizontal: spacing.screen,
     paddingTop: spacing.md,
