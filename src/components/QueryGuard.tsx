@@ -27,8 +27,9 @@ interface QueryGuardProps {
 export function QueryGuard({ query, errorTitle, children }: QueryGuardProps): ReactElement {
   const { currentData, error, isError, isFetchNextPageError } = query;
 
-  // A 404 takes precedence over cached data, which the viewer may no longer see.
-  if (isError && (currentData === undefined || hasErrorStatus(error, 404))) {
+  // A 404 takes precedence over cached data, which the viewer may no longer see. Unlike `isError`,
+  // `error` keeps its value during a refetch.
+  if (hasErrorStatus(error, 404) || (isError && currentData === undefined)) {
     return <RequestErrorState title={errorTitle} error={error} onRetry={query.refetch} />;
   }
   if (currentData === undefined) {
