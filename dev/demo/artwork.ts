@@ -50,12 +50,12 @@ export function renderPortrait(portrait: Portrait): Buffer {
     ${hasBeard ? beard : ''}
     <g fill="#1C1C1E"><circle cx="44" cy="44" r="1.7"/><circle cx="56" cy="44" r="1.7"/></g>
     <path d="M45 54h10q-1 4.5-5 4.5t-5-4.5z" fill="#FFFFFF"/>`,
-    512,
+    256,
   );
 }
 
 /** Draws one phase of a squat in a rack. */
-export function renderSquat(phase: keyof typeof SQUAT_POSES, sizePx: number = 1080): Buffer {
+export function renderSquat(phase: keyof typeof SQUAT_POSES, sizePx: number = 720): Buffer {
   const { knee, hip, shoulder, head } = SQUAT_POSES[phase];
   const ankle: Point = [48, 86];
   const [barX, barY] = [shoulder[0] - 3, shoulder[1] + 1];

@@ -50,7 +50,7 @@ function drawBodyHalf({ skin, shorts }: Appearance, muscularity: number): string
 /** Draws a progress picture in 4:5 format. `muscularity` is in [0, 1]. */
 export function renderPhysique(appearance: Appearance, muscularity: number): Buffer {
   const bodyHalf = drawBodyHalf(appearance, muscularity);
-  const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="800" height="1000" viewBox="0 0 100 125">
+  const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="640" height="800" viewBox="0 0 100 125">
     <rect width="100" height="125" fill="${appearance.wall}"/>
     ${ROOM}
     <g transform="translate(50)">

@@ -13,7 +13,7 @@ const SKIP_PROBABILITY = 0.08;
 const YEARLY_GAIN = 0.24;
 const DAILY_VARIATION = 0.025;
 /** A training block, newest week first: it starts with a deload and ends with a peak. */
-const BLOCK_WEEK_RATIOS = [1.012, 1, 1, 1, 1, 1, 1, 1, 0.99, 0.95];
+const BLOCK_WEEK_RATIOS = [1.012, 1, 1, 1, 1, 1, 1, 1, 0.995, 0.975];
 const SET_DURATION_SEC = 45;
 
 /** Generates a session on each scheduled day of the lifter's history, in chronological order. */
@@ -34,7 +34,7 @@ export function generateSessions(
       continue;
     }
     const start = addMinutes(day, (lifter.trainingHour + getSeededFraction(id, 'start')) * 60);
-    const exercises = generateExercises(id, workout, exercisesById, calculateProgress(id, ageDays));
+    const exercises = generateExercises(id, workout, exercisesById, ageDays);
     sessions.push(createSession(id, workout, start, exercises));
   }
   const finishedSessions = sessions.filter(({ endedAt }) => endedAt <= now.toISOString());
@@ -46,9 +46,9 @@ export function generateSessions(
 }
 
 /** Returns the lifter's strength `ageDays` ago as a fraction of today's. */
-function calculateProgress(sessionId: string, ageDays: number): number {
+function calculateProgress(seed: string, ageDays: number): number {
   const trend = 1 - (YEARLY_GAIN * ageDays) / 365;
-  const variation = (getSeededFraction(sessionId, 'variation') - 0.5) * DAILY_VARIATION;
+  const variation = (getSeededFraction(seed, 'variation') - 0.5) * DAILY_VARIATION;
   const blockWeekIndex = Math.floor(ageDays / 7) % BLOCK_WEEK_RATIOS.length;
   return (trend + variation) * (BLOCK_WEEK_RATIOS[blockWeekIndex] ?? 1);
 }
@@ -57,7 +57,7 @@ function generateExercises(
   sessionId: string,
   workout: Workout,
   exercisesById: ExercisesById,
-  progress: number,
+  ageDays: number,
 ): SessionExercise[] {
   return workout.items.map((item) => {
     const exercise = exercisesById.get(item.exerciseId);
@@ -71,7 +71,7 @@ function generateExercises(
       note: null,
       restSec: item.restSec,
       supersetGroup: item.supersetGroup,
-      sets: generateSets(item, exercise, progress, id),
+      sets: generateSets(item, exercise, calculateProgress(id, ageDays), id),
     };
   });
 }

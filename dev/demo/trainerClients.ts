@@ -36,6 +36,8 @@ export const DEMO_TRAINER: DemoLifter = {
   profile: { handle: 'coach_lena', displayName: 'Lena Marx', gym: 'Ironworks', unit: 'kg' },
   strengthRatio: 0.8,
   historyWeekCount: 6,
+  sessionCaptions: ['Coaches train too. In and out before the first client.', null],
+  followeeLoginNames: ['sam', 'maya', 'dario', 'ingrid', 'priya'],
   workouts: [
     { ...LOWER_A, weekday: 1 },
     { ...UPPER_A, weekday: 3 },

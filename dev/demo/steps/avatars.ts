@@ -50,6 +50,35 @@ const PORTRAITS: Record<string, Portrait> = {
     shirt: '#2E2E32',
     hasBeard: true,
   },
+  lena: {
+    background: '#B7E07A',
+    skin: '#F3CBAE',
+    hair: '#A8472A',
+    hairStyle: 'bun',
+    shirt: '#1C1C1E',
+  },
+  elif: {
+    background: '#FFC9A3',
+    skin: '#E2AE86',
+    hair: '#3A2418',
+    hairStyle: 'long',
+    shirt: '#5B52B5',
+  },
+  ravi: {
+    background: '#8FD0F0',
+    skin: '#A96F48',
+    hair: '#1C1C1E',
+    hairStyle: 'short',
+    shirt: '#C9372C',
+  },
+  tomas: {
+    background: '#C9C4F2',
+    skin: '#F7D5BC',
+    hair: '#B98A4A',
+    hairStyle: 'short',
+    shirt: '#1F7A6B',
+    hasBeard: true,
+  },
 };
 
 export async function loadAvatars(users: DemoUser[]): Promise<void> {

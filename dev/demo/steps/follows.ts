@@ -7,8 +7,12 @@ export function listFollowees(user: DemoUser, users: DemoUser[]): DemoUser[] {
 
 export async function loadFollows(users: DemoUser[]): Promise<void> {
   for (const user of users) {
-    for (const followee of listFollowees(user, users)) {
-      await requireSuccess(user.api.POST('/follows', { body: { followeeId: followee.id } }));
-    }
+    await followUsers(user, listFollowees(user, users));
+  }
+}
+
+export async function followUsers(follower: DemoUser, followees: DemoUser[]): Promise<void> {
+  for (const { id } of followees) {
+    await requireSuccess(follower.api.POST('/follows', { body: { followeeId: id } }));
   }
 }

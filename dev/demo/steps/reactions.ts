@@ -42,6 +42,15 @@ const WORKOUT_THREADS: CommentThread[] = [
   ],
 ];
 
+const GRAPH_THREADS: CommentThread[] = [
+  ['That line only knows one direction.', 'You can spot every deload, though.'],
+  ['Same programme the whole way?', 'Same lifts, a little more weight each month.'],
+];
+
+const TIMELINE_THREADS: CommentThread[] = [
+  ['The consistency shows. Strength holding up?', 'So far, yes. Protein and sleep.'],
+];
+
 /** Users like and discuss each other's public posts. */
 export async function loadReactions(users: DemoUser[]): Promise<void> {
   for (const author of users) {
@@ -96,6 +105,7 @@ function selectThread(post: FeedPost): CommentThread | undefined {
 
 function listThreads({ content }: FeedPost): CommentThread[] {
   if (content.type === 'workout') return WORKOUT_THREADS;
-  if (content.type !== 'session') return [];
+  if (content.type === 'graph') return GRAPH_THREADS;
+  if (content.type === 'timeline') return TIMELINE_THREADS;
   return content.personalBest ? PERSONAL_BEST_THREADS : SESSION_THREADS;
 }

@@ -69,12 +69,14 @@ async function loadTimeline(user: DemoUser, template: TimelineTemplate, now: Dat
   const entries = Array.from({ length: template.entryCount }, (_, index) =>
     generateEntry(user, template, index, now),
   );
-  for (const [index, { photoMediaId }] of entries.entries()) {
-    if (photoMediaId !== null) {
-      const photo = renderPhysique(template.appearance, getProgress(template, index));
-      await uploadImage(user, photoMediaId, photo);
-    }
-  }
+  await Promise.all(
+    entries.map(async ({ photoMediaId }, index) => {
+      if (photoMediaId !== null) {
+        const photo = renderPhysique(template.appearance, getProgress(template, index));
+        await uploadImage(user, photoMediaId, photo);
+      }
+    }),
+  );
   const posts = entries
     .filter(({ shared }) => shared)
     .map((entry): Post => ({

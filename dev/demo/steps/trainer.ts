@@ -11,6 +11,9 @@ import { createDemoUser } from '../demoUser';
 import { createSeededId, getSeededFraction } from '../seeds';
 import { DEMO_CLIENTS, DEMO_TRAINER, DEMO_TRAINER_BIO, type DemoClient } from '../trainerClients';
 import type { DemoUser } from '../types';
+import { loadAvatars } from './avatars';
+import { followUsers, listFollowees } from './follows';
+import { loadPosts } from './posts';
 import { loadTraining } from './training';
 
 const WEEKLY_WEIGHT_LOSS_KG = 0.18;
@@ -23,6 +26,9 @@ export async function loadTrainer(
 ): Promise<void> {
   const trainer = await createDemoUser(settings, DEMO_TRAINER, now);
   await loadTraining([trainer]);
+  await loadAvatars([trainer]);
+  await loadPosts([trainer], now);
+  await followUsers(trainer, listFollowees(trainer, users));
   await enableTrainerMode(trainer, DEMO_TRAINER_BIO);
 
   for (const client of DEMO_CLIENTS) {
@@ -41,12 +47,14 @@ export async function loadTrainer(
 }
 
 async function loadClient(
-  trainer: ApiUser,
+  trainer: DemoUser,
   user: DemoUser,
   client: DemoClient,
   now: Date,
 ): Promise<void> {
   await updateAccount(user, client.profile);
+  await loadAvatars([user]);
+  await followUsers(user, [trainer]);
   await linkClient(trainer, user);
   const copyIds = await assignWorkouts(trainer, user, user.workouts);
   const sessions = user.sessions
