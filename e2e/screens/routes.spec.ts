@@ -33,6 +33,16 @@ function listScenarios(state: StateName, role: UserRole): NamedScenario[] {
     .filter(({ name }) => NAME_PATTERN.test(name));
 }
 
+async function waitForState(page: Page, recorder: ScreenRecorder, state: StateName): Promise<void> {
+  if (state !== 'loading') {
+    await recorder.waitUntilLoaded();
+  }
+  if (state === 'unsynced') {
+    // The toast about sync problems appears each time the tabs mount, and covers the labels.
+    await page.getByRole('button', { name: 'Review' }).waitFor({ state: 'hidden' });
+  }
+}
+
 async function captureScenario(
   page: Page,
   recorder: ScreenRecorder,
@@ -44,16 +54,10 @@ async function captureScenario(
   await closeRoute(page);
   await scenario.prepareApp?.(page, ids);
   await openRoute(page, scenario.route, scenario.getParams?.(ids));
-  if (state !== 'loading') {
-    await recorder.waitUntilLoaded();
-  }
+  await waitForState(page, recorder, state);
   await page.context().setOffline(state === 'offline');
-  if (scenario.actions) {
-    await performActions(page, scenario.actions);
-  }
-  if (state !== 'loading') {
-    await recorder.waitUntilLoaded();
-  }
+  await performActions(page, scenario.actions ?? []);
+  await waitForState(page, recorder, state);
   await recorder.captureScreen(scenario.name);
 }
 
@@ -69,7 +73,7 @@ for (const state of STATE_NAMES) {
       await configurePage(page, state);
       await launchApp(page, loginNames[role]);
       await waitForNavigator(page);
-      if (state !== 'loading') await recorder.waitUntilLoaded();
+      await waitForState(page, recorder, state);
       if (state === 'unsynced') await createUnsentRecords(page, ids);
 
       for (const scenario of scenarios) {

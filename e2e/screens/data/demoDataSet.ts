@@ -43,6 +43,7 @@ export async function readDemoDataSet(): Promise<DataSet> {
       otherSessionPostId: sessionPost.id,
       otherWorkoutPostId: createSeededId('maya', 'post', otherWorkoutId),
       clientId: client.id,
+      newClientId: (await signInLogin('jonas')).id,
       clientSessionId: clientSession.id,
       clientWorkoutId: await getAssignedWorkoutId(trainer, client),
       inviteCode: invite.code,

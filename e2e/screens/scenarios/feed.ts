@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { createSeededId } from '../../../dev/demo/seeds';
 import { scrollDown } from '../support/actions';
 import type { RecordIds, Scenario } from '../support/scenario';
 
@@ -11,6 +12,14 @@ export const FEED_SCENARIOS: Scenario[] = [
   { route: 'Feed', states: ['loaded', 'long', 'empty', 'loading', 'error', 'offline', 'unsynced'] },
   { route: 'Feed', variant: 'scrolled', states: ['loaded', 'long'], actions: [scrollDown(650)] },
   { route: 'Feed', variant: 'post-menu', states: ['loaded'], actions: ['Post options'] },
+  {
+    route: 'PostDetail',
+    variant: 'timeline',
+    states: ['loaded', 'long'],
+    getParams: () => ({
+      postId: createSeededId('dario', 'post', createSeededId('dario', 'timeline', 0)),
+    }),
+  },
   {
     route: 'PostDetail',
     variant: 'session',

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { fillField, performActions, waitForText } from '../support/actions';
+import { fillField, performActions, scrollDown, waitForText } from '../support/actions';
 import { openRoute } from '../support/navigation';
 import type { RecordIds, Scenario } from '../support/scenario';
 
@@ -37,14 +37,20 @@ export const SESSIONS_SCENARIOS: Scenario[] = [
     route: 'Library',
     variant: 'new-session',
     states: ['empty'],
-    actions: [/empty session/i, waitForText('Finish')],
+    actions: [/^Start.* empty/, waitForText('Finish')],
   },
   {
     ...LOGGER,
     states: ['loaded'],
-    actions: [completeNextSet, fillField('Bench Press set 2 weight', '100'), completeNextSet],
+    actions: [
+      completeNextSet,
+      completeNextSet,
+      fillField('Bench Press set 2 weight', '100'),
+      completeNextSet,
+    ],
   },
   { ...LOGGER, states: ['long'], actions: [completeNextSet] },
+  { ...LOGGER, variant: 'sets', states: ['long'], actions: [scrollDown(420)] },
   { ...LOGGER, variant: 'exercise-menu', states: ['loaded', 'long'], actions: [EXERCISE_MENU] },
   { ...LOGGER, variant: 'set-options', states: ['loaded', 'long'], actions: [/set 1 options$/] },
   {

@@ -12,6 +12,7 @@ export const SETTINGS_SCENARIOS: Scenario[] = [
   { route: 'Settings', variant: 'rest-timer', states: ['loaded'], actions: [/^Rest timer/] },
   { route: 'Settings', variant: 'sign-out', states: ['unsynced'], actions: [/^Sign out/] },
   { route: 'SyncStatus', states: ['empty', 'offline', 'unsynced'] },
+  { route: 'SyncStatus', variant: 'scrolled', states: ['unsynced'], actions: [scrollDown(480)] },
   { route: 'Export', states: ['loaded', 'long', 'empty', 'loading', 'error', 'offline'] },
   { route: 'DeleteAccount', states: ['loaded', 'long', 'offline'] },
   {

@@ -32,9 +32,24 @@ export const TRAINER_SCENARIOS: Scenario[] = [
   {
     route: 'ClientDetail',
     role: 'trainer',
-    states: ['loaded', 'long', 'empty', 'loading', 'error', 'offline'],
+    states: ['loaded', 'long', 'loading', 'error', 'offline'],
     getParams: getClient,
   },
+  {
+    route: 'ClientDetail',
+    variant: 'unlinked',
+    role: 'trainer',
+    states: ['empty'],
+    getParams: getClient,
+  },
+  ...['Plan', 'History', 'Graphs', 'Weight'].map((section): Scenario => ({
+    route: 'ClientDetail',
+    variant: `new-client-${section.toLowerCase()}`,
+    role: 'trainer',
+    states: ['loaded'],
+    getParams: (ids) => ({ clientId: ids.newClientId }),
+    actions: [section],
+  })),
   {
     route: 'ClientDetail',
     variant: 'history',

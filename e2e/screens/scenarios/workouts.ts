@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
-import { scrollDown } from '../support/actions';
+import { fillField, scrollDown, waitForText } from '../support/actions';
+import { openRoute } from '../support/navigation';
 import type { RecordIds, Scenario } from '../support/scenario';
 
 function getOwnWorkout({ workoutId }: RecordIds): { workoutId: string } {
@@ -61,5 +62,23 @@ export const WORKOUTS_SCENARIOS: Scenario[] = [
     states: ['loaded', 'long'],
     getParams: getOwnWorkout,
     actions: [/^Sets for/],
+  },
+  {
+    route: 'WorkoutBuilder',
+    variant: 'scrolled',
+    states: ['long'],
+    getParams: getOwnWorkout,
+    actions: [scrollDown(520)],
+  },
+  {
+    route: 'WorkoutBuilder',
+    variant: 'discard',
+    states: ['empty'],
+    getParams: () => ({}),
+    actions: [
+      fillField('Title', 'Leg Day'),
+      (page) => openRoute(page, 'Library'),
+      waitForText('Discard changes?'),
+    ],
   },
 ];

@@ -35,6 +35,8 @@ export interface RecordIds {
   otherSessionPostId: string;
   otherWorkoutPostId: string;
   clientId: string;
+  /** A client without sessions or assigned workouts. */
+  newClientId: string;
   clientSessionId: string;
   clientWorkoutId: string;
   inviteCode: string;
