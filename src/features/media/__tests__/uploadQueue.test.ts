@@ -186,6 +186,16 @@ describe('retries', () => {
     expect(listUploads()).toMatchObject([{ id: failingId }]);
   });
 
+  test('a suspension of the app does not abort the transfer', async () => {
+    services.mediaFiles.handleUpload = stallUpload;
+    await savePhoto();
+
+    // On resume, each timer that came due fires once.
+    await jest.advanceTimersToNextTimerAsync();
+
+    expect(listUploads()).toMatchObject([{ status: 'pending', failedAttemptCount: 0 }]);
+  });
+
   test('time offline uses no retry', async () => {
     services.mediaFiles.handleUpload = stallUpload;
     await savePhoto();

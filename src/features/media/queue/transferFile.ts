@@ -8,6 +8,11 @@ import { selectUpload, selectUploadProgress, transferChanged } from './uploadsSl
 
 /** A large file may take any time, so the timeout applies to the interval between progress events. */
 const STALL_TIMEOUT_MS = 60_000;
+/**
+ * The system continues a transfer while the app is suspended, and a timer that came due meanwhile
+ * fires on resume. Counting short intervals keeps that time out of the timeout.
+ */
+const STALL_CHECK_INTERVAL_MS = 10_000;
 
 /**
  * Sends the file of `upload` to `url` and reports progress to the store. Rejects with a
@@ -23,11 +28,16 @@ export function transferFile(
     const { id, byteCount, contentType } = upload;
     const controller = new AbortController();
     const abortTransfer = (): void => controller.abort();
-    let stallTimer: ReturnType<typeof setTimeout> | undefined;
+    let stallDurationMs = 0;
+    const stallTimer = setInterval(() => {
+      stallDurationMs += STALL_CHECK_INTERVAL_MS;
+      if (stallDurationMs >= STALL_TIMEOUT_MS) {
+        abortTransfer();
+      }
+    }, STALL_CHECK_INTERVAL_MS);
 
     function reportProgress(sentByteCount: number): void {
-      clearTimeout(stallTimer);
-      stallTimer = setTimeout(abortTransfer, STALL_TIMEOUT_MS);
+      stallDurationMs = 0;
       // Whole percentages limit the number of store updates.
       const progress = Math.floor((sentByteCount / byteCount) * 100) / 100;
       if (progress !== selectUploadProgress(getState(), id)) {
@@ -53,7 +63,7 @@ export function transferFile(
     } catch (error) {
       throw new NetworkError(error);
     } finally {
-      clearTimeout(stallTimer);
+      clearInterval(stallTimer);
       removeStoreListener();
       stopSignal.removeEventListener('abort', abortTransfer);
       dispatch(transferChanged(null));
