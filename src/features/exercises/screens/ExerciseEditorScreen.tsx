@@ -7,6 +7,7 @@ import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import type { RootScreenProps } from '../../../navigation/types';
 import { useAppSelector } from '../../../store/hooks';
+import { selectIsPickingMedia } from '../../media/queue/uploadsSlice';
 import { ArchiveRow } from '../editor/ArchiveRow';
 import { ExerciseMediaField } from '../editor/ExerciseMediaField';
 import { LoggingFields } from '../editor/LoggingFields';
@@ -18,6 +19,7 @@ export function ExerciseEditorScreen({ route }: RootScreenProps<'ExerciseEditor'
   const { control, storedExercise, saveExercise, isSaving } = useExerciseForm(route.params);
   // Kept from the first render, so that the screen does not change while it closes after Save.
   const [isNew] = useState(storedExercise === undefined);
+  const isPickingMedia = useAppSelector(selectIsPickingMedia);
   const lockReason = useAppSelector((state) =>
     isNew ? null : selectMeasurementLockReason(state, route.params.exerciseId),
   );
@@ -27,7 +29,15 @@ export function ExerciseEditorScreen({ route }: RootScreenProps<'ExerciseEditor'
       <ScreenHeader
         leading="close"
         title={isNew ? 'New exercise' : 'Edit exercise'}
-        actions={<Button label="Save" size="medium" isLoading={isSaving} onPress={saveExercise} />}
+        actions={
+          <Button
+            label="Save"
+            size="medium"
+            isLoading={isSaving}
+            isDisabled={isPickingMedia}
+            onPress={saveExercise}
+          />
+        }
       />
       <FormScrollView>
         <FormTextField

@@ -1,3 +1,5 @@
+import { useEffect } from 'react';
+
 import type { MediaKind } from '../../../api/generated';
 import type { IconName } from '../../../components/Icon';
 import { useActionMenu, useToast } from '../../../components/OverlayProvider';
@@ -8,6 +10,7 @@ import { useServices } from '../../../services/ServicesContext';
 import { useAppDispatch } from '../../../store/hooks';
 import { describeRejection, PERMISSION_MESSAGES } from '../mediaText';
 import { MediaRejectedError, queueMediaFile } from '../queue/queueMediaFile';
+import { pickEnded, pickStarted } from '../queue/uploadsSlice';
 
 const CHOICES: { kind: MediaKind; source: PickerSource; label: string; icon: IconName }[] = [
   { kind: 'image', source: 'gallery', label: 'Choose a photo', icon: 'images-outline' },
@@ -90,6 +93,7 @@ export function useMediaPicker({
       }
     },
   );
+  useReportedPick(isPicking);
 
   const [openPicker] = useAsyncAction(async () => {
     const actions = CHOICES.filter(({ kind }) => kinds.includes(kind)).map(
@@ -111,4 +115,18 @@ export function useMediaPicker({
   });
 
   return { openPicker, isPicking };
+}
+
+/** Mirrors `isPicking` to the store for as long as the calling component is mounted. */
+function useReportedPick(isPicking: boolean): void {
+  const dispatch = useAppDispatch();
+  useEffect(() => {
+    if (!isPicking) {
+      return undefined;
+    }
+    dispatch(pickStarted());
+    return () => {
+      dispatch(pickEnded());
+    };
+  }, [dispatch, isPicking]);
 }

@@ -9,14 +9,27 @@ interface UploadsState {
   recentIds: string[];
   /** The PUT request in flight. `progress` is in 0..1. */
   transfer: { id: string; progress: number } | null;
+  /** True until picked files have reached their form, which would otherwise save without them. */
+  isPicking: boolean;
 }
 
-const initialState: UploadsState = { uploadsById: {}, recentIds: [], transfer: null };
+const initialState: UploadsState = {
+  uploadsById: {},
+  recentIds: [],
+  transfer: null,
+  isPicking: false,
+};
 
 export const uploadsSlice = createSlice({
   name: 'uploads',
   initialState,
   reducers: {
+    pickStarted(state) {
+      state.isPicking = true;
+    },
+    pickEnded(state) {
+      state.isPicking = false;
+    },
     draftAdded(state, { payload: upload }: PayloadAction<Upload>) {
       state.uploadsById[upload.id] = upload;
       state.recentIds.push(upload.id);
@@ -34,6 +47,7 @@ export const uploadsSlice = createSlice({
     },
   },
   selectors: {
+    selectIsPickingMedia: (state) => state.isPicking,
     selectUpload: (state, id: string): Upload | undefined => state.uploadsById[id],
     /** Null unless the file is being sent. */
     selectUploadProgress: ({ transfer }, id: string) =>
@@ -47,6 +61,7 @@ export const uploadsRequested = createAction('uploads/uploadsRequested');
 /** The server began to check a file, so its status must be polled. */
 export const processingStarted = createAction('uploads/processingStarted');
 
-export const { draftAdded, uploadsStored, uploadRemoved, transferChanged } = uploadsSlice.actions;
+export const { pickStarted, pickEnded, draftAdded, uploadsStored, uploadRemoved, transferChanged } =
+  uploadsSlice.actions;
 
-export const { selectUpload, selectUploadProgress } = uploadsSlice.selectors;
+export const { selectIsPickingMedia, selectUpload, selectUploadProgress } = uploadsSlice.selectors;

@@ -16,6 +16,7 @@ import { useToday } from '../../../services/useToday';
 import { useAppSelector } from '../../../store/hooks';
 import { selectWeightUnit } from '../../account/accountSlice';
 import { PhotoField } from '../../media/components/PhotoField';
+import { selectIsPickingMedia } from '../../media/queue/uploadsSlice';
 import { WeightField } from '../components/WeightField';
 import { formatEntryWeight } from '../entryText';
 import { useEntryForm } from '../hooks/useEntryForm';
@@ -30,6 +31,7 @@ export function BodyEntryEditorScreen({ route }: RootScreenProps<'BodyEntryEdito
   const isNew = route.params.entryId === undefined;
   const today = useToday();
   const { control, saveEntry, isSaving } = useEntryForm(entryId);
+  const isPickingMedia = useAppSelector(selectIsPickingMedia);
   const isShared = useAppSelector((state) => selectIsEntryShared(state, entryId));
   const isPhotoShared = useAppSelector((state) => selectIsPhotoShared(state, entryId));
   const unit = useAppSelector(selectWeightUnit);
@@ -44,7 +46,15 @@ export function BodyEntryEditorScreen({ route }: RootScreenProps<'BodyEntryEdito
       <ScreenHeader
         leading="close"
         title={isNew ? 'New entry' : 'Edit entry'}
-        actions={<Button label="Save" size="medium" isLoading={isSaving} onPress={saveEntry} />}
+        actions={
+          <Button
+            label="Save"
+            size="medium"
+            isLoading={isSaving}
+            isDisabled={isPickingMedia}
+            onPress={saveEntry}
+          />
+        }
       />
       <FormScrollView>
         {isShared && (
