@@ -89,6 +89,16 @@ describe('fields', () => {
     expect(screen.getByText('There’s already an exercise with this name.')).toBeOnTheScreen();
   });
 
+  test('a measurement type that makes it equal to a catalogue exercise is refused', async () => {
+    await openExercise(buildExercise({ name: 'Plank', measurementType: 'weight_reps' }));
+    await pressControl('What you log: Weight and reps');
+    await pressControl('Time');
+
+    await pressControl('Save');
+
+    expect(screen.getByText('There’s already an exercise with this name.')).toBeOnTheScreen();
+  });
+
   test.each([
     ['Archive', true],
     ['Restore', false],

@@ -64,7 +64,11 @@ export function useExerciseForm({
       ...storedExercise,
       ...values,
     };
-    if (exercise.name !== storedExercise?.name && selectIsDuplicate(store.getState(), exercise)) {
+    // A duplicate that an import or a saved workout created stays editable.
+    const hasNewIdentity =
+      exercise.name !== storedExercise?.name ||
+      exercise.measurementType !== storedExercise.measurementType;
+    if (hasNewIdentity && selectIsDuplicate(store.getState(), exercise)) {
       const message = 'There’s already an exercise with this name.';
       form.setError('name', { message }, { shouldFocus: true });
       return;
