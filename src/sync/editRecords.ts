@@ -32,6 +32,22 @@ export function deleteRecord(kind: RecordKind, id: string): AppThunk {
   };
 }
 
+/** Clears `importId` if `record` is an edit of `stored`, so that undoing the import keeps it. */
+function detachFromImport(record: SyncRecord, stored: LocalRecord | undefined): SyncRecord {
+  if (stored === undefined || stored.data.deleted || record.data.deleted) {
+    return record;
+  }
+  const { kind, data } = record;
+  switch (kind) {
+    case 'session':
+      return { kind, data: { ...data, importId: null } };
+    case 'body_entry':
+      return { kind, data: { ...data, importId: null } };
+    default:
+      return record;
+  }
+}
+
 function queueEdits(
   edits: readonly { record: SyncRecord; baseVersion?: number | null }[],
 ): AppThunk {
@@ -40,7 +56,7 @@ function queueEdits(
     const versionedEdits = edits.map(({ record, baseVersion }) => {
       const stored = selectLocalRecord(getState(), record.kind, record.data.id);
       return {
-        record,
+        record: detachFromImport(record, stored),
         version: baseVersion === undefined ? (stored?.version ?? null) : baseVersion,
       };
     });

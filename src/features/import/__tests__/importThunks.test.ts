@@ -2,13 +2,14 @@ import { createFakeServices, type FakeServices } from '../../../../dev/fakes/fak
 import type { Session } from '../../../api/generated';
 import { formatSessionTime, getSessionDate } from '../../../domain/dates';
 import type { UserStore } from '../../../store/userStore';
-import { deleteRecord } from '../../../sync/editRecords';
+import { deleteRecord, saveRecord, saveRecords } from '../../../sync/editRecords';
 import { selectBodyEntries, selectCustomExercises, selectSessions } from '../../../sync/selectors';
 import { syncRecords } from '../../../sync/syncRecords';
 import { openTestStore } from '../../../testing/openTestStore';
 import { getCatalogueId } from '../../../testing/recordBuilders';
 import { selectExercisesById } from '../../exercises/catalogueSlice';
 import { saveSession } from '../../sessions/sessionThunks';
+import { listSharingEdits } from '../../timeline/entrySharing';
 import { prepareImport, runImport } from '../importThunks';
 import { undoImport } from '../undoImport';
 import { buildStrongCsv, importText, planImport, readFixture } from './helpers';
@@ -175,11 +176,30 @@ describe('undo', () => {
 
   test('keeps a session that was edited', async () => {
     const importId = await importText(store, TWO_SESSIONS);
-    await store.dispatch(saveSession({ ...getLatestSession(), title: 'Edited' }));
+    const data = { ...getLatestSession(), title: 'Edited' };
+    await store.dispatch(saveRecord({ kind: 'session', data }));
 
     await store.dispatch(undoImport(importId));
 
     expect(listSessions()).toMatchObject([{ title: 'Edited' }]);
+  });
+
+  test('keeps a body entry that was shared', async () => {
+    const importId = await importText(store, readFixture('hevyBodyWeight.csv'));
+    const entryId = selectBodyEntries(store.getState())[0]!.id;
+    await store.dispatch(saveRecords(listSharingEdits(store.getState(), entryId, 'post-1')));
+
+    await store.dispatch(undoImport(importId));
+
+    expect(selectBodyEntries(store.getState())).toMatchObject([{ id: entryId }]);
+  });
+
+  test('removes an import that was repeated after an undo', async () => {
+    await store.dispatch(undoImport(await importText(store, ONE_SESSION)));
+
+    await store.dispatch(undoImport(await importText(store, ONE_SESSION)));
+
+    expect(listSessions()).toEqual([]);
   });
 
   test('archives the custom exercises that the import created', async () => {

@@ -64,10 +64,9 @@ export function useEntryForm(entryId: string): EntryForm {
       ...createRecordBase(entryId, getCurrentTime()),
       userId,
       shared: false,
+      importId: null,
       ...storedEntry,
       ...values,
-      // Undoing an import must not delete an entry that the user has edited.
-      importId: null,
     };
     await dispatch(saveRecord({ kind: 'body_entry', data }, baseVersion));
     markAsSaved();
