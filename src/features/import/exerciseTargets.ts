@@ -17,12 +17,15 @@ export interface MatchingContext {
 /** The exercise that receives the sets of each name in a file, by `ParsedExercise.key`. */
 export type ExerciseTargets = ReadonlyMap<string, ExerciseSummary>;
 
+/** The normalized stems of "assisted" in English, French, German, Italian, Portuguese and Spanish. */
+const ASSISTED_WORD_PATTERN = /^(assiste|assisti|asistid|unterstutzt)/;
+
 function inferMeasurementType({ name, sets }: ParsedExercise): MeasurementType {
   const repSetCount = sets.filter((set) => set.reps !== null).length;
   if (repSetCount < sets.length / 2) {
     return sets.some((set) => set.distanceMeters !== null) ? 'distance_duration' : 'duration';
   }
-  if (splitNormalizedWords(name).includes('assisted')) {
+  if (splitNormalizedWords(name).some((word) => ASSISTED_WORD_PATTERN.test(word))) {
     return 'assisted_reps';
   }
   return sets.some((set) => (set.weightKg ?? 0) > 0) ? 'weight_reps' : 'bodyweight_reps';

@@ -68,6 +68,10 @@ test('a new custom exercise takes its equipment and muscle group from its name',
 
 test.each<[string, Partial<SetLog>, string]>([
   ['Ring Row (Assisted)', {}, 'assisted_reps'],
+  ['Dominadas (Asistidas)', {}, 'assisted_reps'],
+  ['Klimmzug (unterstützt)', {}, 'assisted_reps'],
+  ['Tractions (Assisté)', {}, 'assisted_reps'],
+  ['Trazioni Assistite', {}, 'assisted_reps'],
   ['Sauna', { reps: null, durationSec: 600 }, 'duration'],
   ['Kayak', { reps: null, distanceMeters: 3000 }, 'distance_duration'],
 ])('%s with %j is measured as %s', (name, setValues, expectedType) => {

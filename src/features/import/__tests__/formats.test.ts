@@ -1,4 +1,7 @@
-import { buildStrongCsv, listSets, parseText, readFixture } from './helpers';
+import { buildStrongCsv, listSets, parseText, readFixture, type StrongCells } from './helpers';
+
+const FRENCH_HEADER =
+  'Date,Nom de la séance,Durée,Exercice,Ordre,Poids,Rép.,Distance,Secondes,Notes,Notes de séance,RPE';
 
 describe('Strong', () => {
   test('rows are grouped into sessions with their times and notes', async () => {
@@ -79,11 +82,28 @@ describe('Strong', () => {
 
   test.each([
     'Datum,Workout-Name,Dauer,Name der Übung,Reihenfolge festlegen,Gewicht,Wiederh.,Entfernung,Sekunden,Notizen,Workout-Notizen,RPE',
-    'Date,Nom de la séance,Durée,Exercice,Ordre,Poids,Rép.,Distance,Secondes,Notes,Notes de séance,RPE',
+    FRENCH_HEADER,
   ])('the translated header %s is read by position', async (header) => {
     const file = await parseText(buildStrongCsv({}).replace(/.*/, header));
 
     expect(listSets(file)).toMatchObject([{ weightKg: 80, reps: 5 }]);
+  });
+
+  test.each<[string, StrongCells[]]>([
+    ['a duration in seconds', [{ Duration: '3600' }]],
+    ['an empty duration', [{ Duration: '' }]],
+    ['a month-first date', [{ Date: '3/16/2024 18:05' }]],
+    ['an invalid first row', [{ Date: 'unknown' }, {}]],
+  ])('a translated header is recognized above %s', async (_description, rows) => {
+    const file = await parseText(buildStrongCsv(...rows).replace(/.*/, FRENCH_HEADER));
+
+    expect(listSets(file)).toMatchObject([{ weightKg: 80, reps: 5 }]);
+  });
+
+  test('12 unknown columns whose rows are not sets are refused', async () => {
+    const text = buildStrongCsv({ 'Set Order': 'Chest' }).replace(/.*/, FRENCH_HEADER);
+
+    await expect(parseText(text)).rejects.toThrow('doesn’t have the column names');
   });
 });
 

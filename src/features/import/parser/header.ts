@@ -27,9 +27,9 @@ const FORMATS = [knurlFormat, hevyFormat, fitNotesFormat, strongFormat, hevyBody
 function matchColumns(
   format: ImportFormat,
   cells: readonly string[],
-  nextRow: readonly string[],
+  sampleRows: readonly (readonly string[])[],
 ): Header['columns'] | null {
-  const headerNames = (format.translateHeader?.(cells, nextRow) ?? cells).map(normalizeName);
+  const headerNames = (format.translateHeader?.(cells, sampleRows) ?? cells).map(normalizeName);
   if (headerNames.some((name) => format.excludedHeaderPattern?.test(name))) {
     return null;
   }
@@ -50,7 +50,7 @@ function findHeaderWithDelimiter(text: string, delimiter: string): Header | null
   for (const [rowIndex, cells] of rows.entries()) {
     for (const format of FORMATS) {
       const cellCount = cells.length;
-      const columns = cellCount > 1 && matchColumns(format, cells, rows[rowIndex + 1] ?? []);
+      const columns = cellCount > 1 && matchColumns(format, cells, rows.slice(rowIndex + 1));
       if (columns) {
         const alignedRowCount = rows.filter((row) => row.length === cellCount).length;
         return { format, delimiter, rowIndex, cellCount, alignedRowCount, columns };

@@ -13,8 +13,11 @@ type DateParts = [year: number, month: number | null, day: number];
 
 const YEAR_FIRST_DATE = /^(\d{4})[-/.] ?(\d{1,2})[-/.] ?(\d{1,2})\.?/;
 const YEAR_LAST_DATE = /^(\d{1,2})([-/.]) ?(\d{1,2})\2 ?(\d{4}|\d{2})/;
-const DAY_AND_MONTH_NAME = /^(\d{1,2})\.?[ /-](\p{L}+|\d{1,2}[月월])\.?,?[ /-](\d{4}|\d{2})/u;
+const DAY_AND_MONTH_NAME =
+  /^(\d{1,2})\.?[ /-](?:de )?(\p{L}+|\d{1,2}[月월])\.?,?[ /-](?:de )?(\d{4}|\d{2})/u;
 const MONTH_NAME_AND_DAY = /^(\p{L}+)\.? (\d{1,2}),? (\d{4})/u;
+/** The weekday of "Saturday, March 16, 2024". */
+const LEADING_WEEKDAY = /^[\p{L}-]+\.?,\s+/u;
 const TIME_SEPARATOR = /^(?:T|,? (?:at )?)/i;
 const TIME_OF_DAY = /^(\d{1,2})[:.]([0-5]\d)(?:[:.]([0-5]\d(?:\.\d+)?))? ?(?:([ap])\.? ?m\.?)?$/i;
 const SERIAL_DATE = /^\d{5}([.,]\d+)?$/;
@@ -41,7 +44,8 @@ export function getNoon(time: LocalTime): LocalTime {
 /** Returns the order of day and month in the numeric dates of a file. Throws if it is ambiguous. */
 export function detectDateOrder(cells: readonly TableCell[]): DateOrder {
   const dates = cells.flatMap(({ lineNumber, text }) => {
-    const [date, first, separator, second] = YEAR_LAST_DATE.exec(text) ?? [];
+    const [date, first, separator, second] =
+      YEAR_LAST_DATE.exec(text.replace(LEADING_WEEKDAY, '')) ?? [];
     return date
       ? [{ lineNumber, date, separator, first: Number(first), second: Number(second) }]
       : [];
@@ -121,7 +125,7 @@ export function parseLocalTime(cellText: string, order: DateOrder): LocalTime | 
   if (SERIAL_DATE.test(cellText)) {
     return parseSerialDate(cellText);
   }
-  const text = cellText.normalize('NFKC').replace(/\s+/g, ' ');
+  const text = cellText.normalize('NFKC').replace(/\s+/g, ' ').replace(LEADING_WEEKDAY, '');
   const match = matchDate(text, order);
   if (match === null) {
     return null;

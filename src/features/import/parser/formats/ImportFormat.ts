@@ -25,7 +25,7 @@ export interface ImportFormat {
   /** Returns the English equivalent of a translated `header`, or null if it is not one. */
   translateHeader?(
     header: readonly string[],
-    firstRow: readonly string[],
+    sampleRows: readonly (readonly string[])[],
   ): readonly string[] | null;
   /** Returns null for a row that is neither imported nor reported. */
   readRow(row: RowReader): SetRow | BodyWeightRow | null;

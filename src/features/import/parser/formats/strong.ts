@@ -67,18 +67,31 @@ const SET_TYPES = new Map<string, SetType>([
   ['f', 'failure'],
 ]);
 
-function translateHeader(header: readonly string[], firstRow: readonly string[]): string[] | null {
+/** Returns true if `cells` is a set in the column order of `STANDARD_HEADER`. */
+function isStandardRow(cells: readonly string[]): boolean {
+  const getCell = (name: string): string => cells[STANDARD_HEADER.indexOf(name)]?.trim() ?? '';
+  const date = getCell('date');
+  return (
+    (parseLocalTime(date, 'day_first') ?? parseLocalTime(date, 'month_first')) !== null &&
+    /^(\d|$)/.test(getCell('duration')) &&
+    /\p{L}/u.test(getCell('exercise name')) &&
+    /^(\d+|\p{L})$/u.test(getCell('set order')) &&
+    /^\d/.test(getCell('reps'))
+  );
+}
+
+function translateHeader(
+  header: readonly string[],
+  sampleRows: readonly (readonly string[])[],
+): string[] | null {
   const names = header.map(normalizeName);
-  const [date = '', , duration = ''] = firstRow;
   const hasStandardShape =
     names.findLastIndex((name) => name !== '') === STANDARD_HEADER.length - 1 &&
     names.every(
       (name, index) => !STANDARD_HEADER.includes(name) || name === STANDARD_HEADER[index],
     );
-  const hasStandardValues =
-    parseLocalTime(date.trim(), 'day_first') !== null && /^\s*\d+\s?\p{L}/u.test(duration);
   const isHeader = !header.some((cell) => /\d/.test(cell));
-  return isHeader && hasStandardShape && hasStandardValues ? STANDARD_HEADER : null;
+  return isHeader && hasStandardShape && sampleRows.some(isStandardRow) ? STANDARD_HEADER : null;
 }
 
 function readEndTime(row: Row, startTime: LocalTime): LocalTime {
