@@ -16,3 +16,16 @@ export async function forEachBatch<Item>(
     await processBatch(batch);
   }
 }
+
+/** Like `Array.map`, with the yields of `forEachBatch`. */
+export async function mapInBatches<Item, Result>(
+  items: readonly Item[],
+  batchSize: number,
+  mapItem: (item: Item) => Result,
+): Promise<Result[]> {
+  const results: Result[] = [];
+  await forEachBatch(items, batchSize, (batch) => {
+    results.push(...batch.map((item) => mapItem(item)));
+  });
+  return results;
+}

@@ -9,6 +9,7 @@ import type { ParsedExercise, ParsedSet } from './parser/types';
 
 type DraftRecords = Pick<ImportDraft, 'sessions' | 'bodyWeights'>;
 type DraftSession = ImportDraft['sessions'][number];
+type SetsBySession = Map<DraftSession, ParsedSet[]>;
 
 /** What the user changed in the preview. */
 export interface ImportChoices {
@@ -43,27 +44,41 @@ export interface ImportPlan extends DraftRecords {
   outliers: OutlierSet[];
 }
 
+/** Returns the sets of each target exercise in each session, by exercise id. */
+function groupSetsByTarget(
+  sessions: readonly DraftSession[],
+  targets: ExerciseTargets,
+): Map<string, SetsBySession> {
+  const groups = new Map<string, SetsBySession>();
+  for (const session of sessions) {
+    for (const { exerciseKey, sets } of session.entries) {
+      const { id } = getTarget(targets, exerciseKey);
+      const setsBySession: SetsBySession = groups.get(id) ?? new Map();
+      setsBySession.set(session, setsBySession.get(session)?.concat(sets) ?? sets);
+      groups.set(id, setsBySession);
+    }
+  }
+  return groups;
+}
+
 function listOutliers(
   sessions: readonly DraftSession[],
   targets: ExerciseTargets,
   history: ExerciseHistory,
 ): OutlierSet[] {
-  const groups = new Map<string, Map<DraftSession, OutlierSet[]>>();
-  for (const session of sessions) {
-    const date = getLocalDate(session.startTime);
-    for (const entry of session.entries) {
-      const exercise = getTarget(targets, entry.exerciseKey);
-      const setsBySession = groups.get(exercise.id) ?? new Map<DraftSession, OutlierSet[]>();
-      const sets = entry.sets.map((set) => ({ ...set, exercise, date }));
-      setsBySession.set(session, [...(setsBySession.get(session) ?? []), ...sets]);
-      groups.set(exercise.id, setsBySession);
-    }
-  }
-
+  const groups = groupSetsByTarget(sessions, targets);
   const exercisesById = new Map([...targets.values()].map((exercise) => [exercise.id, exercise]));
-  return [...exercisesById.values()].flatMap(({ id, measurementType }) => {
-    const storedSets = (history.get(id) ?? []).flatMap((entry) => entry.sets);
-    return findOutlierSets([...(groups.get(id)?.values() ?? [])], storedSets, measurementType);
+  return [...exercisesById.values()].flatMap((exercise) => {
+    const setsBySession: SetsBySession = groups.get(exercise.id) ?? new Map();
+    const storedSets = (history.get(exercise.id) ?? []).flatMap((entry) => entry.sets);
+    const outliers = new Set(
+      findOutlierSets([...setsBySession.values()], storedSets, exercise.measurementType),
+    );
+    return [...setsBySession].flatMap(([{ startTime }, sets]) =>
+      sets
+        .filter((set) => outliers.has(set))
+        .map((set) => ({ ...set, exercise, date: getLocalDate(startTime) })),
+    );
   });
 }
 

@@ -1,4 +1,4 @@
-import type { Exercise, Session, SyncRecord, WeightUnit } from '../../api/generated';
+import type { Exercise, SyncRecord, WeightUnit } from '../../api/generated';
 import { buildExerciseHistory } from '../../domain/exerciseHistory';
 import { pruneExerciseHistory } from '../../domain/historyPruning';
 import { detectSessionPersonalBests } from '../../domain/personalBests';
@@ -11,7 +11,7 @@ import { selectUserId } from '../account/accountSlice';
 import { selectExercisesById } from '../exercises/catalogueSlice';
 import { deriveImportId } from './derivedIds';
 import { getTarget } from './exerciseTargets';
-import { forEachBatch } from './forEachBatch';
+import { forEachBatch, mapInBatches } from './forEachBatch';
 import { createImportDraft, type ImportDraft, selectRecordStatus } from './importDraft';
 import type { ImportPlan } from './importPlan';
 import {
@@ -27,6 +27,8 @@ import { checkImportFileSize, parseImportFile } from './parser/parseImportFile';
 type ProgressListener = (recordCount: number) => void;
 
 const SESSION_BATCH_SIZE = 25;
+/** Smaller, because each session is compared with the earlier sets of its exercises. */
+const PERSONAL_BEST_BATCH_SIZE = 5;
 const BODY_ENTRY_BATCH_SIZE = 200;
 
 async function readDocumentText(document: PickedDocument): Promise<string> {
@@ -103,17 +105,16 @@ function saveSessions(
     const absentSessions = plan.sessions.filter(
       ({ id }) => selectRecordStatus(getState(), 'session', id) !== 'existing',
     );
-    const sessions: Session[] = [];
-    await forEachBatch(absentSessions, SESSION_BATCH_SIZE, (batch) => {
-      sessions.push(...batch.map((session) => createSession(session, context)));
-    });
+    const sessions = await mapInBatches(absentSessions, SESSION_BATCH_SIZE, (session) =>
+      createSession(session, context),
+    );
 
     const exercisesById = selectExercisesById(getState());
     const history = pruneExerciseHistory(
       buildExerciseHistory([...selectSessions(getState()), ...sessions]),
     );
     await forEachBatch(sessions, SESSION_BATCH_SIZE, async (batch) => {
-      const records = batch.map((session): SyncRecord => {
+      const records = await mapInBatches(batch, PERSONAL_BEST_BATCH_SIZE, (session): SyncRecord => {
         const personalBests = detectSessionPersonalBests(session, history, exercisesById);
         return { kind: 'session', data: { ...session, personalBests } };
       });

@@ -56,7 +56,7 @@ function findThreshold(
   const storedBest = storedValues.reduce((best, value) => Math.max(best, value), 0);
   let reference = Math.max(storedBest, sessionBests[medianIndex] ?? 0) || null;
 
-  for (const value of sortPositiveValues(valuesBySession.flat())) {
+  for (const value of sortPositiveValues([...new Set(valuesBySession.flat())])) {
     if (rule.isOutlier(value, reference)) {
       return value;
     }
@@ -75,7 +75,7 @@ export function findOutlierSets<ImportedSet extends SetValues>(
     const getValue = (set: SetValues): number => rule.getValue(set, measurementType) ?? 0;
     const valuesBySession = setsBySession.map((sets) => sets.map(getValue));
     const threshold = findThreshold(rule, valuesBySession, storedSets.map(getValue));
-    return (set: SetValues) => getValue(set) >= threshold && (set.reps ?? 0) >= (rule.minReps ?? 0);
+    return (set: SetValues) => (set.reps ?? 0) >= (rule.minReps ?? 0) && getValue(set) >= threshold;
   });
   return setsBySession.flat().filter((set) => predicates.some((isOutlier) => isOutlier(set)));
 }
