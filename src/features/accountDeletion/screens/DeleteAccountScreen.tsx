@@ -1,21 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
+import { ConnectionBanner } from '../../../components/ConnectionBanner';
 import { FormScrollView } from '../../../components/FormScrollView';
-import { OfflineBanner } from '../../../components/OfflineBanner';
 import { useConfirmation } from '../../../components/OverlayProvider';
 import { Screen } from '../../../components/Screen';
 import { ScreenFooter } from '../../../components/ScreenFooter';
 import { ScreenHeader } from '../../../components/ScreenHeader';
+import { ScreenIntroduction } from '../../../components/ScreenIntroduction';
 import { SettingsCard } from '../../../components/SettingsCard';
 import { SettingsRow } from '../../../components/SettingsRow';
 import { useAsyncAction } from '../../../components/useAsyncAction';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { selectIsOnline } from '../../../sync/syncSlice';
-import { spacing } from '../../../theme';
 import { selectAccount } from '../../account/accountSlice';
 import { deleteAccount } from '../deleteAccount';
 
@@ -44,15 +42,10 @@ export function DeleteAccountScreen(): ReactElement {
     <Screen>
       <ScreenHeader title="Delete account" />
       <FormScrollView>
-        {!isOnline && <OfflineBanner message="You’re offline. Connect to delete your account." />}
-        <View style={styles.headline}>
-          <AppText role="heading" variant="largeTitle">
-            Before you go
-          </AppText>
-          <AppText tone="secondary">
-            Deleting @{handle} can’t be undone. Export your data first if you want to keep it.
-          </AppText>
-        </View>
+        <ConnectionBanner detail="Connect to delete your account." />
+        <ScreenIntroduction title="Before you go">
+          Deleting @{handle} can’t be undone. Export your data first if you want to keep it.
+        </ScreenIntroduction>
         <DeletionEffects />
       </FormScrollView>
       <ScreenFooter>
@@ -95,7 +88,3 @@ function DeletionEffects(): ReactElement {
     </SettingsCard>
   );
 }
-
-const styles = StyleSheet.create({
-  headline: { gap: spacing.xs },
-});

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { MuscleGroup } from '../../../api/generated';
 import { AppPressable } from '../../../components/AppPressable';
@@ -9,6 +9,8 @@ import { MUSCLE_GROUP_LABELS } from '../../../domain/exercises';
 import { colors, radii, spacing } from '../../../theme';
 
 const THUMBNAIL_SIZE = 60;
+/** The narrowest window in which four labels fit side by side at the default text size. */
+const MIN_FOUR_COLUMN_WIDTH = 360;
 
 interface MuscleGridProps {
   role: 'radio' | 'checkbox';
@@ -23,6 +25,8 @@ export function MuscleGrid({
   selectedGroups,
   onPress,
 }: MuscleGridProps): ReactElement {
+  const { width, fontScale } = useWindowDimensions();
+  const cellWidth = width / fontScale < MIN_FOUR_COLUMN_WIDTH ? '33.33%' : '25%';
   return (
     <View style={styles.grid}>
       {muscleGroups.map((muscleGroup) => {
@@ -33,7 +37,7 @@ export function MuscleGrid({
             role={role}
             aria-checked={isSelected}
             onPress={() => onPress(muscleGroup)}
-            style={styles.cell}
+            style={[styles.cell, { width: cellWidth }]}
           >
             <View style={[styles.outline, isSelected && styles.selectedOutline]}>
               <MuscleThumbnail muscleGroup={muscleGroup} size={THUMBNAIL_SIZE} />
@@ -55,7 +59,7 @@ export function MuscleGrid({
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.md },
-  cell: { width: '25%', alignItems: 'center', gap: spacing.xs },
+  cell: { alignItems: 'center', gap: spacing.xs },
   outline: {
     padding: 2,
     borderWidth: 2,

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
+import { ConnectionBanner } from '../../../components/ConnectionBanner';
 import { FormScrollView } from '../../../components/FormScrollView';
 import type { IconName } from '../../../components/Icon';
-import { OfflineBanner } from '../../../components/OfflineBanner';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
+import { ScreenIntroduction } from '../../../components/ScreenIntroduction';
 import { SettingsRow } from '../../../components/SettingsRow';
 import { DetailSkeleton } from '../../../components/Skeleton';
 import { StatRow } from '../../../components/StatRow';
@@ -16,7 +16,6 @@ import { useAsyncAction } from '../../../components/useAsyncAction';
 import { formatCount } from '../../../domain/numbers';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { selectBodyEntries, selectSessions, selectWorkouts } from '../../../sync/selectors';
-import { selectIsOnline } from '../../../sync/syncSlice';
 import { spacing } from '../../../theme';
 import { HistoryGuard } from '../../history/components/HistoryGuard';
 import { type ExportFormat, shareExport } from '../exportThunks';
@@ -41,19 +40,15 @@ export function ExportScreen(): ReactElement {
 }
 
 function ExportOptions(): ReactElement {
-  const isOnline = useAppSelector(selectIsOnline);
   const sessionCount = useAppSelector(selectSessions).length;
   const workoutCount = useAppSelector(selectWorkouts).length;
   const bodyEntryCount = useAppSelector(selectBodyEntries).length;
   return (
     <FormScrollView>
-      {!isOnline && <OfflineBanner message="You’re offline. An export has what’s on this phone." />}
-      <View style={styles.headline}>
-        <AppText role="heading" variant="largeTitle">
-          Your data is yours
-        </AppText>
-        <AppText tone="secondary">Save a copy, or open it in another app.</AppText>
-      </View>
+      <ConnectionBanner detail="An export has what’s on this phone." />
+      <ScreenIntroduction title="Your data is yours">
+        Save a copy, or open it in another app.
+      </ScreenIntroduction>
       <StatRow
         stats={[
           { label: 'Sessions', value: formatCount(sessionCount) },
@@ -102,6 +97,5 @@ function ExportCard({ format, isDisabled, ...rowProps }: ExportCardProps): React
 }
 
 const styles = StyleSheet.create({
-  headline: { gap: spacing.xs },
   card: { gap: spacing.md },
 });

@@ -1,15 +1,14 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { WeightUnit } from '../../../api/generated';
-import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { FormScrollView } from '../../../components/FormScrollView';
 import { ScreenFooter } from '../../../components/ScreenFooter';
+import { ScreenIntroduction } from '../../../components/ScreenIntroduction';
 import { SettingsCard } from '../../../components/SettingsCard';
 import { SettingsRow } from '../../../components/SettingsRow';
 import { getDisplayWeight } from '../../../domain/weight';
-import { spacing } from '../../../theme';
 import type { ParsedFile } from '../parser/types';
 
 const SAMPLE_COUNT = 4;
@@ -39,15 +38,10 @@ export function UnitQuestion({ file, onChooseUnit }: UnitQuestionProps): ReactEl
   return (
     <>
       <FormScrollView>
-        <View style={styles.headline}>
-          <AppText role="heading" variant="largeTitle">
-            Kilograms or pounds?
-          </AppText>
-          <AppText tone="secondary">
-            This file doesn’t say. Choose the unit that {file.source} showed when you exported it.
-            Distances are read as kilometres with kilograms, and as miles with pounds.
-          </AppText>
-        </View>
+        <ScreenIntroduction title="Kilograms or pounds?">
+          This file doesn’t say. Choose the unit that {file.source} showed when you exported it.
+          Distances are read as kilometres with kilograms, and as miles with pounds.
+        </ScreenIntroduction>
         {sampleSets.length > 0 && (
           <SettingsCard title="From your file">
             {sampleSets.map((sampleSet) => (
@@ -65,6 +59,5 @@ export function UnitQuestion({ file, onChooseUnit }: UnitQuestionProps): ReactEl
 }
 
 const styles = StyleSheet.create({
-  headline: { gap: spacing.sm },
   button: { flexGrow: 1, flexBasis: '40%' },
 });

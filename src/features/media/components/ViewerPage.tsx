@@ -2,9 +2,9 @@ import { Image } from 'expo-image';
 import { useState, type ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
-import { getErrorMessage } from '../../../api/errorMessages';
 import { EmptyState } from '../../../components/EmptyState';
 import { ErrorState } from '../../../components/ErrorState';
+import { RequestErrorState } from '../../../components/RequestErrorState';
 import { colors } from '../../../theme';
 import { useMedia } from '../hooks/useMedia';
 import { PinchZoomView } from './PinchZoomView';
@@ -35,7 +35,13 @@ function PageContent({ mediaId, label, onRetry }: PageContentProps): ReactElemen
     case 'loading':
       return <ActivityIndicator aria-label="Loading" color={colors.text} style={styles.fill} />;
     case 'error':
-      return <ErrorState message={getErrorMessage(media.error)} onRetry={media.refetch} />;
+      return (
+        <RequestErrorState
+          title="Couldn’t load this photo or video"
+          error={media.error}
+          onRetry={media.refetch}
+        />
+      );
     case 'uploading':
       return (
         <EmptyState

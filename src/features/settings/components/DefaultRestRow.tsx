@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
-import { AppText } from '../../../components/AppText';
 import { BottomSheet } from '../../../components/BottomSheet';
+import { SettingsCard } from '../../../components/SettingsCard';
 import { SettingsRow } from '../../../components/SettingsRow';
 import { Stepper } from '../../../components/Stepper';
 import { useAsyncAction } from '../../../components/useAsyncAction';
@@ -34,18 +34,16 @@ export function DefaultRestRow(): ReactElement {
         onPress={() => setIsEditing(true)}
       />
       <BottomSheet title="Rest timer" isVisible={isEditing} onClose={() => setIsEditing(false)}>
-        <Stepper
-          label="Default rest"
-          value={defaultRestSec}
-          {...LIMITS.restSec}
-          step={REST_STEP_SEC}
-          formatValue={formatRest}
-          onChange={changeRest}
-        />
-        <AppText variant="label" tone="secondary">
-          The timer starts when you tick a set. An exercise with its own rest time uses that
-          instead.
-        </AppText>
+        <SettingsCard footer="The timer starts when you tick a set. An exercise with its own rest time uses that instead.">
+          <Stepper
+            label="Default rest"
+            value={defaultRestSec}
+            {...LIMITS.restSec}
+            step={REST_STEP_SEC}
+            formatValue={formatRest}
+            onChange={changeRest}
+          />
+        </SettingsCard>
       </BottomSheet>
     </>
   );

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { ConnectionBanner } from '../../../components/ConnectionBanner';
 import { FormScrollView } from '../../../components/FormScrollView';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
@@ -21,6 +22,7 @@ export function SettingsScreen(): ReactElement {
     <Screen>
       <ScreenHeader title="Settings" />
       <FormScrollView>
+        <ConnectionBanner detail="Trainer and privacy settings need a connection." />
         <SettingsCard title="Training">
           <WeightUnitRow />
           <DefaultRestRow />

@@ -1,5 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
+import { historyStatusChanged } from '../../../sync/syncSlice';
 import { buildEntryRecord, pressText, renderTimeline, selectEntryAction } from './helpers';
 
 function listEntryLines() {
@@ -50,7 +51,36 @@ test('deleting the only entry shows the empty state', async () => {
   await renderTimeline([buildEntryRecord()]);
 
   await selectEntryAction('Delete entry');
-  await pressText('Delete');
+  await pressText('Delete entry');
 
   expect(await screen.findByText('Start your timeline')).toBeOnTheScreen();
+});
+
+describe('before the stored records have loaded', () => {
+  async function renderWithHistoryStatus(status: 'loading' | 'failed') {
+    const { store } = await renderTimeline([buildEntryRecord()]);
+    await screen.findByText('5 January');
+    await act(async () => store.dispatch(historyStatusChanged(status)));
+  }
+
+  test('a skeleton replaces the entries', async () => {
+    await renderWithHistoryStatus('loading');
+
+    expect(screen.getByLabelText('Loading')).toBeOnTheScreen();
+    expect(screen.queryByText('5 January')).toBeNull();
+  });
+
+  test('a failed read shows its cause', async () => {
+    await renderWithHistoryStatus('failed');
+
+    expect(screen.getByText(/^Couldn’t read your training history/)).toBeOnTheScreen();
+  });
+
+  test('Retry after a failed read shows the entries', async () => {
+    await renderWithHistoryStatus('failed');
+
+    await pressText('Retry');
+
+    expect(await screen.findByText('5 January')).toBeOnTheScreen();
+  });
 });

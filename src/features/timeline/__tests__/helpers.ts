@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import type { FakeServices } from '../../../../dev/fakes/fakeServices';
 import type { BodyEntry, SyncRecord } from '../../../api/generated';
@@ -19,12 +19,16 @@ export async function renderTimeline(
   services: FakeServices = createFixedDateServices(),
 ) {
   const result = await renderScreen('Tabs', { screen: 'Profile' }, { services, records });
-  fireEvent.press(await screen.findByText('Timeline'));
+  await pressText('Timeline');
   return result;
 }
 
 export async function pressText(text: string) {
-  fireEvent.press(await screen.findByText(text));
+  const element = await screen.findByText(text);
+  // The handler's promise is not awaited, because it can be waiting for a dialog.
+  await act(async () => {
+    fireEvent.press(element);
+  });
 }
 
 export async function selectEntryAction(label: string) {

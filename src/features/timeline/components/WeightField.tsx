@@ -32,7 +32,7 @@ export function WeightField({ control, hint, autoFocus }: WeightFieldProps): Rea
       <View style={styles.row}>
         <AppTextInput
           ref={ref}
-          variant="display"
+          variant="largeTitle"
           aria-label="Weight"
           accessibilityHint={error?.message ?? hint}
           value={value}
@@ -56,5 +56,5 @@ export function WeightField({ control, hint, autoFocus }: WeightFieldProps): Rea
 const styles = StyleSheet.create({
   field: { paddingVertical: spacing.sm },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  input: { flex: 1, minHeight: typography.display.lineHeight + spacing.sm },
+  input: { flex: 1, minHeight: typography.largeTitle.lineHeight + spacing.lg },
 });

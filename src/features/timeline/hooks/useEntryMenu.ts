@@ -51,7 +51,8 @@ function useSharingAction(entryId: string): MenuAction {
   const [confirmUnsharing] = useAsyncAction(async () => {
     const isConfirmed = await requestConfirmation({
       title: 'Stop sharing this entry?',
-      message: 'Its post goes away, with its likes and comments. The entry stays in your Timeline.',
+      message:
+        'Its post will be deleted, with its likes and comments. The entry stays in your Timeline.',
       confirmLabel: 'Remove post',
       isDestructive: true,
     });
@@ -81,11 +82,11 @@ function useDeleteAction({ id, date, photoMediaId }: BodyEntry, today: Date): Me
 
   const [confirmDeletion] = useAsyncAction(async () => {
     const photoText = photoMediaId === null ? '' : ', with its photo';
-    const postText = isShared ? ' So does its post.' : '';
+    const postText = isShared ? ' So will its post.' : '';
     const isConfirmed = await requestConfirmation({
       title: 'Delete this entry?',
-      message: `Your entry for ${formatCalendarDate(date, today)} goes away${photoText}.${postText}`,
-      confirmLabel: 'Delete',
+      message: `Your entry for ${formatCalendarDate(date, today)} will be deleted${photoText}.${postText}`,
+      confirmLabel: 'Delete entry',
       isDestructive: true,
     });
     if (isConfirmed) {
