@@ -1,7 +1,10 @@
 //! The parts of the OpenAPI document that all routes share.
 
+use utoipa::openapi::path::Operation;
 use utoipa::openapi::security::{Http, HttpAuthScheme, SecurityScheme};
-use utoipa::openapi::{Content, OpenApi, Ref, ResponseBuilder};
+use utoipa::openapi::{
+    Content, HeaderBuilder, Object, OpenApi, PathItem, Ref, Response, ResponseBuilder, Type,
+};
 use utoipa::{OpenApi as _, ToSchema};
 
 use crate::error::ErrorBody;
@@ -30,25 +33,51 @@ pub fn complete_document(route_document: OpenApi) -> OpenApi {
             SecurityScheme::Http(Http::new(HttpAuthScheme::Bearer)),
         );
 
-    let error_response = ResponseBuilder::new()
-        .description("Any failure")
-        .content(
-            "application/json",
-            Content::new(Some(Ref::from_schema_name(ErrorBody::name()))),
-        )
-        .build();
+    let error_response = build_error_response("Any failure").build();
     for path in document.paths.paths.values_mut() {
-        let operations = [
-            &mut path.get,
-            &mut path.post,
-            &mut path.put,
-            &mut path.patch,
-            &mut path.delete,
-        ];
-        for operation in operations.into_iter().flatten() {
-            let responses = &mut operation.responses.responses;
-            responses.insert("default".to_owned(), error_response.clone().into());
-        }
+        add_response([&mut path.get], "default", &error_response);
+        add_response(list_write_operations(path), "default", &error_response);
     }
     document
+}
+
+/// Adds the 429 response to each write operation of `document`.
+pub fn declare_rate_limit(document: &mut OpenApi) {
+    let retry_after = HeaderBuilder::new()
+        .schema(Some(Object::with_type(Type::Integer)))
+        .description(Some("Seconds until the request is permitted"))
+        .build();
+    let response = build_error_response("A rate limit is exceeded")
+        .header("Retry-After", retry_after)
+        .build();
+    for path in document.paths.paths.values_mut() {
+        add_response(list_write_operations(path), "429", &response);
+    }
+}
+
+fn build_error_response(description: &str) -> ResponseBuilder {
+    let content = Content::new(Some(Ref::from_schema_name(ErrorBody::name())));
+    ResponseBuilder::new()
+        .description(description)
+        .content("application/json", content)
+}
+
+fn list_write_operations(path: &mut PathItem) -> [&mut Option<Operation>; 4] {
+    [
+        &mut path.post,
+        &mut path.put,
+        &mut path.patch,
+        &mut path.delete,
+    ]
+}
+
+fn add_response<'a>(
+    operations: impl IntoIterator<Item = &'a mut Option<Operation>>,
+    status: &str,
+    response: &Response,
+) {
+    for operation in operations.into_iter().flatten() {
+        let responses = &mut operation.responses.responses;
+        responses.insert(status.to_owned(), response.clone().into());
+    }
 }

@@ -1,3 +1,4 @@
+use std::net::SocketAddr;
 use std::sync::Arc;
 
 use anyhow::Context;
@@ -39,11 +40,12 @@ pub async fn serve(config: Config) -> anyhow::Result<()> {
 
     tracing::info!("listening on http://{}", listener.local_addr()?);
     let workers = run_workers(job_context, listen_for_shutdown()?);
-    let server =
-        axum::serve(listener, build_router(state, &config.http)).with_graceful_shutdown(async {
-            shutdown_signal.await;
-            tracing::info!("shutting down");
-        });
+    let service =
+        build_router(state, &config.http).into_make_service_with_connect_info::<SocketAddr>();
+    let server = axum::serve(listener, service).with_graceful_shutdown(async {
+        shutdown_signal.await;
+        tracing::info!("shutting down");
+    });
     tokio::try_join!(workers, async { Ok(server.await?) })?;
     event_hub.close_sockets().await;
     pool.close().await;
