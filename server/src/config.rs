@@ -3,7 +3,7 @@
 use std::net::SocketAddr;
 
 use anyhow::ensure;
-use axum::http::HeaderValue;
+use axum::http::{HeaderName, HeaderValue};
 use clap::{Args, builder::NonEmptyStringValueParser, value_parser};
 use lettre::message::Mailbox;
 use url::Url;
@@ -53,6 +53,27 @@ pub struct HttpConfig {
     /// Time after which a request is answered with 408
     #[arg(long, env, default_value_t = 30, value_parser = value_parser!(u64).range(1..))]
     pub request_timeout_sec: u64,
+    #[command(flatten)]
+    pub rate_limits: RateLimitConfig,
+}
+
+#[derive(Args)]
+pub struct RateLimitConfig {
+    /// Multiplies the burst size and the refill rate of every rate limit
+    #[arg(long, env, default_value_t = 1, value_parser = value_parser!(u32).range(1..=1_000_000))]
+    pub rate_limit_multiplier: u32,
+    /// Header to which a trusted proxy appends the client's IP address, such as X-Forwarded-For
+    #[arg(long, env)]
+    pub client_address_header: Option<HeaderName>,
+}
+
+impl Default for RateLimitConfig {
+    fn default() -> Self {
+        Self {
+            rate_limit_multiplier: 1,
+            client_address_header: None,
+        }
+    }
 }
 
 #[derive(Args, Clone)]

@@ -1,13 +1,17 @@
 //! The error type of every handler, and its JSON body.
 
 use axum::Json;
-use axum::http::{HeaderValue, StatusCode, header};
+use axum::http::{HeaderMap, HeaderValue, StatusCode, header};
 use axum::response::{IntoResponse, Response};
 use serde::Serialize;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
 use crate::limits::MAX_WRONG_INVITE_CODES_PER_HOUR;
+
+/// Connection exception, transaction rollback (deadlock), insufficient resources, and operator
+/// intervention (shutdown, start-up, statement timeout).
+const TRANSIENT_SQLSTATE_CLASSES: [&str; 4] = ["08", "40", "53", "57"];
 
 pub type ApiResult<T> = Result<T, ApiError>;
 
@@ -46,7 +50,9 @@ pub enum ApiError {
     #[error("the viewer already has an active trainer")]
     AlreadyHasTrainer,
     #[error("code may be wrong at most {MAX_WRONG_INVITE_CODES_PER_HOUR} times per hour")]
-    InviteAttemptsExceeded,
+    InviteAttemptsExceeded { retry_after_sec: u64 },
+    #[error("the rate limit is exceeded; retry after {retry_after_sec} s")]
+    RateLimited { retry_after_sec: u64 },
     #[error("referenced record {0} does not exist")]
     MissingReference(Uuid),
     #[error("the request body must be at most {max_bytes} bytes")]
@@ -91,6 +97,7 @@ pub enum ErrorCode {
     OwnInvite,
     AlreadyHasTrainer,
     InviteAttemptsExceeded,
+    RateLimited,
     MissingReference,
     PayloadTooLarge,
     UnsupportedMediaType,
@@ -144,9 +151,10 @@ impl ApiError {
             Self::InviteUsed => (Status::CONFLICT, Code::InviteUsed),
             Self::OwnInvite => (Status::CONFLICT, Code::OwnInvite),
             Self::AlreadyHasTrainer => (Status::CONFLICT, Code::AlreadyHasTrainer),
-            Self::InviteAttemptsExceeded => {
+            Self::InviteAttemptsExceeded { .. } => {
                 (Status::TOO_MANY_REQUESTS, Code::InviteAttemptsExceeded)
             }
+            Self::RateLimited { .. } => (Status::TOO_MANY_REQUESTS, Code::RateLimited),
             Self::MissingReference(_) => (Status::CONFLICT, Code::MissingReference),
             Self::PayloadTooLarge { .. } => (Status::PAYLOAD_TOO_LARGE, Code::PayloadTooLarge),
             Self::UnsupportedMediaType => {
@@ -155,6 +163,14 @@ impl ApiError {
             Self::Validation(_) => (Status::UNPROCESSABLE_ENTITY, Code::ValidationFailed),
             Self::Internal(_) => (Status::INTERNAL_SERVER_ERROR, Code::Internal),
             Self::ServiceUnavailable(_) => (Status::SERVICE_UNAVAILABLE, Code::ServiceUnavailable),
+        }
+    }
+
+    fn get_retry_after_sec(&self) -> Option<u64> {
+        match *self {
+            Self::InviteAttemptsExceeded { retry_after_sec }
+            | Self::RateLimited { retry_after_sec } => Some(retry_after_sec),
+            _ => None,
         }
     }
 }
@@ -181,24 +197,21 @@ impl IntoResponse for ApiError {
             tracing::error!("{cause:#}");
         }
         let (status, _) = self.get_status_and_code();
-        let mut response = (status, Json(ErrorBody::from(self))).into_response();
+        let mut headers = HeaderMap::new();
         if status == StatusCode::UNAUTHORIZED {
-            let challenge = HeaderValue::from_static("Bearer");
-            response
-                .headers_mut()
-                .insert(header::WWW_AUTHENTICATE, challenge);
+            headers.insert(header::WWW_AUTHENTICATE, HeaderValue::from_static("Bearer"));
         }
-        response
+        if let Some(retry_after_sec) = self.get_retry_after_sec() {
+            headers.insert(header::RETRY_AFTER, retry_after_sec.into());
+        }
+        (status, headers, Json(ErrorBody::from(self))).into_response()
     }
 }
 
 /// Maps each named constraint that a valid request can violate to its API error.
 impl From<sqlx::Error> for ApiError {
     fn from(error: sqlx::Error) -> Self {
-        if matches!(
-            error,
-            sqlx::Error::PoolTimedOut | sqlx::Error::PoolClosed | sqlx::Error::Io(_)
-        ) {
+        if is_transient_failure(&error) {
             return Self::ServiceUnavailable(error.into());
         }
         match error
@@ -212,10 +225,23 @@ impl From<sqlx::Error> for ApiError {
                 "likes_post_id_fkey"
                 | "comments_post_id_fkey"
                 | "activities_post_id_fkey"
-                | "activities_workout_id_fkey",
+                | "activities_workout_id_fkey"
+                | "session_feedback_session_id_fkey",
             ) => Self::NotFound,
             _ => Self::Internal(error.into()),
         }
+    }
+}
+
+fn is_transient_failure(error: &sqlx::Error) -> bool {
+    match error {
+        sqlx::Error::PoolTimedOut | sqlx::Error::PoolClosed | sqlx::Error::Io(_) => true,
+        sqlx::Error::Database(error) => error.code().is_some_and(|sqlstate| {
+            TRANSIENT_SQLSTATE_CLASSES
+                .iter()
+                .any(|class| sqlstate.starts_with(class))
+        }),
+        _ => false,
     }
 }
 

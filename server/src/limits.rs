@@ -1,6 +1,7 @@
-//! Input limits. Lengths count Unicode code points after trimming.
+//! Input limits and rate limits. Lengths count Unicode code points after trimming.
 
 use std::ops::RangeInclusive;
+use std::time::Duration;
 
 pub const MAX_BODY_BYTES: usize = 2 * 1024 * 1024;
 pub const MUTATIONS_PER_PUSH: RangeInclusive<u32> = 0..=100;
@@ -47,3 +48,30 @@ pub const IMAGE_BYTES: RangeInclusive<u32> = 1..=10 * 1024 * 1024;
 pub const MAX_IMAGE_SIDE_PIXELS: u32 = 4096;
 pub const VIDEO_BYTES: RangeInclusive<u32> = 1..=100 * 1024 * 1024;
 pub const VIDEO_DURATION_SEC: RangeInclusive<u32> = 0..=60;
+
+/// Permits `burst_size` requests at once, then one for each `refill_interval`.
+pub struct RateLimit {
+    pub burst_size: u32,
+    pub refill_interval: Duration,
+}
+
+pub const SIGN_IN_RATE: RateLimit = RateLimit {
+    burst_size: 30,
+    refill_interval: Duration::from_secs(5),
+};
+pub const WRITE_RATE: RateLimit = RateLimit {
+    burst_size: 120,
+    refill_interval: Duration::from_millis(500),
+};
+pub const COMMENT_RATE: RateLimit = RateLimit {
+    burst_size: 20,
+    refill_interval: Duration::from_secs(10),
+};
+pub const REPORT_RATE: RateLimit = RateLimit {
+    burst_size: 10,
+    refill_interval: Duration::from_mins(3),
+};
+pub const UPLOAD_RATE: RateLimit = RateLimit {
+    burst_size: 40,
+    refill_interval: Duration::from_secs(30),
+};

@@ -51,6 +51,8 @@ pub async fn list_activities(
     viewer_id: Uuid,
     cursor: Cursor,
 ) -> ApiResult<Vec<Activity>> {
+    // `session_id` is an expression, because the nullability that `cargo sqlx prepare` stores for a
+    // plain outer-joined column depends on the plan.
     let query = sqlx::query!(
         r#"
         select activity.id as "id!",
@@ -63,7 +65,7 @@ pub async fn list_activities(
             activity.post_id,
             post.content -> 'type' as "post_type: Json<PostType>",
             activity.workout_id,
-            feedback.session_id as "session_id?",
+            case activity.kind when 'feedback' then feedback.session_id end as session_id,
             coalesce(
                 post.content ->> 'title',
                 post.content ->> 'exerciseName',

@@ -8,10 +8,12 @@ use utoipa_axum::routes;
 
 use super::middleware::apply_middleware;
 use super::openapi::complete_document;
+use super::rate_limit::{limit_by_client_address, limit_by_viewer};
 use super::state::AppState;
 use crate::auth::viewer::authenticate_request;
-use crate::config::HttpConfig;
+use crate::config::{HttpConfig, RateLimitConfig};
 use crate::error::ApiError;
+use crate::limits::{COMMENT_RATE, REPORT_RATE, SIGN_IN_RATE, UPLOAD_RATE, WRITE_RATE};
 use crate::media::url::provide_url_signer;
 use crate::trainers::{assignments, clients, feedback, invites, links, mode};
 use crate::{
@@ -19,25 +21,37 @@ use crate::{
     follows, health, likes, media, posts, reports, saves, sync, users, workouts,
 };
 
-fn build_public_routes() -> OpenApiRouter<AppState> {
-    OpenApiRouter::new()
+fn build_public_routes(config: &RateLimitConfig) -> OpenApiRouter<AppState> {
+    let sign_in_routes = OpenApiRouter::new().routes(routes!(auth::routes::sign_in));
+    limit_by_client_address(sign_in_routes, SIGN_IN_RATE, config)
         .routes(routes!(health::get_health))
-        .routes(routes!(auth::routes::sign_in))
         .routes(routes!(events::routes::open_event_socket))
 }
 
 /// Every route here requires an access token, whether or not its handler reads the viewer.
-fn build_protected_routes() -> OpenApiRouter<AppState> {
+fn build_protected_routes(config: &RateLimitConfig) -> OpenApiRouter<AppState> {
+    let comment_routes = OpenApiRouter::new()
+        .routes(routes!(comments::routes::create_comment))
+        .routes(routes!(feedback::routes::add_session_feedback));
+    let report_routes = OpenApiRouter::new().routes(routes!(reports::routes::create_report));
+    let upload_routes = OpenApiRouter::new().routes(routes!(media::routes::request_upload));
     OpenApiRouter::new()
+        // These two revoke their token, so they need no rate limit.
         .routes(routes!(auth::routes::sign_out))
+        .routes(routes!(account_deletion::routes::delete_account))
+        .merge(limit_by_viewer(comment_routes, COMMENT_RATE, config))
+        .merge(limit_by_viewer(report_routes, REPORT_RATE, config))
+        .merge(limit_by_viewer(upload_routes, UPLOAD_RATE, config))
+        .merge(limit_by_viewer(build_general_routes(), WRITE_RATE, config))
+}
+
+fn build_general_routes() -> OpenApiRouter<AppState> {
+    OpenApiRouter::new()
         .routes(routes!(accounts::routes::get_account))
         .routes(routes!(accounts::routes::update_account))
-        .routes(routes!(account_deletion::routes::delete_account))
         .routes(routes!(exercises::routes::get_catalogue))
-        .routes(routes!(media::routes::request_upload))
         .routes(routes!(media::routes::complete_upload))
         .routes(routes!(media::routes::get_media))
-        .routes(routes!(reports::routes::create_report))
         .routes(routes!(sync::routes::push_records))
         .routes(routes!(sync::routes::pull_records))
         .routes(routes!(sync::routes::get_record))
@@ -52,7 +66,6 @@ fn build_protected_routes() -> OpenApiRouter<AppState> {
         .routes(routes!(likes::routes::unlike_post))
         .routes(routes!(likes::routes::list_likes))
         .routes(routes!(comments::routes::list_comments))
-        .routes(routes!(comments::routes::create_comment))
         .routes(routes!(comments::routes::delete_comment))
         .routes(routes!(feed::routes::list_feed_posts))
         .routes(routes!(explore::routes::search_workouts))
@@ -98,13 +111,13 @@ fn build_trainer_routes() -> OpenApiRouter<AppState> {
         .routes(routes!(assignments::routes::edit_assignment))
         .routes(routes!(assignments::routes::withdraw_assignment))
         .routes(routes!(feedback::routes::list_session_feedback))
-        .routes(routes!(feedback::routes::add_session_feedback))
         .routes(routes!(feedback::routes::delete_session_feedback))
 }
 
 pub fn build_router(state: AppState, config: &HttpConfig) -> Router {
     let authentication = from_fn_with_state(state.clone(), authenticate_request);
-    let routes = build_public_routes().merge(build_protected_routes().route_layer(authentication));
+    let protected_routes = build_protected_routes(&config.rate_limits).route_layer(authentication);
+    let routes = build_public_routes(&config.rate_limits).merge(protected_routes);
     let router = Router::from(routes)
         .route_layer(from_fn_with_state(
             state.url_signer.clone(),
@@ -117,9 +130,7 @@ pub fn build_router(state: AppState, config: &HttpConfig) -> Router {
 }
 
 pub fn build_openapi() -> OpenApi {
-    complete_document(
-        build_public_routes()
-            .merge(build_protected_routes())
-            .into_openapi(),
-    )
+    let config = RateLimitConfig::default();
+    let routes = build_public_routes(&config).merge(build_protected_routes(&config));
+    complete_document(routes.into_openapi())
 }

@@ -12,7 +12,7 @@ use super::schedule::run_schedule;
 const CONCURRENT_JOBS_PER_QUEUE: usize = 2;
 /// A notification announces each new job. Polling finds those whose notification was missed.
 const POLL_INTERVAL: Duration = Duration::from_secs(2);
-// The jobs of a crashed worker run again after the product of these two, 5 minutes by default.
+// The jobs of a crashed worker run again after HEARTBEAT_INTERVAL * MAX_MISSED_HEARTBEATS.
 const HEARTBEAT_INTERVAL: Duration = Duration::from_secs(5);
 const MAX_MISSED_HEARTBEATS: usize = 4;
 const SHUTDOWN_TIMEOUT: Duration = Duration::from_secs(10);

@@ -25,6 +25,24 @@ async fn repeated_block_is_listed_once_for_blocker_only(pool: PgPool) {
 }
 
 #[sqlx::test]
+async fn block_hides_profiles_in_both_directions(pool: PgPool) {
+    let app = TestApp::new(pool).await;
+    let blocker = app.create_user("blocker").await;
+    let blocked = app.create_user("blocked").await;
+
+    blocker.block_user(&blocked).await;
+
+    blocker
+        .get_profile(&blocked)
+        .await
+        .assert_status_not_found();
+    blocked
+        .get_profile(&blocker)
+        .await
+        .assert_status_not_found();
+}
+
+#[sqlx::test]
 async fn block_ends_follows_and_requests_in_both_directions(pool: PgPool) {
     let app = TestApp::new(pool).await;
     let blocker = app.create_user("blocker").await;

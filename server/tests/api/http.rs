@@ -73,6 +73,24 @@ async fn health_returns_503_without_database(pool: PgPool) {
 }
 
 #[sqlx::test]
+async fn deadlock_returns_503(pool: PgPool) {
+    let app = TestApp::new(pool).await;
+    let user = app.create_user("user").await;
+    let statement = "
+        create or replace function lock_user_pair(first_id uuid, second_id uuid) returns void
+        language plpgsql as 'begin raise deadlock_detected; end'";
+    app.execute_sql(statement, &[]).await;
+
+    let response = user.delete(&format!("/follows/{}", Uuid::new_v4())).await;
+
+    assert_error(
+        &response,
+        StatusCode::SERVICE_UNAVAILABLE,
+        "service_unavailable",
+    );
+}
+
+#[sqlx::test]
 async fn response_has_request_id(pool: PgPool) {
     let app = TestApp::new(pool).await;
 
@@ -169,7 +187,7 @@ async fn body_above_2_mb_returns_413(pool: PgPool) {
 
 #[sqlx::test]
 async fn request_that_exceeds_timeout_returns_408(pool: PgPool) {
-    let app = TestApp::with_request_timeout(pool, 1).await;
+    let app = TestApp::with_http_config(pool, |config| config.request_timeout_sec = 1).await;
     let _lock = app
         .pool
         .begin_with("begin; lock table access_tokens")

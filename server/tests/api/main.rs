@@ -1,6 +1,6 @@
 //! HTTP tests. Each test gets its own database on the PostgreSQL server at `DATABASE_URL`.
 
-mod access_rules;
+mod access_matrix;
 mod account_deletion;
 mod accounts;
 mod activity;
@@ -22,9 +22,9 @@ mod moderation;
 mod outages;
 mod post_visibility;
 mod posts;
+mod rate_limits;
 mod reports;
 mod saves;
-mod social_access;
 mod suggestions;
 mod support;
 mod sync;

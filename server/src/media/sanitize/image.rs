@@ -8,13 +8,18 @@ use std::path::Path;
 use anyhow::Context;
 use image::codecs::jpeg::JpegEncoder;
 use image::codecs::png::PngEncoder;
-use image::{DynamicImage, ImageDecoder, ImageEncoder, ImageError, ImageFormat, ImageReader};
+use image::{
+    DynamicImage, ImageDecoder, ImageEncoder, ImageError, ImageFormat, ImageReader, Limits,
+};
 
 use super::{ProcessingError, ProcessingResult, SanitizedFile, UNSUPPORTED_FORMAT};
 use crate::limits::MAX_IMAGE_SIDE_PIXELS;
 use crate::media::types::MediaFailureReason;
 
 const JPEG_QUALITY: u8 = 85;
+/// Bounds what the decoder allocates besides the pixels. With the default, the compressed colour
+/// profile of a 1 MB PNG can expand to 512 MB.
+const MAX_METADATA_BYTES: u64 = 4 * 1024 * 1024;
 
 struct DecodedImage {
     pixels: DynamicImage,
@@ -46,7 +51,11 @@ pub fn sanitize_image(path: &Path) -> ProcessingResult<SanitizedFile> {
 
 /// Applies the EXIF orientation to the pixels, because the output has no EXIF.
 fn decode_image(input: Vec<u8>, format: ImageFormat) -> ProcessingResult<DecodedImage> {
-    let mut decoder = ImageReader::with_format(Cursor::new(input), format).into_decoder()?;
+    let mut limits = Limits::default();
+    limits.max_alloc = Some(MAX_METADATA_BYTES);
+    let mut reader = ImageReader::with_format(Cursor::new(input), format);
+    reader.limits(limits);
+    let mut decoder = reader.into_decoder()?;
     let (width, height) = decoder.dimensions();
     if width.max(height) > MAX_IMAGE_SIDE_PIXELS {
         return Err(MediaFailureReason::DimensionsTooLarge.into());

@@ -18,9 +18,11 @@ pub async fn look_up_invite(
     let mut transaction = pool.begin().await?;
     // Without the lock, concurrent attempts would all read a count below the limit.
     lock_user_pair(&mut transaction, viewer_id, viewer_id).await?;
-    let failure_count = queries::count_failed_attempts(&mut transaction, viewer_id).await?;
-    if failure_count >= MAX_WRONG_INVITE_CODES_PER_HOUR.into() {
-        return Err(ApiError::InviteAttemptsExceeded);
+    let attempts = queries::summarize_failed_attempts(&mut transaction, viewer_id).await?;
+    if attempts.count >= MAX_WRONG_INVITE_CODES_PER_HOUR.into() {
+        return Err(ApiError::InviteAttemptsExceeded {
+            retry_after_sec: attempts.sec_until_first_expiry.unsigned_abs(),
+        });
     }
 
     let invite = match parse_invite_code(code_input) {

@@ -14,6 +14,11 @@ pub struct StoredInvite {
     pub is_open: bool,
 }
 
+pub struct FailedAttempts {
+    pub count: i64,
+    pub sec_until_first_expiry: i64,
+}
+
 /// Returns whether the user is a trainer, and prevents a change of that until the transaction ends.
 pub async fn lock_trainer_mode(connection: &mut PgConnection, user_id: Uuid) -> sqlx::Result<bool> {
     sqlx::query_scalar!(
@@ -119,19 +124,23 @@ pub async fn find_invite(
     .await
 }
 
-/// Counts the user's failed attempts of the last hour, and deletes the older ones.
-pub async fn count_failed_attempts(
+/// Summarizes the user's failed attempts of the last hour, and deletes the older ones.
+pub async fn summarize_failed_attempts(
     connection: &mut PgConnection,
     user_id: Uuid,
-) -> sqlx::Result<i64> {
-    sqlx::query_scalar!(
+) -> sqlx::Result<FailedAttempts> {
+    sqlx::query_as!(
+        FailedAttempts,
         r#"
         with expired as (
             delete from failed_invite_attempts
             where user_id = $1 and attempted_at <= now() - interval '1 hour'
             returning id
         )
-        select count(*) as "count!" from failed_invite_attempts
+        select count(*) as "count!",
+            coalesce(ceil(extract(epoch from min(attempted_at) + interval '1 hour' - now())), 0)::bigint
+                as "sec_until_first_expiry!"
+        from failed_invite_attempts
         where user_id = $1 and id not in (select id from expired)
         "#,
         user_id,

@@ -101,3 +101,23 @@ async fn timeline_post_without_photo_part_gives_no_url(pool: PgPool) {
     assert_eq!(detail["post"]["imageUrl"], json!(null));
     follower.get(&file.path()).await.assert_status_not_found();
 }
+
+#[sqlx::test]
+async fn public_copy_does_not_expose_media_of_private_source(pool: PgPool) {
+    let app = TestApp::new(pool).await;
+    let owner = app.create_user("owner").await;
+    let copier = app.create_user("copier").await;
+    let file = build_photo();
+    let exercise = build_exercise("Saxon Press").with("/mediaIds", [file.id]);
+    let workout = build_workout_of(&exercise, "public");
+    owner.store([&exercise, &workout]).await;
+    let public_copy = copier.save(&workout).await.with("/visibility", "public");
+    copier.create_device().push(&public_copy, Some(2)).await;
+
+    owner.store([&workout.with("/visibility", "private")]).await;
+
+    for viewer in [copier, app.create_follower(&owner).await] {
+        viewer.get(&public_copy.path()).await.assert_status_ok();
+        viewer.get(&file.path()).await.assert_status_not_found();
+    }
+}

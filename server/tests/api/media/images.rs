@@ -1,7 +1,8 @@
 use std::io::Cursor;
 
 use exif::{In, Tag};
-use image::{GenericImageView, GrayImage, ImageFormat};
+use image::codecs::png::PngEncoder;
+use image::{GenericImageView, GrayImage, ImageEncoder, ImageFormat};
 
 use super::{contains_latitude, find_bytes, get_served_content, process_file};
 use crate::support::*;
@@ -126,4 +127,30 @@ async fn side_is_limited_to_4096_pixels(pool: PgPool) {
 
         assert_eq!(media["failureReason"], expected_reason);
     }
+}
+
+#[sqlx::test]
+async fn colour_profile_is_kept_only_below_4_mb(pool: PgPool) {
+    let app = TestApp::new(pool).await;
+
+    for (profile_bytes, expected) in [(3000, true), (5 * 1024 * 1024, false)] {
+        let mut content = Vec::new();
+        let mut encoder = PngEncoder::new(&mut content);
+        encoder.set_icc_profile(vec![0; profile_bytes]).unwrap();
+        GrayImage::new(1, 1).write_with_encoder(encoder).unwrap();
+
+        let served_content = get_served_content(&app, &TestFile::new("image/png", content)).await;
+
+        assert_eq!(find_bytes(&served_content, b"iCCP").is_some(), expected);
+    }
+}
+
+#[sqlx::test]
+async fn pixels_may_exceed_4_mb(pool: PgPool) {
+    let app = TestApp::new(pool).await;
+
+    assert_eq!(
+        process_file(&app, &build_png(4096, 1100)).await["status"],
+        "ready"
+    );
 }

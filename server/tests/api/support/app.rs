@@ -1,10 +1,13 @@
+use std::net::SocketAddr;
 use std::rc::Rc;
 use std::sync::Arc;
 
+use axum::Extension;
+use axum::extract::ConnectInfo;
 use axum::http::HeaderValue;
 use axum_test::{TestResponse, TestServer};
 use knurl_server::auth::id_token::IdTokenVerifier;
-use knurl_server::config::{AllowedOrigins, HttpConfig, OidcConfig};
+use knurl_server::config::{AllowedOrigins, HttpConfig, OidcConfig, RateLimitConfig};
 use knurl_server::database::migrate_database;
 use knurl_server::events::hub::EventHub;
 use knurl_server::http::router::build_router;
@@ -25,10 +28,10 @@ pub struct TestApp {
 
 impl TestApp {
     pub async fn new(pool: PgPool) -> Self {
-        Self::with_request_timeout(pool, 30).await
+        Self::with_http_config(pool, |_| {}).await
     }
 
-    pub async fn with_request_timeout(pool: PgPool, request_timeout_sec: u64) -> Self {
+    pub async fn with_http_config(pool: PgPool, modify_config: fn(&mut HttpConfig)) -> Self {
         migrate_database(&mut pool.acquire().await.unwrap())
             .await
             .unwrap();
@@ -46,11 +49,19 @@ impl TestApp {
             url_signer: Arc::new(DownloadUrlSigner::new(bucket.config.clone())),
         };
         let origin = HeaderValue::from_static("https://app.example");
-        let config = HttpConfig {
+        let mut config = HttpConfig {
             cors_allowed_origins: AllowedOrigins(vec![origin]),
-            request_timeout_sec,
+            request_timeout_sec: 30,
+            rate_limits: RateLimitConfig {
+                rate_limit_multiplier: 1000,
+                client_address_header: None,
+            },
         };
-        let server = Rc::new(TestServer::new(build_router(state.clone(), &config)));
+        modify_config(&mut config);
+        // The mock transport has no socket from which to read the peer's address.
+        let peer = ConnectInfo(SocketAddr::from(([127, 0, 0, 1], 50000)));
+        let router = build_router(state.clone(), &config).layer(Extension(peer));
+        let server = Rc::new(TestServer::new(router));
         Self {
             pool,
             state,

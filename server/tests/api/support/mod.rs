@@ -39,3 +39,8 @@ pub fn assert_error(response: &axum_test::TestResponse, status: StatusCode, code
     response.assert_status(status);
     assert_eq!(response.json::<Value>()["code"], code);
 }
+
+pub fn get_retry_after_sec(response: &axum_test::TestResponse) -> u64 {
+    let header = response.header("retry-after");
+    header.to_str().unwrap().parse().unwrap()
+}

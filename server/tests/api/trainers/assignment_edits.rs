@@ -38,7 +38,7 @@ async fn edit_changes_copy_and_notifies_client(pool: PgPool) {
         82.5
     );
     assert_eq!(
-        list_activity_kinds(&users.client).await,
+        users.client.list_activity_kinds().await,
         json!(["assignment_updated", "workout_assigned"])
     );
 }
@@ -197,7 +197,7 @@ async fn trainer_is_notified_when_stored_edit_loses_to_client_push(pool: PgPool)
     .await;
 
     assert_eq!(
-        list_activity_kinds(&users.trainer).await[0],
+        users.trainer.list_activity_kinds().await[0],
         "assignment_conflict"
     );
 }
@@ -215,7 +215,7 @@ async fn trainer_is_notified_when_stored_edit_loses_to_deletion(pool: PgPool) {
     push_client_edit(&users, &copy.with("/deleted", true), version).await;
 
     assert_eq!(
-        list_activity_kinds(&users.trainer).await[0],
+        users.trainer.list_activity_kinds().await[0],
         "assignment_conflict"
     );
 }
@@ -238,7 +238,7 @@ async fn trainer_is_not_notified_when_stored_edit_wins(pool: PgPool) {
     .await;
 
     assert_eq!(
-        list_activity_kinds(&users.trainer).await,
+        users.trainer.list_activity_kinds().await,
         json!(["trainer_link_started"])
     );
 }

@@ -114,7 +114,7 @@ async fn withdrawal_deletes_copy(pool: PgPool) {
 
     assert_eq!(users.client.fetch_stored(&copy).await["deleted"], true);
     assert_eq!(
-        list_activity_kinds(&users.client).await,
+        users.client.list_activity_kinds().await,
         json!(["assignment_withdrawn"])
     );
 }

@@ -50,7 +50,7 @@ async fn repeated_feedback_is_stored_and_listed_in_activity_once(pool: PgPool) {
         json!(["Good depth"])
     );
     assert_eq!(
-        list_activity_kinds(&users.client).await,
+        users.client.list_activity_kinds().await,
         json!(["feedback"])
     );
 }

@@ -136,11 +136,6 @@ pub fn get_feedback_path(session: &TestRecord) -> String {
     format!("/sessions/{}/feedback", session.id)
 }
 
-/// Newest first.
-pub async fn list_activity_kinds(user: &TestUser) -> Value {
-    select_each(&user.get_json("/activity").await["activities"], "/kind")
-}
-
 fn build_content(workout: &TestRecord) -> Value {
     json!({
         "title": workout.data["title"],

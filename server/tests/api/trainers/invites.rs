@@ -296,6 +296,18 @@ async fn valid_code_is_rejected_after_10_wrong_codes(pool: PgPool) {
 }
 
 #[sqlx::test]
+async fn retry_after_is_time_until_oldest_wrong_code_expires(pool: PgPool) {
+    let OpenInvite { app, user, .. } = set_up_invite(pool).await;
+    enter_wrong_codes(&user, 10).await;
+    let statement = "update failed_invite_attempts set attempted_at = now() - interval '50 min'";
+    app.execute_sql(statement, &[]).await;
+
+    let retry_after_sec = get_retry_after_sec(&preview_wrong_code(&user).await);
+
+    assert!((540..=600).contains(&retry_after_sec), "{retry_after_sec}");
+}
+
+#[sqlx::test]
 async fn concurrent_wrong_codes_do_not_exceed_limit(pool: PgPool) {
     let OpenInvite { user, .. } = set_up_invite(pool).await;
     enter_wrong_codes(&user, 9).await;

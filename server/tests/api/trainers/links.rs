@@ -133,7 +133,7 @@ async fn link_changes_are_listed_in_activity(pool: PgPool) {
     users.end_link(&users.client).await;
 
     assert_eq!(
-        list_activity_kinds(&users.trainer).await,
+        users.trainer.list_activity_kinds().await,
         json!(["trainer_link_ended", "trainer_link_started"])
     );
 }
@@ -145,7 +145,7 @@ async fn disabling_trainer_mode_notifies_client(pool: PgPool) {
     users.trainer.delete("/trainer/mode").await;
 
     assert_eq!(
-        list_activity_kinds(&users.client).await,
+        users.client.list_activity_kinds().await,
         json!(["trainer_link_ended"])
     );
 }
