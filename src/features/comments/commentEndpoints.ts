@@ -2,7 +2,7 @@ import { baseApi, runCommand, runQuery } from '../../api/baseApi';
 import { CURSOR_PAGINATION } from '../../api/cursorPagination';
 import type { Comment, CommentPage } from '../../api/generated';
 import type { AppThunk } from '../../store/types';
-import { updatePostReactions } from '../feed/feedEndpoints';
+import { updatePostReactions } from '../feed/postEndpoints';
 
 const commentListApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
@@ -15,7 +15,7 @@ const commentListApi = baseApi.injectEndpoints({
             params: { path: { id }, query: { cursor: cursor ?? undefined } },
           }),
         ),
-      providesTags: (_data, _error, id) => [{ type: 'Post', id }],
+      providesTags: (_data, _error, id) => [{ type: 'Post', id }, 'Activity'],
     }),
   }),
 });

@@ -1,51 +1,52 @@
+import { Mutex } from 'async-mutex';
+import { shallowEqual } from 'react-redux';
 import * as v from 'valibot';
 
 import type { FeedPost, FeedScope } from '../../api/generated';
-import { CACHE_KEY_PREFIX, type ScopedStorage } from '../../services/scopedStorage';
+import { readCachedValue, writeCachedValue } from '../../services/cachedValues';
+import type { ScopedStorage } from '../../services/scopedStorage';
 import { feedPostSchema } from './feedPostSchema';
 
 export const FEED_SCOPES: readonly FeedScope[] = ['following', 'latest'];
 
+const pageSchema = v.array(feedPostSchema);
+
+/** Serializes access, so that no concurrent read or update restores a removed post. */
+const cacheMutex = new Mutex();
+
 function getCacheKey(scope: FeedScope): string {
-  return `${CACHE_KEY_PREFIX}feed/${scope}`;
+  return `feed/${scope}`;
 }
 
-/** Resolves to null if the page is absent or unreadable. The next response replaces it. */
-export async function readCachedPosts(
+export function readCachedPosts(
   userStorage: ScopedStorage,
   scope: FeedScope,
 ): Promise<FeedPost[] | null> {
-  try {
-    return await userStorage.readValue(getCacheKey(scope), v.array(feedPostSchema));
-  } catch (error) {
-    console.warn(`Reading the cached feed for scope ${scope} failed`, error);
-    return null;
-  }
+  return cacheMutex.runExclusive(() =>
+    readCachedValue(userStorage, getCacheKey(scope), pageSchema),
+  );
 }
 
-/** Never rejects, because a full disk must not hide posts that the server has returned. */
-export async function writeCachedPosts(
+export function writeCachedPosts(
   userStorage: ScopedStorage,
   scope: FeedScope,
   posts: readonly FeedPost[],
 ): Promise<void> {
-  try {
-    await userStorage.writeValue(getCacheKey(scope), posts);
-  } catch (error) {
-    console.warn(`Writing the cached feed for scope ${scope} failed`, error);
-  }
+  return cacheMutex.runExclusive(() => writeCachedValue(userStorage, getCacheKey(scope), posts));
 }
 
-/** Rewrites the stored page of each scope, unless `transformPosts` returns its argument. */
-export async function updateCachedPosts(
+/** Rewrites each stored page that `transformPosts` changes. */
+export function updateCachedPosts(
   userStorage: ScopedStorage,
-  transformPosts: (posts: FeedPost[]) => FeedPost[],
+  transformPosts: (posts: FeedPost[], scope: FeedScope) => FeedPost[],
 ): Promise<void> {
-  for (const scope of FEED_SCOPES) {
-    const posts = await readCachedPosts(userStorage, scope);
-    const updatedPosts = posts && transformPosts(posts);
-    if (updatedPosts && updatedPosts !== posts) {
-      await writeCachedPosts(userStorage, scope, updatedPosts);
+  return cacheMutex.runExclusive(async () => {
+    for (const scope of FEED_SCOPES) {
+      const posts = (await readCachedValue(userStorage, getCacheKey(scope), pageSchema)) ?? [];
+      const updatedPosts = transformPosts(posts, scope);
+      if (!shallowEqual(updatedPosts, posts)) {
+        await writeCachedValue(userStorage, getCacheKey(scope), updatedPosts);
+      }
     }
-  }
+  });
 }

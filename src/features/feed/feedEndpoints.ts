@@ -1,123 +1,89 @@
-import { createNextState } from '@reduxjs/toolkit';
 import type { BaseQueryApi } from '@reduxjs/toolkit/query';
 
+import type { ApiCall } from '../../api/apiClient';
 import { baseApi, runQuery } from '../../api/baseApi';
 import { CURSOR_PAGINATION } from '../../api/cursorPagination';
-import type { FeedPage, FeedPost, FeedScope, PostDetail, UserPage } from '../../api/generated';
-import type { ScopedStorage } from '../../services/scopedStorage';
+import type { FeedPage, FeedPost, FeedScope } from '../../api/generated';
 import type { AppThunk, ThunkDependencies } from '../../store/types';
 import { FEED_SCOPES, readCachedPosts, updateCachedPosts, writeCachedPosts } from './feedCache';
+
+type PostListSource = { kind: FeedScope } | { kind: 'profile'; userId: string };
+
+type PostListKind = PostListSource['kind'];
 
 function getUserStorage(queryApi: BaseQueryApi): ScopedStorage {
   // RTK Query types the store's extra argument as unknown.
   return (queryApi.extra as ThunkDependencies).userStorage;
 }
 
+function createPostListCall(source: PostListSource, cursor?: string): ApiCall<FeedPage> {
+  if (source.kind === 'profile') {
+    const params = { path: { id: source.userId }, query: { cursor } };
+    return (client) => client.GET('/users/{id}/posts', { params });
+  }
+  return (client) => client.GET('/feed', { params: { query: { scope: source.kind, cursor } } });
+}
+
 const feedApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
-    listFeedPosts: build.infiniteQuery<FeedPage, FeedScope, string | null>({
+    /** One endpoint serves every list of posts, so that `updateListedPosts` reaches all of them. */
+    listPosts: build.infiniteQuery<FeedPage, PostListSource, string | null>({
       infiniteQueryOptions: CURSOR_PAGINATION,
-      queryFn: async ({ queryArg: scope, pageParam: cursor }, queryApi) => {
-        const result = await runQuery(queryApi, (client) =>
-          client.GET('/feed', { params: { query: { scope, cursor: cursor ?? undefined } } }),
-        );
+      queryFn: async ({ queryArg: source, pageParam: cursor }, queryApi) => {
+        const result = await runQuery(queryApi, createPostListCall(source, cursor ?? undefined));
+        const isFirstFeedPage = source.kind !== 'profile' && cursor === null;
         // A block aborts running queries, whose responses may still contain the blocked author.
-        if (cursor === null && 'data' in result && !queryApi.signal.aborted) {
-          await writeCachedPosts(getUserStorage(queryApi), scope, result.data.posts);
+        if (isFirstFeedPage && 'data' in result && !queryApi.signal.aborted) {
+          await writeCachedPosts(getUserStorage(queryApi), source.kind, result.data.posts);
         }
         return result;
       },
       providesTags: ['Post'],
     }),
 
-    /** The first page that `listFeedPosts` last stored on the device. */
+    /** The first page that `listPosts` last stored on the device. */
     listCachedPosts: build.query<FeedPost[] | null, FeedScope>({
       queryFn: async (scope, queryApi) => ({
         data: await readCachedPosts(getUserStorage(queryApi), scope),
       }),
     }),
-
-    listUserPosts: build.infiniteQuery<FeedPage, string, string | null>({
-      infiniteQueryOptions: CURSOR_PAGINATION,
-      queryFn: ({ queryArg: id, pageParam: cursor }, queryApi) =>
-        runQuery(queryApi, (client) =>
-          client.GET('/users/{id}/posts', {
-            params: { path: { id }, query: { cursor: cursor ?? undefined } },
-          }),
-        ),
-      providesTags: ['Post'],
-    }),
   }),
 });
 
-const postApi = baseApi.injectEndpoints({
-  endpoints: (build) => ({
-    getPost: build.query<PostDetail, string>({
-      queryFn: (id, queryApi) =>
-        runQuery(queryApi, (client) => client.GET('/posts/{id}', { params: { path: { id } } })),
-      async onQueryStarted(id, { dispatch, queryFulfilled }) {
-        const [result] = await Promise.allSettled([queryFulfilled]);
-        if (result.status === 'fulfilled') {
-          const { likeCount, likedByViewer, commentCount } = result.value.data.post;
-          await dispatch(
-            updateListedReactions(id, () => ({ likeCount, likedByViewer, commentCount })),
-          );
-        }
-      },
-      providesTags: (_detail, _error, id) => [{ type: 'Post', id }],
-    }),
-
-    listPostLikes: build.infiniteQuery<UserPage, string, string | null>({
-      infiniteQueryOptions: CURSOR_PAGINATION,
-      queryFn: ({ queryArg: id, pageParam: cursor }, queryApi) =>
-        runQuery(queryApi, (client) =>
-          client.GET('/posts/{id}/likes', {
-            params: { path: { id }, query: { cursor: cursor ?? undefined } },
-          }),
+/** Updates every list of posts: those in memory at once, and then the stored pages. */
+export function updateListedPosts(
+  transformPosts: (posts: FeedPost[], listKind: PostListKind) => FeedPost[],
+): AppThunk {
+  return (dispatch, getState, { userStorage }) => {
+    for (const source of feedApi.util.selectCachedArgsForQuery(getState(), 'listPosts')) {
+      dispatch(
+        feedApi.util.updateQueryData('listPosts', source, ({ pages }) => {
+          for (const page of pages) {
+            page.posts = transformPosts(page.posts, source.kind);
+          }
+        }),
+      );
+    }
+    for (const scope of FEED_SCOPES) {
+      dispatch(
+        feedApi.util.updateQueryData(
+          'listCachedPosts',
+          scope,
+          (posts) => posts && transformPosts(posts, scope),
         ),
-    }),
-  }),
-});
-
-type ReactionUpdate = (
-  post: FeedPost,
-) => Partial<Pick<FeedPost, 'likeCount' | 'likedByViewer' | 'commentCount'>>;
-
-/** Updates each cached copy of a post: those in memory at once, and then the stored pages. */
-export function updatePostReactions(postId: string, getChanges: ReactionUpdate): AppThunk {
-  return (dispatch) => {
-    dispatch(
-      postApi.util.updateQueryData('getPost', postId, ({ post }) => {
-        Object.assign(post, getChanges(post));
-      }),
-    );
-    return dispatch(updateListedReactions(postId, getChanges));
+      );
+    }
+    return updateCachedPosts(userStorage, transformPosts);
   };
 }
 
-/** Every endpoint that lists posts must be updated here. */
-function updateListedReactions(postId: string, getChanges: ReactionUpdate): AppThunk {
-  function updatePosts(posts: FeedPost[] | null): void {
-    const post = posts?.find(({ id }) => id === postId);
-    if (post) {
-      Object.assign(post, getChanges(post));
-    }
-  }
-
-  function updatePages({ pages }: { pages: FeedPage[] }): void {
-    pages.forEach(({ posts }) => updatePosts(posts));
-  }
-
-  return (dispatch, getState, { userStorage }) => {
-    for (const scope of FEED_SCOPES) {
-      dispatch(feedApi.util.updateQueryData('listFeedPosts', scope, updatePages));
-      dispatch(feedApi.util.updateQueryData('listCachedPosts', scope, updatePosts));
-    }
-    for (const userId of feedApi.util.selectCachedArgsForQuery(getState(), 'listUserPosts')) {
-      dispatch(feedApi.util.updateQueryData('listUserPosts', userId, updatePages));
-    }
-    return updateCachedPosts(userStorage, (posts) => createNextState(posts, updatePosts));
-  };
+/** Removes posts that the viewer may no longer see, without depending on a refetch. */
+export function removeListedPosts(
+  shouldRemove: (post: FeedPost, listKind: PostListKind) => boolean,
+): AppThunk {
+  return updateListedPosts((posts, listKind) =>
+    posts.filter((post) => !shouldRemove(post, listKind)),
+  );
 }
 
 /** Loads the page that Feed opens with, so that its read does not queue behind those of history. */
@@ -127,9 +93,4 @@ export function loadCachedFeed(): AppThunk {
   };
 }
 
-export const {
-  useListFeedPostsInfiniteQuery,
-  useListCachedPostsQuery,
-  useListUserPostsInfiniteQuery,
-} = feedApi;
-export const { useGetPostQuery, useListPostLikesInfiniteQuery } = postApi;
+export const { useListPostsInfiniteQuery, useListCachedPostsQuery } = feedApi;

@@ -1,8 +1,8 @@
 import { baseApi } from '../../api/baseApi';
 import type { FeedPost } from '../../api/generated';
 import type { AppThunk } from '../../store/types';
-import { updatePostReactions } from './feedEndpoints';
 import { likeRequested, likeSettled, selectPendingLike } from './pendingLikesSlice';
+import { updatePostReactions } from './postEndpoints';
 
 export type LikeState = Pick<FeedPost, 'likeCount' | 'likedByViewer'>;
 

@@ -5,8 +5,8 @@ import { profileApi, type UserListSource } from './profileEndpoints';
 
 /** Sets the viewer's relation to `userId` in the cached profile, user lists and activity list. */
 export function storeFollowState(userId: string, followState: FollowState): AppThunk<void> {
-  function updateEntry(entry: UserListEntry): void {
-    if (entry.user.id === userId) {
+  function updateEntry(entry: UserListEntry | null): void {
+    if (entry?.user.id === userId) {
       entry.followerCount +=
         Number(followState === 'following') - Number(entry.followState === 'following');
       entry.followState = followState;

@@ -2,6 +2,7 @@ import { baseApi } from '../../api/baseApi';
 import type { FollowState, UserSummary } from '../../api/generated';
 import type { AppThunk } from '../../store/types';
 import { selectUserId } from '../account/accountSlice';
+import { removeListedPosts } from '../feed/feedEndpoints';
 import { removeListedUser, storeFollowState, storeRequestAnswer } from './followCache';
 
 /** A user and the viewer's relation to them, as in a `UserProfile` or a `UserListEntry`. */
@@ -28,6 +29,7 @@ export function toggleFollow({ user, followState, approvesFollowers }: FollowTar
       } else {
         dispatch(storeFollowState(id, 'none'));
         await callApi((client) => client.DELETE('/follows/{id}', { params: { path: { id } } }));
+        await dispatch(removeFolloweePosts(id));
       }
     } catch (error) {
       dispatch(storeFollowState(id, followState));
@@ -37,6 +39,14 @@ export function toggleFollow({ user, followState, approvesFollowers }: FollowTar
       dispatch(baseApi.util.invalidateTags(['User', 'Post', 'Workout']));
     }
   };
+}
+
+/** Removes the posts that are listed only because the viewer followed `followeeId`. */
+function removeFolloweePosts(followeeId: string): AppThunk {
+  return removeListedPosts(
+    ({ author, visibility }, listKind) =>
+      author.id === followeeId && (listKind === 'following' || visibility === 'followers'),
+  );
 }
 
 export function answerFollowRequest(id: string, answer: 'accept' | 'decline'): AppThunk {

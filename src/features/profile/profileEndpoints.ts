@@ -1,7 +1,11 @@
 import type { ApiCall } from '../../api/apiClient';
-import { baseApi, runQuery } from '../../api/baseApi';
+import { baseApi, runNullableQuery, runQuery } from '../../api/baseApi';
 import { CURSOR_PAGINATION } from '../../api/cursorPagination';
-import type { ExplorePage, UserPage, UserProfile } from '../../api/generated';
+import type { ExplorePage, FollowState, UserPage, UserProfile } from '../../api/generated';
+import type { AppThunk } from '../../store/types';
+import { selectUserId } from '../account/accountSlice';
+import { removeListedPosts } from '../feed/feedEndpoints';
+import { type FollowCounts, readOwnFollowCounts, writeOwnFollowCounts } from './followCounts';
 
 export type FollowListKind = 'followers' | 'following';
 
@@ -30,10 +34,26 @@ function createUserListCall(source: UserListSource, cursor?: string): ApiCall<Us
 
 export const profileApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
-    getUserProfile: build.query<UserProfile, string>({
+    /** Gives null for a user who is deleted or hidden by a block. */
+    getUserProfile: build.query<UserProfile | null, string>({
       queryFn: (id, queryApi) =>
-        runQuery(queryApi, (client) => client.GET('/users/{id}', { params: { path: { id } } })),
-      providesTags: (_profile, _error, id) => [{ type: 'User', id }],
+        runNullableQuery(queryApi, (client) =>
+          client.GET('/users/{id}', { params: { path: { id } } }),
+        ),
+      async onQueryStarted(id, { dispatch, getCacheEntry, queryFulfilled }) {
+        const previousFollowState = getCacheEntry().data?.followState;
+        const [result] = await Promise.allSettled([queryFulfilled]);
+        if (result.status === 'fulfilled') {
+          await dispatch(applyProfileToCaches(id, result.value.data, previousFollowState));
+        }
+      },
+      // A new follower or an accepted request creates an activity.
+      providesTags: (_profile, _error, id) => [{ type: 'User', id }, 'Activity'],
+    }),
+
+    /** The viewer's counts that `getUserProfile` last stored on the device. */
+    getCachedFollowCounts: build.query<FollowCounts | null, void>({
+      queryFn: async (_argument, { dispatch }) => ({ data: await dispatch(readOwnFollowCounts()) }),
     }),
 
     listUserWorkouts: build.infiniteQuery<ExplorePage, string, string | null>({
@@ -59,8 +79,26 @@ export const profileApi = baseApi.injectEndpoints({
   }),
 });
 
+function applyProfileToCaches(
+  userId: string,
+  profile: UserProfile | null,
+  previousFollowState: FollowState | undefined,
+): AppThunk {
+  return async (dispatch, getState) => {
+    if (userId === selectUserId(getState())) {
+      if (profile) await dispatch(writeOwnFollowCounts(profile));
+    } else if (profile === null) {
+      await dispatch(removeListedPosts(({ author }) => author.id === userId));
+    } else if (previousFollowState && previousFollowState !== profile.followState) {
+      // The user accepted or removed the viewer, which changes the content that the viewer may see.
+      dispatch(baseApi.util.invalidateTags(['Post', 'Workout']));
+    }
+  };
+}
+
 export const {
   useGetUserProfileQuery,
+  useGetCachedFollowCountsQuery,
   useListUserWorkoutsInfiniteQuery,
   useListUsersInfiniteQuery,
 } = profileApi;

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createErrorResponse } from '../../../../dev/fakes/api/FakeRouter';
 import { createFakeServices } from '../../../../dev/fakes/fakeServices';
@@ -54,6 +54,20 @@ test('replaces a loaded post with the hidden state when a refetch returns 404', 
   await act(async () => network.setOnline(true));
 
   expect(await screen.findByText('This post isn’t available')).toBeOnTheScreen();
+});
+
+test('a hidden post stays hidden when a later refetch fails', async () => {
+  const { api, push } = await renderPost(() => DETAIL);
+  await screen.findByText('Heavy Push');
+  api.setRoute('get', '/posts/{id}', () => createErrorResponse(404, 'not_found'));
+  await act(async () => push.sendMessage({ type: 'activity_changed' }));
+  await screen.findByText('This post isn’t available');
+  api.setRoute('get', '/posts/{id}', createOutageResponse);
+
+  await act(async () => push.sendMessage({ type: 'activity_changed' }));
+
+  await waitFor(() => expect(api.listRequests('get', '/posts/{id}')).toHaveLength(3));
+  expect(screen.queryByText('Heavy Push')).not.toBeOnTheScreen();
 });
 
 test('Retry loads the post after a failure', async () => {

@@ -4,7 +4,7 @@ import type { FeedPost, FeedScope } from '../../../api/generated';
 import { useAsyncAction } from '../../../components/useAsyncAction';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { selectIsOnline, syncRequested } from '../../../sync/syncSlice';
-import { useListCachedPostsQuery, useListFeedPostsInfiniteQuery } from '../feedEndpoints';
+import { useListCachedPostsQuery, useListPostsInfiniteQuery } from '../feedEndpoints';
 import { useIsRequestSlow } from './useIsRequestSlow';
 import { useQueuedPosts } from './useQueuedPosts';
 
@@ -29,7 +29,7 @@ interface Feed {
 export function useFeed(scope: FeedScope): Feed {
   const dispatch = useAppDispatch();
   const isOnline = useAppSelector(selectIsOnline);
-  const query = useListFeedPostsInfiniteQuery(scope);
+  const query = useListPostsInfiniteQuery({ kind: scope });
   const pages = query.currentData?.pages;
   const { currentData: cachedPosts } = useListCachedPostsQuery(scope, {
     skip: pages !== undefined,

@@ -1,8 +1,7 @@
-import { hasErrorStatus } from '../../../api/ApiError';
 import type { PostDetail } from '../../../api/generated';
 import { useAppSelector } from '../../../store/hooks';
-import { useGetPostQuery } from '../feedEndpoints';
 import { isPostHidden } from '../localPosts';
+import { useGetPostQuery } from '../postEndpoints';
 import { selectIsPostUnsent, selectLocalPostDetail } from '../selectors';
 
 export type PostDetailState =
@@ -20,8 +19,7 @@ export function usePostDetail(postId: string): PostDetailState {
     (state) => detail !== null && isPostHidden(detail.post, state.records),
   );
 
-  // A 404 takes precedence over data that an earlier request returned.
-  if (isHidden || hasErrorStatus(error, 404)) {
+  if (isHidden || currentData === null) {
     return { status: 'hidden' };
   }
   if (detail !== null) {

@@ -6,7 +6,7 @@ import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import type { RootScreenProps } from '../../../navigation/types';
 import { UserRow } from '../../profile/components/UserRow';
-import { useListPostLikesInfiniteQuery } from '../feedEndpoints';
+import { useListPostLikesInfiniteQuery } from '../postEndpoints';
 
 export function PostLikesScreen({ route }: RootScreenProps<'PostLikes'>): ReactElement {
   const query = useListPostLikesInfiniteQuery(route.params.postId);

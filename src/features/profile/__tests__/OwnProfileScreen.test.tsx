@@ -17,6 +17,20 @@ test('shows the follow counts from the server', async () => {
   expect(screen.getByText('96')).toBeOnTheScreen();
 });
 
+test('shows the stored follow counts after a restart without a response', async () => {
+  const services = createFakeServices();
+  services.api.setRoute('get', '/users/{id}', () => buildUserProfile({ followerCount: 182 }));
+  const { store } = await renderScreen('Tabs', { screen: 'Profile' }, { services });
+  await screen.findByText('182');
+  screen.unmount();
+  store.close();
+  services.api.setRoute('get', '/users/{id}', () => new Promise(() => {}));
+
+  await renderScreen('Tabs', { screen: 'Profile' }, { services });
+
+  expect(await screen.findByText('182')).toBeOnTheScreen();
+});
+
 test('counts the local sessions that are not deleted', async () => {
   const sessions = [buildSession(), buildSession(), buildSession({ deleted: true })];
 

@@ -4,6 +4,7 @@ import { FAKE_USER_ID } from '../../../../dev/fakes/api/FakeApi';
 import { createErrorResponse } from '../../../../dev/fakes/api/FakeRouter';
 import { createFakeServices, type FakeServices } from '../../../../dev/fakes/fakeServices';
 import type { UserProfile } from '../../../api/generated';
+import { buildServerPost } from '../../../testing/postBuilders';
 import { renderScreen } from '../../../testing/renderScreen';
 import { buildUserProfile, OTHER_USER } from '../../../testing/profileBuilders';
 
@@ -62,6 +63,19 @@ describe('profile', () => {
 
     expect(await screen.findByText('Profile unavailable')).toBeOnTheScreen();
     expect(screen.queryByText('Nadia Okafor')).toBeNull();
+  });
+
+  test('shows the posts for followers as soon as the request is accepted', async () => {
+    const { api, push } = await renderProfile({ followState: 'requested' });
+    api.setRoute('get', '/users/{id}', () => buildUserProfile({ followState: 'following' }));
+    api.setRoute('get', '/users/{id}/posts', () => ({
+      posts: [buildServerPost({ visibility: 'followers' })],
+      nextCursor: null,
+    }));
+
+    await act(async () => push.sendMessage({ type: 'activity_changed' }));
+
+    expect(await screen.findByText('Heavy Push')).toBeOnTheScreen();
   });
 
   test('loads on Retry after a server error', async () => {

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { hasErrorStatus } from '../../../api/ApiError';
 import { getErrorMessage } from '../../../api/errorMessages';
 import { EmptyState } from '../../../components/EmptyState';
 import { ErrorState } from '../../../components/ErrorState';
@@ -34,8 +33,7 @@ export function OtherUserProfile({ userId }: OtherUserProfileProps): ReactElemen
   const { currentData: profile, error, isError, refetch } = useGetUserProfileQuery(userId);
   const followStats = useFollowStats(userId, profile);
 
-  // A failed refetch keeps the cached profile, so a 404 takes precedence over the data.
-  if (hasErrorStatus(error, 404)) {
+  if (profile === null) {
     return (
       <EmptyState
         illustration="hidden"

@@ -14,7 +14,7 @@ import { refreshAccount } from '../../account/accountThunks';
 import { ProfileTimeline } from '../../timeline/components/ProfileTimeline';
 import { TrainerProfileButton } from '../../trainer/components/TrainerProfileButton';
 import { useFollowStats } from '../hooks/useFollowStats';
-import { useGetUserProfileQuery } from '../profileEndpoints';
+import { useGetCachedFollowCountsQuery, useGetUserProfileQuery } from '../profileEndpoints';
 import { createCountStat } from '../profileStats';
 import { selectSessionCount } from '../selectors';
 import { ProfileHeader } from './ProfileHeader';
@@ -41,7 +41,8 @@ export function OwnProfile(): ReactElement {
   const sessionCount = useAppSelector(selectSessionCount);
   const isOnline = useAppSelector(selectIsOnline);
   const { data: profile, isError, refetch } = useGetUserProfileQuery(account.id);
-  const followStats = useFollowStats(account.id, profile);
+  const { data: cachedCounts } = useGetCachedFollowCountsQuery();
+  const followStats = useFollowStats(account.id, profile ?? cachedCounts);
   useFocusEffect(
     useCallback(() => {
       refetch();

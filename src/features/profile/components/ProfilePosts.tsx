@@ -8,14 +8,14 @@ import { removeDuplicates } from '../../../domain/collections';
 import { useAppSelector } from '../../../store/hooks';
 import { selectUserId } from '../../account/accountSlice';
 import { PostList } from '../../feed/components/PostList';
-import { useListUserPostsInfiniteQuery } from '../../feed/feedEndpoints';
+import { useListPostsInfiniteQuery } from '../../feed/feedEndpoints';
 import { useQueuedPosts } from '../../feed/hooks/useQueuedPosts';
 import { useProfileListProps } from '../hooks/useProfileListProps';
 import type { ProfileTabProps } from './ProfileTabs';
 
 export function ProfilePosts({ userId, header, refreshHeader }: ProfileTabProps): ReactElement {
   const isOwnProfile = useAppSelector(selectUserId) === userId;
-  const query = useListUserPostsInfiniteQuery(userId);
+  const query = useListPostsInfiniteQuery({ kind: 'profile', userId });
   const listProps = useProfileListProps(query, refreshHeader);
   const queuedPosts = useQueuedPosts(query.isSuccess && !query.isFetching);
   const pages = query.currentData?.pages;

@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
 
-import { hasErrorStatus } from '../../../api/ApiError';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import type { RootScreenProps } from '../../../navigation/types';
 import { useAppSelector } from '../../../store/hooks';
 import { selectUserId } from '../../account/accountSlice';
-import { ProfileMenuButton } from '../../safety/components/ProfileMenuButton';
+import { SafetyMenuButton } from '../../safety/components/SafetyMenuButton';
 import { OtherUserProfile } from '../components/OtherUserProfile';
 import { OwnProfile } from '../components/OwnProfile';
 import { ShareProfileButton } from '../components/ShareProfileButton';
@@ -24,14 +23,19 @@ export function UserProfileScreen({ route }: RootScreenProps<'UserProfile'>): Re
 }
 
 function ProfileActions({ userId }: { userId: string }): ReactElement | null {
-  const { currentData: profile, error } = useGetUserProfileQuery(userId);
-  if (profile === undefined || hasErrorStatus(error, 404)) {
+  const { currentData: profile } = useGetUserProfileQuery(userId);
+  if (!profile) {
     return null;
   }
   return (
     <>
       <ShareProfileButton user={profile.user} />
-      <ProfileMenuButton userId={userId} />
+      <SafetyMenuButton
+        title={profile.user.displayName}
+        target="user"
+        targetId={userId}
+        user={profile.user}
+      />
     </>
   );
 }
