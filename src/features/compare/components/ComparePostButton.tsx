@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
 
 import type { FeedPost } from '../../../api/generated';
 import { Button } from '../../../components/Button';
 import { IconButton } from '../../../components/IconButton';
+import { useIsWindowNarrow } from '../../../components/useIsWindowNarrow';
 
-/** Below this window width, divided by the font scale, the label does not fit in a card's row. */
+/** Below this window width, the label does not fit in a card's row. */
 const COMPACT_WINDOW_WIDTH = 385;
 
 interface ComparePostButtonProps {
@@ -15,7 +15,7 @@ interface ComparePostButtonProps {
 
 export function ComparePostButton({ post }: ComparePostButtonProps): ReactElement {
   const navigation = useNavigation();
-  const { width, fontScale } = useWindowDimensions();
+  const isCompact = useIsWindowNarrow(COMPACT_WINDOW_WIDTH);
 
   function openComparison(): void {
     if (post.content.type === 'workout' && post.workoutId !== null) {
@@ -30,7 +30,7 @@ export function ComparePostButton({ post }: ComparePostButtonProps): ReactElemen
     icon: 'git-compare-outline',
     onPress: openComparison,
   } as const;
-  if (width / fontScale < COMPACT_WINDOW_WIDTH) {
+  if (isCompact) {
     return <IconButton {...action} />;
   }
   return <Button {...action} variant="secondary" size="small" />;

@@ -1,7 +1,12 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../../components/Button';
+import { IconButton } from '../../../components/IconButton';
+import { useIsWindowNarrow } from '../../../components/useIsWindowNarrow';
+
+/** Below this window width, the label would make the footer wrap. */
+const COMPACT_WINDOW_WIDTH = 375;
 
 export interface CompareToggleProps {
   isComparing: boolean;
@@ -10,18 +15,27 @@ export interface CompareToggleProps {
 
 /** The Compare button in the footer of Workout detail. */
 export function CompareToggle({ isComparing, onToggleCompare }: CompareToggleProps): ReactElement {
+  const isCompact = useIsWindowNarrow(COMPACT_WINDOW_WIDTH);
+  const accessibleName = isComparing ? 'Compare, on' : 'Compare';
+  const buttonProps = {
+    icon: 'git-compare-outline',
+    variant: isComparing ? 'accent' : 'secondary',
+    onPress: onToggleCompare,
+  } as const;
+
+  if (isCompact) {
+    return (
+      <View style={styles.iconButton}>
+        <IconButton {...buttonProps} label={accessibleName} />
+      </View>
+    );
+  }
   return (
-    <Button
-      label="Compare"
-      aria-label={isComparing ? 'Compare, on' : 'Compare'}
-      icon="git-compare-outline"
-      variant={isComparing ? 'accent' : 'secondary'}
-      onPress={onToggleCompare}
-      style={styles.button}
-    />
+    <Button {...buttonProps} label="Compare" aria-label={accessibleName} style={styles.button} />
   );
 }
 
 const styles = StyleSheet.create({
   button: { flexGrow: 1 },
+  iconButton: { justifyContent: 'center' },
 });

@@ -33,7 +33,6 @@ export function ScaledStartFooter({ detail }: ScaledStartFooterProps): ReactElem
     <ScreenFooter>
       <Button
         label="Start with my numbers"
-        icon="play"
         isLoading={isStarting}
         onPress={() => startScaledSession(content.title)}
       />

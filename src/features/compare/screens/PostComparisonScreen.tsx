@@ -6,6 +6,7 @@ import { AppText } from '../../../components/AppText';
 import { PagedList } from '../../../components/PagedList';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
+import { getTitleVariant } from '../../../components/titleVariant';
 import { groupDoneSetsByExercise } from '../../../domain/exerciseHistory';
 import type { RootScreenProps } from '../../../navigation/types';
 import { useAppSelector } from '../../../store/hooks';
@@ -53,10 +54,11 @@ function ComparisonList({ detail }: { detail: PostDetail }): ReactElement {
 
 function ComparisonHeader({ post }: { post: FeedPost }): ReactElement {
   const account = useAppSelector(selectAccount);
+  const title = getPostTitle(post.content);
   return (
     <View style={styles.header}>
-      <AppText role="heading" variant="title">
-        {getPostTitle(post.content)}
+      <AppText role="heading" variant={getTitleVariant(title, 'title')}>
+        {title}
       </AppText>
       <View style={styles.users}>
         <UserAvatar user={post.author} />

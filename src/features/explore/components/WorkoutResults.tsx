@@ -1,18 +1,16 @@
 import { useEffect, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View, type FlatList } from 'react-native';
 
-import { getErrorMessage } from '../../../api/errorMessages';
 import type { ExplorePage, WorkoutSummary } from '../../../api/generated';
 import { AppText } from '../../../components/AppText';
-import { ErrorState } from '../../../components/ErrorState';
+import { ConnectionBanner } from '../../../components/ConnectionBanner';
 import { ListPlaceholder } from '../../../components/ListPlaceholder';
-import { OfflineBanner } from '../../../components/OfflineBanner';
+import { getNextPageProps } from '../../../components/nextPageProps';
 import { PagedList } from '../../../components/PagedList';
+import { RequestErrorState } from '../../../components/RequestErrorState';
 import { ListSkeleton } from '../../../components/Skeleton';
 import { useAsyncAction } from '../../../components/useAsyncAction';
 import { removeDuplicates } from '../../../domain/collections';
-import { useAppSelector } from '../../../store/hooks';
-import { selectIsOnline } from '../../../sync/syncSlice';
 import { colors, spacing } from '../../../theme';
 import { useSearchWorkoutsInfiniteQuery, type WorkoutSearch } from '../exploreEndpoints';
 import { WorkoutSummaryRow } from './WorkoutSummaryRow';
@@ -36,7 +34,6 @@ export function WorkoutResults({
   refreshHeader,
   emptyState,
 }: WorkoutResultsProps): ReactElement {
-  const isOnline = useAppSelector(selectIsOnline);
   const query = useSearchWorkoutsInfiniteQuery(search);
   const workouts = useMemo(() => listUniqueWorkouts(query.data?.pages ?? []), [query.data]);
   const [refreshResults, isRefreshing] = useAsyncAction(() =>
@@ -50,17 +47,9 @@ export function WorkoutResults({
 
   const hasCurrentResults = query.currentData !== undefined;
   if (!hasCurrentResults && query.isError) {
-    return (
-      <ErrorState
-        title={ERROR_TITLE}
-        message={getErrorMessage(query.error)}
-        illustration={isOnline ? 'error' : 'offline'}
-        onRetry={refreshResults}
-      />
-    );
+    return <RequestErrorState title={ERROR_TITLE} error={query.error} onRetry={refreshResults} />;
   }
 
-  const isStale = !isOnline || (query.isError && !query.isFetchNextPageError);
   return (
     <PagedList
       ref={listRef}
@@ -69,9 +58,10 @@ export function WorkoutResults({
       renderItem={({ item }) => <WorkoutSummaryRow workout={item} />}
       ListHeaderComponent={
         <View style={styles.header}>
-          {isStale && (
-            <OfflineBanner message="Can’t reach Knurl. These results may be out of date." />
-          )}
+          <ConnectionBanner
+            hasFailedRequest={query.isError && !query.isFetchNextPageError}
+            detail="These results may be out of date."
+          />
           {header}
           {workouts.length > 0 && (
             <View style={styles.titleRow}>
@@ -90,10 +80,7 @@ export function WorkoutResults({
           {emptyState}
         </ListPlaceholder>
       }
-      hasNextPage={query.hasNextPage && !query.isFetching}
-      isLoadingNextPage={query.isFetchingNextPage}
-      hasNextPageError={query.isFetchNextPageError}
-      onLoadNextPage={query.fetchNextPage}
+      {...getNextPageProps(query)}
       isRefreshing={isRefreshing}
       onRefresh={refreshResults}
     />

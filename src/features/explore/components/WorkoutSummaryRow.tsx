@@ -49,7 +49,8 @@ export const WorkoutSummaryRow = memo(function WorkoutSummaryRow({
           totals={workout}
         >
           <AppText variant="caption" tone="secondary">
-            @{author.handle} · {formatQuantity(saveCount, 'save')}
+            @{author.handle}
+            {saveCount > 0 && ` · ${formatQuantity(saveCount, 'save')}`}
           </AppText>
         </WorkoutRowContent>
       </AppPressable>

@@ -1,12 +1,12 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
 import { FieldMessage } from '../../../components/FieldMessage';
 import { Screen } from '../../../components/Screen';
+import { ScreenToolbar } from '../../../components/ScreenToolbar';
 import { SearchField } from '../../../components/SearchField';
 import { TabHeader } from '../../../components/TabHeader';
-import { spacing } from '../../../theme';
 import { ExploreEmptyState } from '../components/ExploreEmptyState';
 import { PeopleSection } from '../components/PeopleSection';
 import { WorkoutFilterRow } from '../components/WorkoutFilterRow';
@@ -26,7 +26,7 @@ export function ExploreScreen(): ReactElement {
   return (
     <Screen>
       <TabHeader title="Explore" />
-      <View style={styles.controls}>
+      <ScreenToolbar>
         <SearchField
           label="Search workouts and people"
           placeholder="Workouts, exercises or people"
@@ -35,7 +35,7 @@ export function ExploreScreen(): ReactElement {
         />
         <FieldMessage error={inputError} />
         <WorkoutFilterRow filters={filters} onChange={setFilters} />
-      </View>
+      </ScreenToolbar>
       <KeyboardAvoidingView behavior="padding" style={styles.results}>
         <WorkoutResults
           search={search}
@@ -60,6 +60,5 @@ export function ExploreScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  controls: { gap: spacing.sm, paddingHorizontal: spacing.screen, paddingBottom: spacing.sm },
   results: { flex: 1 },
 });

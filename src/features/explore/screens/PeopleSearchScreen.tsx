@@ -1,18 +1,15 @@
 import type { ReactElement } from 'react';
 
-import { EmptyState } from '../../../components/EmptyState';
 import { QueryList } from '../../../components/QueryList';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
+import { UnavailableState } from '../../../components/UnavailableState';
 import { removeDuplicates } from '../../../domain/collections';
 import type { RootScreenProps } from '../../../navigation/types';
 import { FollowableUserRow } from '../../profile/components/UserRow';
 import { useListUsersInfiniteQuery } from '../../profile/profileEndpoints';
 
-export function PeopleSearchScreen({
-  navigation,
-  route,
-}: RootScreenProps<'PeopleSearch'>): ReactElement {
+export function PeopleSearchScreen({ route }: RootScreenProps<'PeopleSearch'>): ReactElement {
   const { text } = route.params;
   const query = useListUsersInfiniteQuery({ kind: 'search', text });
   const entries = query.currentData?.pages.flatMap((page) => page.users) ?? [];
@@ -29,11 +26,10 @@ export function PeopleSearchScreen({
         renderItem={({ item }) => <FollowableUserRow entry={item} />}
         errorTitle="Couldn’t load people"
         emptyState={
-          <EmptyState
+          <UnavailableState
             illustration="people"
             title="No people found"
             message="Search for a handle, a name or a gym."
-            action={{ label: 'Go back', onPress: () => navigation.goBack() }}
           />
         }
       />

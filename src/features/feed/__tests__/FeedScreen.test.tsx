@@ -4,6 +4,7 @@ import { RefreshControl } from 'react-native';
 import { FAKE_USER_ID } from '../../../../dev/fakes/api/FakeApi';
 import { createErrorResponse } from '../../../../dev/fakes/api/FakeRouter';
 import { createFakeServices, type FakeServices } from '../../../../dev/fakes/fakeServices';
+import { baseApi } from '../../../api/baseApi';
 import type { Visibility } from '../../../api/generated';
 import { ScopedStorage } from '../../../services/scopedStorage';
 import { clearSyncedData } from '../../../sync/clearSyncedData';
@@ -51,6 +52,21 @@ describe('listing', () => {
 
     expect(await screen.findByText('Second page')).toBeOnTheScreen();
     expect(screen.getByText('First page')).toBeOnTheScreen();
+  });
+
+  test('does not report the end of the list during a refetch', async () => {
+    const services = createFakeServices();
+    services.api.setRoute('get', '/feed', () => ({
+      posts: [buildServerPost()],
+      nextCursor: 'page-2',
+    }));
+    const { store } = await renderFeed(services);
+    await screen.findByText('Heavy Push');
+    services.api.setRoute('get', '/feed', () => new Promise(() => {}));
+
+    await act(async () => store.dispatch(baseApi.util.invalidateTags(['Post'])));
+
+    await waitFor(() => expect(screen.getByLabelText('Posts').props.onEndReached).toBeUndefined());
   });
 
   test('pull to refresh shows a new post', async () => {

@@ -53,7 +53,7 @@ test('replaces a loaded post with the hidden state when a refetch returns 404', 
   act(() => network.setOnline(false));
   await act(async () => network.setOnline(true));
 
-  expect(await screen.findByText('This post isn’t available')).toBeOnTheScreen();
+  expect(await screen.findByText('Post unavailable')).toBeOnTheScreen();
 });
 
 test('a hidden post stays hidden when a later refetch fails', async () => {
@@ -61,7 +61,7 @@ test('a hidden post stays hidden when a later refetch fails', async () => {
   await screen.findByText('Heavy Push');
   api.setRoute('get', '/posts/{id}', () => createErrorResponse(404, 'not_found'));
   await act(async () => push.sendMessage({ type: 'activity_changed' }));
-  await screen.findByText('This post isn’t available');
+  await screen.findByText('Post unavailable');
   api.setRoute('get', '/posts/{id}', createOutageResponse);
 
   await act(async () => push.sendMessage({ type: 'activity_changed' }));

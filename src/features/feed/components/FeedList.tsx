@@ -1,16 +1,14 @@
 import { useNavigation, useScrollToTop } from '@react-navigation/native';
 import { useEffect, useRef, type ReactElement } from 'react';
-import { StyleSheet, View, type FlatList } from 'react-native';
+import type { FlatList } from 'react-native';
 
-import { NetworkError } from '../../../api/ApiError';
-import { getErrorMessage } from '../../../api/errorMessages';
 import type { FeedPost, FeedScope } from '../../../api/generated';
 import { EmptyState } from '../../../components/EmptyState';
-import { ErrorState } from '../../../components/ErrorState';
 import { OfflineBanner } from '../../../components/OfflineBanner';
+import { RequestErrorState } from '../../../components/RequestErrorState';
+import { ScreenToolbar } from '../../../components/ScreenToolbar';
 import { FeedSkeleton } from '../../../components/Skeleton';
 import { useAppSelector } from '../../../store/hooks';
-import { spacing } from '../../../theme';
 import { useFeed, type StaleReason } from '../hooks/useFeed';
 import { selectUnsentPostIds } from '../selectors';
 import { PostList } from './PostList';
@@ -47,10 +45,9 @@ export function FeedList({ scope }: FeedListProps): ReactElement {
   }
   if (feed.posts.length === 0 && feed.status === 'failed') {
     return (
-      <ErrorState
+      <RequestErrorState
         title="Couldn’t load posts"
-        illustration={feed.error instanceof NetworkError ? 'offline' : 'error'}
-        message={getErrorMessage(feed.error)}
+        error={feed.error}
         onRetry={feed.refreshPosts}
       />
     );
@@ -58,9 +55,9 @@ export function FeedList({ scope }: FeedListProps): ReactElement {
   return (
     <>
       {feed.staleReason && (
-        <View style={styles.banner}>
+        <ScreenToolbar>
           <OfflineBanner message={STALE_MESSAGES[feed.staleReason]} />
-        </View>
+        </ScreenToolbar>
       )}
       <PostList
         ref={listRef}
@@ -69,10 +66,7 @@ export function FeedList({ scope }: FeedListProps): ReactElement {
         emptyState={<EmptyFeed scope={scope} />}
         isRefreshing={feed.isRefreshing}
         onRefresh={feed.refreshPosts}
-        hasNextPage={feed.hasNextPage}
-        isLoadingNextPage={feed.isLoadingNextPage}
-        hasNextPageError={feed.hasNextPageError}
-        onLoadNextPage={feed.loadNextPage}
+        {...feed.nextPageProps}
       />
     </>
   );
@@ -93,7 +87,3 @@ function EmptyFeed({ scope }: FeedListProps): ReactElement {
     />
   );
 }
-
-const styles = StyleSheet.create({
-  banner: { paddingHorizontal: spacing.screen, paddingBottom: spacing.md },
-});

@@ -1,13 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { NetworkError } from '../../../api/ApiError';
-import { getErrorMessage } from '../../../api/errorMessages';
-import { EmptyState } from '../../../components/EmptyState';
-import { ErrorState } from '../../../components/ErrorState';
+import { RequestErrorState } from '../../../components/RequestErrorState';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { DetailSkeleton } from '../../../components/Skeleton';
+import { UnavailableState } from '../../../components/UnavailableState';
 import type { PostDetailState } from '../hooks/usePostDetail';
 
 interface PostFallbackProps {
@@ -22,25 +19,21 @@ export function PostFallback({
   skeleton = <DetailSkeleton />,
   state,
 }: PostFallbackProps): ReactElement {
-  const navigation = useNavigation();
   return (
     <Screen>
       <ScreenHeader title={title} />
       {state.status === 'loading' && skeleton}
       {state.status === 'failed' && (
-        <ErrorState
+        <RequestErrorState
           title="Couldn’t load this post"
-          illustration={state.error instanceof NetworkError ? 'offline' : 'error'}
-          message={getErrorMessage(state.error)}
+          error={state.error}
           onRetry={state.retryRequest}
         />
       )}
       {state.status === 'hidden' && (
-        <EmptyState
-          illustration="hidden"
-          title="This post isn’t available"
+        <UnavailableState
+          title="Post unavailable"
           message="It may have been deleted, or its author hasn’t shared it with you."
-          action={{ label: 'Go back', onPress: () => navigation.goBack() }}
         />
       )}
     </Screen>

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { PostDetail, SessionContent } from '../../../api/generated';
 import { AppText } from '../../../components/AppText';
 import { SectionHeader } from '../../../components/SectionHeader';
+import { getTitleVariant } from '../../../components/titleVariant';
 import { useAppSelector } from '../../../store/hooks';
 import { spacing } from '../../../theme';
 import { selectWeightUnit } from '../../account/accountSlice';
@@ -31,7 +32,7 @@ export function SessionPostDetail({
   return (
     <View style={styles.sections}>
       <View style={styles.section}>
-        <AppText role="heading" variant="largeTitle">
+        <AppText role="heading" variant={getTitleVariant(content.title, 'largeTitle')}>
           {content.title}
         </AppText>
         {post.caption ? <AppText>{post.caption}</AppText> : null}

@@ -1,15 +1,15 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { SessionContent, WorkoutContent } from '../../../api/generated';
 import { AppText } from '../../../components/AppText';
 import { MuscleMap } from '../../../components/MuscleMap';
+import { getTitleVariant } from '../../../components/titleVariant';
+import { useIsWindowNarrow } from '../../../components/useIsWindowNarrow';
 import { spacing } from '../../../theme';
 
-/** Below this window width, divided by the font scale, three figures do not fit beside the map. */
+/** Below this window width, three figures do not fit beside the map. */
 const COMPACT_WINDOW_WIDTH = 385;
-/** A longer title uses a smaller font, so that it does not dominate the card. */
-const MAX_LARGE_TITLE_LENGTH = 24;
 
 interface TrainingOverviewProps {
   content: WorkoutContent | SessionContent;
@@ -27,15 +27,14 @@ export function TrainingOverview({
   figures,
   rows,
 }: TrainingOverviewProps): ReactElement {
-  const { width, fontScale } = useWindowDimensions();
-  const isCompact = width / fontScale < COMPACT_WINDOW_WIDTH;
+  const isCompact = useIsWindowNarrow(COMPACT_WINDOW_WIDTH);
   const remainingCount = content.exerciseCount - rows.length;
   return (
     <View style={styles.overview}>
       <View style={styles.header}>
         <View style={styles.summary}>
           {label}
-          <AppText variant={content.title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title'}>
+          <AppText variant={getTitleVariant(content.title, 'title')} numberOfLines={3}>
             {content.title}
           </AppText>
           {!isCompact && figures}

@@ -33,5 +33,5 @@ export function WorkoutPostContent({ content }: WorkoutPostContentProps): ReactE
 }
 
 const styles = StyleSheet.create({
-  panel: { padding: spacing.md, borderRadius: radii.thumbnail, backgroundColor: colors.background },
+  panel: { padding: spacing.md, borderRadius: radii.thumbnail, backgroundColor: colors.card },
 });

@@ -1,6 +1,8 @@
 import { useMemo } from 'react';
 
 import type { FeedPost, FeedScope } from '../../../api/generated';
+import { getNextPageProps } from '../../../components/nextPageProps';
+import type { NextPageProps } from '../../../components/PagedList';
 import { useAsyncAction } from '../../../components/useAsyncAction';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { selectIsOnline, syncRequested } from '../../../sync/syncSlice';
@@ -20,10 +22,7 @@ interface Feed {
   staleReason: StaleReason | null;
   isRefreshing: boolean;
   refreshPosts: () => void;
-  hasNextPage: boolean;
-  isLoadingNextPage: boolean;
-  hasNextPageError: boolean;
-  loadNextPage: () => void;
+  nextPageProps: NextPageProps;
 }
 
 export function useFeed(scope: FeedScope): Feed {
@@ -68,9 +67,6 @@ export function useFeed(scope: FeedScope): Feed {
     staleReason: getStaleReason(),
     isRefreshing,
     refreshPosts,
-    hasNextPage: query.hasNextPage,
-    isLoadingNextPage: query.isFetchingNextPage,
-    hasNextPageError: query.isFetchNextPageError,
-    loadNextPage: query.fetchNextPage,
+    nextPageProps: getNextPageProps(query),
   };
 }

@@ -8,7 +8,7 @@ export type PostDetailState =
   | { status: 'loading' }
   | { status: 'hidden' }
   | { status: 'failed'; error: unknown; retryRequest: () => void }
-  | { status: 'loaded'; detail: PostDetail };
+  | { status: 'loaded'; detail: PostDetail; hasFailedRequest: boolean };
 
 /** The viewer's own posts fall back to local records, so they open offline and while queued. */
 export function usePostDetail(postId: string): PostDetailState {
@@ -23,7 +23,7 @@ export function usePostDetail(postId: string): PostDetailState {
     return { status: 'hidden' };
   }
   if (detail !== null) {
-    return { status: 'loaded', detail };
+    return { status: 'loaded', detail, hasFailedRequest: isError };
   }
   return isError ? { status: 'failed', error, retryRequest: refetch } : { status: 'loading' };
 }

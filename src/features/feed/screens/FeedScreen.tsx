@@ -1,11 +1,10 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import type { FeedScope } from '../../../api/generated';
 import { Screen } from '../../../components/Screen';
+import { ScreenToolbar } from '../../../components/ScreenToolbar';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { TabHeader } from '../../../components/TabHeader';
-import { spacing } from '../../../theme';
 import { ActivityButton } from '../../activity/components/ActivityButton';
 import { FeedList } from '../components/FeedList';
 
@@ -19,19 +18,15 @@ export function FeedScreen(): ReactElement {
   return (
     <Screen>
       <TabHeader title="Feed" actions={<ActivityButton />} />
-      <View style={styles.scope}>
+      <ScreenToolbar>
         <SegmentedControl
           label="Show posts from"
           options={SCOPE_OPTIONS}
           value={scope}
           onChange={setScope}
         />
-      </View>
+      </ScreenToolbar>
       <FeedList key={scope} scope={scope} />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  scope: { paddingHorizontal: spacing.screen, paddingBottom: spacing.md },
-});

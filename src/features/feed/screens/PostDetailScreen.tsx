@@ -4,13 +4,11 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import type { FeedPost, PostDetail } from '../../../api/generated';
 import { Button } from '../../../components/Button';
+import { ConnectionBanner } from '../../../components/ConnectionBanner';
 import { IconButton } from '../../../components/IconButton';
-import { OfflineBanner } from '../../../components/OfflineBanner';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import type { RootScreenProps } from '../../../navigation/types';
-import { useAppSelector } from '../../../store/hooks';
-import { selectIsOnline } from '../../../sync/syncSlice';
 import { spacing } from '../../../theme';
 import { ScaledStartFooter } from '../../compare/components/ScaledStartFooter';
 import { PostAuthorLink } from '../components/PostAuthorLink';
@@ -21,23 +19,27 @@ import { SessionPostDetail } from '../components/SessionPostDetail';
 import { usePostDetail } from '../hooks/usePostDetail';
 import { usePostMenu } from '../hooks/usePostMenu';
 
+interface LoadedPostProps {
+  detail: PostDetail;
+  hasFailedRequest: boolean;
+}
+
 export function PostDetailScreen({ route }: RootScreenProps<'PostDetail'>): ReactElement {
   const state = usePostDetail(route.params.postId);
   if (state.status !== 'loaded') {
     return <PostFallback state={state} />;
   }
-  return <LoadedPost detail={state.detail} />;
+  return <LoadedPost detail={state.detail} hasFailedRequest={state.hasFailedRequest} />;
 }
 
-function LoadedPost({ detail }: { detail: PostDetail }): ReactElement {
+function LoadedPost({ detail, hasFailedRequest }: LoadedPostProps): ReactElement {
   const { post } = detail;
-  const isOnline = useAppSelector(selectIsOnline);
   const reactions = <PostReactions post={post} />;
   return (
     <Screen glow="accent">
       <ScreenHeader actions={<HeaderActions post={post} />} />
       <ScrollView contentContainerStyle={styles.content}>
-        {!isOnline && <OfflineBanner message="You’re offline. This may be out of date." />}
+        <ConnectionBanner hasFailedRequest={hasFailedRequest} />
         <PostAuthorLink post={post} />
         {post.content.type === 'session' ? (
           <SessionPostDetail detail={detail} content={post.content} reactions={reactions} />

@@ -1,13 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { getErrorMessage } from '../../../api/errorMessages';
-import { EmptyState } from '../../../components/EmptyState';
-import { ErrorState } from '../../../components/ErrorState';
-import { OfflineBanner } from '../../../components/OfflineBanner';
+import { ConnectionBanner } from '../../../components/ConnectionBanner';
+import { RequestErrorState } from '../../../components/RequestErrorState';
 import { StatRow } from '../../../components/StatRow';
-import { useAppSelector } from '../../../store/hooks';
-import { selectIsOnline } from '../../../sync/syncSlice';
+import { UnavailableState } from '../../../components/UnavailableState';
 import { useFollowStats } from '../hooks/useFollowStats';
 import { useGetUserProfileQuery } from '../profileEndpoints';
 import { createCountStat } from '../profileStats';
@@ -28,30 +24,19 @@ interface OtherUserProfileProps {
 }
 
 export function OtherUserProfile({ userId }: OtherUserProfileProps): ReactElement {
-  const navigation = useNavigation();
-  const isOnline = useAppSelector(selectIsOnline);
   const { currentData: profile, error, isError, refetch } = useGetUserProfileQuery(userId);
   const followStats = useFollowStats(userId, profile);
 
   if (profile === null) {
     return (
-      <EmptyState
-        illustration="hidden"
+      <UnavailableState
         title="Profile unavailable"
         message="This account was deleted or isn’t visible to you."
-        action={{ label: 'Go back', onPress: () => navigation.goBack() }}
       />
     );
   }
   if (profile === undefined && isError) {
-    return (
-      <ErrorState
-        title="Couldn’t load this profile"
-        message={getErrorMessage(error)}
-        illustration={isOnline ? 'error' : 'offline'}
-        onRetry={refetch}
-      />
-    );
+    return <RequestErrorState title="Couldn’t load this profile" error={error} onRetry={refetch} />;
   }
   if (profile === undefined) {
     return <ProfileSkeleton />;
@@ -59,9 +44,7 @@ export function OtherUserProfile({ userId }: OtherUserProfileProps): ReactElemen
 
   return (
     <ProfileTabs userId={userId} tabs={TABS} refreshHeader={() => refetch().unwrap()}>
-      {(!isOnline || isError) && (
-        <OfflineBanner message="Can’t reach Knurl. This profile may be out of date." />
-      )}
+      <ConnectionBanner hasFailedRequest={isError} />
       <ProfileHeader
         user={profile.user}
         trainerBio={profile.trainerBio}

@@ -1,13 +1,13 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useCallback, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../../components/Button';
+import { ConnectionBanner } from '../../../components/ConnectionBanner';
 import { IconButton } from '../../../components/IconButton';
-import { OfflineBanner } from '../../../components/OfflineBanner';
 import { StatRow } from '../../../components/StatRow';
+import { useIsWindowNarrow } from '../../../components/useIsWindowNarrow';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
-import { selectIsOnline } from '../../../sync/syncSlice';
 import { spacing } from '../../../theme';
 import { selectAccount } from '../../account/accountSlice';
 import { refreshAccount } from '../../account/accountThunks';
@@ -32,14 +32,13 @@ const TABS = [
   { label: 'Timeline', List: ProfileTimeline },
 ] as const;
 
-/** The viewer's profile. Its header works offline, except for the follow counts. */
+/** The viewer's profile. Its header works offline. */
 export function OwnProfile(): ReactElement {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
-  const isCompact = useWindowDimensions().width < COMPACT_WINDOW_WIDTH;
+  const isCompact = useIsWindowNarrow(COMPACT_WINDOW_WIDTH);
   const account = useAppSelector(selectAccount);
   const sessionCount = useAppSelector(selectSessionCount);
-  const isOnline = useAppSelector(selectIsOnline);
   const { data: profile, isError, refetch } = useGetUserProfileQuery(account.id);
   const { data: cachedCounts } = useGetCachedFollowCountsQuery();
   const followStats = useFollowStats(account.id, profile ?? cachedCounts);
@@ -66,9 +65,10 @@ export function OwnProfile(): ReactElement {
           />
         }
       />
-      {(!isOnline || isError) && (
-        <OfflineBanner message="Can’t reach Knurl. Your follower counts will update later." />
-      )}
+      <ConnectionBanner
+        hasFailedRequest={isError}
+        detail="Your follower counts will update later."
+      />
       <StatRow stats={[createCountStat(sessionCount, 'Session', 'Sessions'), ...followStats]} />
       <View style={styles.buttons}>
         <Button

@@ -4,13 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import type { Account } from '../../../api/generated';
 import { AppText } from '../../../components/AppText';
 import { IconLabel } from '../../../components/IconLabel';
+import { getTitleVariant, isLongTitle } from '../../../components/titleVariant';
 import { colors, radii, spacing } from '../../../theme';
 import { UserAvatar } from '../../media/components/UserAvatar';
 
 export const AVATAR_SIZE = 72;
-
-/** A longer display name uses a smaller font. */
-const MAX_TITLE_LENGTH = 20;
 
 interface ProfileHeaderProps {
   /** An `Account` or a `UserSummary`. */
@@ -30,22 +28,26 @@ export function ProfileHeader({
   followsViewer = false,
   action,
 }: ProfileHeaderProps): ReactElement {
-  const hasLongName = user.displayName.length > MAX_TITLE_LENGTH;
+  const hasLongName = isLongTitle(user.displayName);
+  const names = (
+    <View>
+      <AppText role="heading" variant={getTitleVariant(user.displayName, 'title')}>
+        {user.displayName}
+      </AppText>
+      <AppText variant="label" tone="secondary">
+        @{user.handle}
+      </AppText>
+    </View>
+  );
   return (
     <View style={styles.header}>
       <View style={styles.identity}>
         <UserAvatar user={user} size={AVATAR_SIZE} />
-        <View style={styles.names}>
-          <AppText role="heading" variant={hasLongName ? 'heading' : 'title'}>
-            {user.displayName}
-          </AppText>
-          <AppText variant="label" tone="secondary">
-            @{user.handle}
-          </AppText>
-          {user.gym ? <IconLabel icon="location-outline" label={user.gym} variant="label" /> : null}
-        </View>
-        {action ? <View style={styles.action}>{action}</View> : null}
+        <View style={styles.names}>{!hasLongName && names}</View>
+        {action}
       </View>
+      {hasLongName && names}
+      {user.gym ? <IconLabel icon="location-outline" label={user.gym} variant="label" /> : null}
       {(user.isTrainer || followsViewer) && (
         <View style={styles.badges}>
           {user.isTrainer && (
@@ -67,9 +69,8 @@ export function ProfileHeader({
 
 const styles = StyleSheet.create({
   header: { gap: spacing.md, marginBottom: spacing.xs },
-  identity: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
-  names: { flex: 1, minHeight: AVATAR_SIZE, justifyContent: 'center' },
-  action: { height: AVATAR_SIZE, justifyContent: 'center' },
+  identity: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  names: { flex: 1 },
   badges: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   badge: {
     paddingHorizontal: spacing.md,

@@ -4,13 +4,11 @@ import { StyleSheet, View } from 'react-native';
 
 import type { UserListEntry, UserSummary } from '../../../api/generated';
 import { AppPressable } from '../../../components/AppPressable';
-import { AppText } from '../../../components/AppText';
-import { Icon } from '../../../components/Icon';
 import { useAppSelector } from '../../../store/hooks';
-import { sizes, spacing } from '../../../theme';
+import { spacing } from '../../../theme';
 import { selectUserId } from '../../account/accountSlice';
-import { UserAvatar } from '../../media/components/UserAvatar';
 import { FollowButton } from './FollowButton';
+import { UserIdentity } from './UserIdentity';
 
 interface UserRowProps {
   user: UserSummary;
@@ -29,18 +27,7 @@ export function UserRow({ user, children }: UserRowProps): ReactElement {
         onPress={() => navigation.navigate('UserProfile', { userId: user.id })}
         style={[styles.row, styles.fill]}
       >
-        <UserAvatar user={user} size={sizes.input} />
-        <View style={styles.fill}>
-          <View style={styles.nameRow}>
-            <AppText variant="bodyStrong" numberOfLines={2} style={styles.name}>
-              {user.displayName}
-            </AppText>
-            {user.isTrainer && <Icon name="ribbon" tone="accent" size={sizes.iconInline} />}
-          </View>
-          <AppText variant="label" tone="secondary" numberOfLines={1}>
-            {[`@${user.handle}`, user.gym].filter(Boolean).join(' · ')}
-          </AppText>
-        </View>
+        <UserIdentity user={user} />
       </AppPressable>
       {children}
     </View>
@@ -59,6 +46,4 @@ export function FollowableUserRow({ entry }: { entry: UserListEntry }): ReactEle
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   fill: { flex: 1 },
-  nameRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  name: { flexShrink: 1 },
 });

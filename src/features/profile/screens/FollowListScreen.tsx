@@ -1,15 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { EmptyState } from '../../../components/EmptyState';
 import { QueryList } from '../../../components/QueryList';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
+import { ScreenToolbar } from '../../../components/ScreenToolbar';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import type { RootScreenProps } from '../../../navigation/types';
 import { useAppSelector } from '../../../store/hooks';
-import { spacing } from '../../../theme';
 import { selectAccount, selectUserId } from '../../account/accountSlice';
 import { FollowerRow } from '../components/FollowerRow';
 import { FollowableUserRow } from '../components/UserRow';
@@ -37,14 +36,14 @@ export function FollowListScreen({
   return (
     <Screen>
       <ScreenHeader title={profile?.user.displayName} />
-      <View style={styles.control}>
+      <ScreenToolbar>
         <SegmentedControl
           label="List"
           options={LIST_OPTIONS}
           value={kind}
           onChange={(selectedKind) => navigation.setParams({ kind: selectedKind })}
         />
-      </View>
+      </ScreenToolbar>
       <QueryList
         key={kind}
         query={query}
@@ -96,7 +95,3 @@ function EmptyFollowList({ kind, isOwnList }: EmptyFollowListProps): ReactElemen
     />
   );
 }
-
-const styles = StyleSheet.create({
-  control: { paddingHorizontal: spacing.screen, paddingBottom: spacing.lg },
-});

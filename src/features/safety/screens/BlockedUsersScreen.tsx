@@ -3,15 +3,14 @@ import { StyleSheet, View } from 'react-native';
 
 import { getErrorMessage } from '../../../api/errorMessages';
 import type { BlockedUser } from '../../../api/generated';
-import { AppText } from '../../../components/AppText';
-import { Avatar } from '../../../components/Avatar';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { useConfirmation, useToast } from '../../../components/OverlayProvider';
 import { QueryList } from '../../../components/QueryList';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
-import { sizes, spacing } from '../../../theme';
+import { spacing } from '../../../theme';
+import { UserIdentity } from '../../profile/components/UserIdentity';
 import { useListBlockedUsersInfiniteQuery, useUnblockUserMutation } from '../safetyEndpoints';
 
 export function BlockedUsersScreen(): ReactElement {
@@ -62,13 +61,7 @@ function BlockedUserItem({ user }: { user: BlockedUser }): ReactElement {
 
   return (
     <View style={styles.row}>
-      <Avatar name={displayName} size={sizes.touchTarget} />
-      <View accessible style={styles.text}>
-        <AppText variant="bodyStrong">{displayName}</AppText>
-        <AppText variant="label" tone="secondary">
-          @{handle}
-        </AppText>
-      </View>
+      <UserIdentity user={user} />
       <Button
         label="Unblock"
         aria-label={`Unblock ${displayName}`}
@@ -82,5 +75,4 @@ function BlockedUserItem({ user }: { user: BlockedUser }): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  text: { flex: 1 },
 });

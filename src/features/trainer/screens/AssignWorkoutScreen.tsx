@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
+import { ConnectionBanner } from '../../../components/ConnectionBanner';
 import { FieldMessage } from '../../../components/FieldMessage';
 import { PagedList } from '../../../components/PagedList';
 import { Screen } from '../../../components/Screen';
@@ -17,7 +18,6 @@ import { spacing } from '../../../theme';
 import { ClientOption } from '../components/assignment/ClientOption';
 import { WorkoutField } from '../components/assignment/WorkoutField';
 import { WorkoutSheet } from '../components/assignment/WorkoutSheet';
-import { ConnectionBanner } from '../components/ConnectionBanner';
 import { QueryFallback } from '../components/QueryFallback';
 import { useAssignmentForm } from '../hooks/useAssignmentForm';
 import { useGetTrainerHubQuery } from '../linkEndpoints';
@@ -59,7 +59,7 @@ export function AssignWorkoutScreen({
   return (
     <Screen>
       {screenHeader}
-      <ConnectionBanner message="You’re offline. Connect to assign a workout." />
+      <ConnectionBanner isPinned detail="Connect to assign a workout." />
       <PagedList
         data={clients}
         keyExtractor={({ user }) => user.id}

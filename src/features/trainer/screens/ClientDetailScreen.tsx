@@ -1,22 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import type { ClientSummary } from '../../../api/generated';
+import { ConnectionBanner } from '../../../components/ConnectionBanner';
 import { IconButton } from '../../../components/IconButton';
 import { useActionMenu } from '../../../components/OverlayProvider';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
+import { ScreenToolbar } from '../../../components/ScreenToolbar';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { DetailSkeleton } from '../../../components/Skeleton';
 import type { RootScreenProps } from '../../../navigation/types';
-import { spacing } from '../../../theme';
 import { useGetClientQuery } from '../clientEndpoints';
 import { ClientBodyWeights } from '../components/client/ClientBodyWeights';
 import { ClientGraphs } from '../components/client/ClientGraphs';
 import { ClientPlan } from '../components/client/ClientPlan';
 import { ClientSessions } from '../components/client/ClientSessions';
-import { ConnectionBanner } from '../components/ConnectionBanner';
 import { QueryFallback } from '../components/QueryFallback';
 import { useEndLink } from '../hooks/useEndLink';
 import { useQueryRefresh } from '../hooks/useQueryRefresh';
@@ -55,15 +54,15 @@ export function ClientDetailScreen({ route }: RootScreenProps<'ClientDetail'>): 
         title={client.summary.user.displayName}
         actions={<ClientMenuButton summary={client.summary} />}
       />
-      <ConnectionBanner hasFailedRefetch={query.isError} />
-      <View style={styles.sections}>
+      <ConnectionBanner isPinned hasFailedRequest={query.isError} />
+      <ScreenToolbar>
         <SegmentedControl
           label="Section"
           options={SECTIONS}
           value={section}
           onChange={setSection}
         />
-      </View>
+      </ScreenToolbar>
       {section === 'plan' && <ClientPlan client={client} {...refreshProps} />}
       {section === 'history' && <ClientSessions clientId={clientId} />}
       {section === 'graphs' && <ClientGraphs clientId={clientId} />}
@@ -98,7 +97,3 @@ function ClientMenuButton({ summary: { linkId, user } }: ClientMenuButtonProps):
 
   return <IconButton icon="ellipsis-horizontal" label="Client options" onPress={showOptions} />;
 }
-
-const styles = StyleSheet.create({
-  sections: { paddingHorizontal: spacing.screen, paddingBottom: spacing.md },
-});

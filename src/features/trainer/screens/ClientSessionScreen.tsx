@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 
+import { ConnectionBanner } from '../../../components/ConnectionBanner';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { DetailSkeleton } from '../../../components/Skeleton';
 import type { RootScreenProps } from '../../../navigation/types';
 import { SessionContent } from '../../history/components/SessionContent';
 import { useGetClientQuery, useGetClientSessionQuery } from '../clientEndpoints';
-import { ConnectionBanner } from '../components/ConnectionBanner';
 import { FeedbackComposer } from '../components/feedback/FeedbackComposer';
 import { FeedbackList } from '../components/feedback/FeedbackList';
 import { QueryFallback } from '../components/QueryFallback';
@@ -26,7 +26,7 @@ export function ClientSessionScreen({ route }: RootScreenProps<'ClientSession'>)
       <ScreenHeader title={client?.summary.user.displayName} />
       {session ? (
         <>
-          <ConnectionBanner hasFailedRefetch={query.isError} />
+          <ConnectionBanner isPinned hasFailedRequest={query.isError} />
           <SessionContent
             {...viewProps}
             {...refreshProps}

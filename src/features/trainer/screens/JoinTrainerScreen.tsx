@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
 
+import { ConnectionBanner } from '../../../components/ConnectionBanner';
 import { useToast } from '../../../components/OverlayProvider';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import type { RootScreenProps } from '../../../navigation/types';
-import { ConnectionBanner } from '../components/ConnectionBanner';
 import { InviteCodeForm, type InvitePreview } from '../components/link/InviteCodeForm';
 import { TrainerConsent } from '../components/link/TrainerConsent';
 
@@ -26,7 +26,7 @@ export function JoinTrainerScreen({
   return (
     <Screen glow={preview ? 'accent' : undefined}>
       <ScreenHeader title="Join a trainer" />
-      <ConnectionBanner message="You’re offline. Connect to join a trainer." />
+      <ConnectionBanner isPinned detail="Connect to join a trainer." />
       {preview ? (
         <TrainerConsent
           {...preview}

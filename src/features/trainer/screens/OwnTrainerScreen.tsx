@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '../../../components/Button';
+import { ConnectionBanner } from '../../../components/ConnectionBanner';
 import { EmptyState } from '../../../components/EmptyState';
 import { FormScrollView } from '../../../components/FormScrollView';
 import { IconLabel } from '../../../components/IconLabel';
@@ -13,7 +14,6 @@ import { formatCalendarDate, toCalendarDate } from '../../../domain/dates';
 import { useToday } from '../../../services/useToday';
 import { ProfileHeader } from '../../profile/components/ProfileHeader';
 import { ProfileSkeleton } from '../../profile/components/ProfileSkeleton';
-import { ConnectionBanner } from '../components/ConnectionBanner';
 import { TrainerAccessList } from '../components/link/TrainerAccessList';
 import { QueryFallback } from '../components/QueryFallback';
 import { useEndLink } from '../hooks/useEndLink';
@@ -53,7 +53,7 @@ function OwnTrainerContent(): ReactElement {
   const joinDate = formatCalendarDate(toCalendarDate(new Date(link.joinedAt)), today);
   return (
     <>
-      <ConnectionBanner hasFailedRefetch={query.isError} />
+      <ConnectionBanner isPinned hasFailedRequest={query.isError} />
       <FormScrollView>
         <ProfileHeader user={user} trainerBio={bio} />
         <IconLabel icon="link" variant="label" label={`Your trainer since ${joinDate}`} />

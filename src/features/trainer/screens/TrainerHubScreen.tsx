@@ -4,6 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { hasErrorCode } from '../../../api/ApiError';
 import type { TrainerInvite } from '../../../api/generated';
 import { Button } from '../../../components/Button';
+import { ConnectionBanner } from '../../../components/ConnectionBanner';
 import { IconButton } from '../../../components/IconButton';
 import { useToast } from '../../../components/OverlayProvider';
 import { Screen } from '../../../components/Screen';
@@ -13,7 +14,6 @@ import { DetailSkeleton } from '../../../components/Skeleton';
 import { useAsyncAction } from '../../../components/useAsyncAction';
 import { useAppSelector } from '../../../store/hooks';
 import { selectAccount } from '../../account/accountSlice';
-import { ConnectionBanner } from '../components/ConnectionBanner';
 import { HubList } from '../components/hub/HubList';
 import { InviteSheet } from '../components/hub/InviteSheet';
 import { TrainerIntroduction } from '../components/hub/TrainerIntroduction';
@@ -58,7 +58,8 @@ function TrainerHub(): ReactElement {
               onPress={() => navigation.navigate('TrainerMode')}
             />
             <Button
-              label="Invite client"
+              label="Invite"
+              aria-label="Invite client"
               icon="add"
               size="medium"
               isLoading={isInviting}
@@ -69,7 +70,7 @@ function TrainerHub(): ReactElement {
       />
       {hub ? (
         <>
-          <ConnectionBanner hasFailedRefetch={query.isError} />
+          <ConnectionBanner isPinned hasFailedRequest={query.isError} />
           <HubList hub={hub} onInvite={inviteClient} {...refreshProps} />
         </>
       ) : (

@@ -5,6 +5,7 @@ import * as v from 'valibot';
 
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
+import { ConnectionBanner } from '../../../components/ConnectionBanner';
 import { FormScrollView } from '../../../components/FormScrollView';
 import { FormTextField } from '../../../components/FormTextField';
 import { useConfirmation, useToast } from '../../../components/OverlayProvider';
@@ -19,7 +20,6 @@ import { bioSchema } from '../../../domain/textSchemas';
 import type { RootScreenProps } from '../../../navigation/types';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { selectAccount } from '../../account/accountSlice';
-import { ConnectionBanner } from '../components/ConnectionBanner';
 import { disableTrainerMode, enableTrainerMode } from '../trainerModeThunks';
 
 const formSchema = v.object({ bio: bioSchema });
@@ -69,7 +69,7 @@ export function TrainerModeScreen({ navigation }: RootScreenProps<'TrainerMode'>
   return (
     <Screen>
       <ScreenHeader title="Trainer mode" />
-      <ConnectionBanner message="You’re offline. Connect to change trainer mode." />
+      <ConnectionBanner isPinned detail="Connect to change trainer mode." />
       <FormScrollView>
         <AppText tone="secondary">
           As a trainer you invite clients, assign them workouts and follow their training. Your own

@@ -4,6 +4,7 @@ import { useEffect, useMemo, useState, type ReactElement } from 'react';
 
 import type { PersonalBest, Session } from '../../../../api/generated';
 import { EmptyState } from '../../../../components/EmptyState';
+import { getNextPageProps } from '../../../../components/nextPageProps';
 import { ListSkeleton } from '../../../../components/Skeleton';
 import { getWeekPeriod, hasSessionBefore } from '../../../../domain/periods';
 import { SessionHistoryList } from '../../../history/components/SessionHistoryList';
@@ -68,12 +69,7 @@ export function ClientSessions({ clientId }: ClientSessionsProps): ReactElement 
       sessions={sessions}
       getPersonalBests={getStoredPersonalBests}
       onRequireDate={(date) => setRequiredDate(min([date, requiredDate]))}
-      nextPageProps={{
-        hasNextPage,
-        isLoadingNextPage: query.isFetchingNextPage,
-        hasNextPageError: query.isFetchNextPageError,
-        onLoadNextPage: fetchNextPage,
-      }}
+      nextPageProps={getNextPageProps(query)}
     />
   );
 }
