@@ -2,7 +2,7 @@ import { type BaseQueryApi, createApi, fakeBaseQuery } from '@reduxjs/toolkit/qu
 
 import type { ThunkDependencies } from '../store/types';
 import type { ApiCall } from './apiClient';
-import { ApiError, NetworkError } from './ApiError';
+import { ApiError, hasErrorStatus, NetworkError } from './ApiError';
 
 type QueryError = ApiError | NetworkError;
 
@@ -16,13 +16,17 @@ export const baseApi = createApi({
   endpoints: () => ({}),
 });
 
+export function getDependencies(queryApi: BaseQueryApi): ThunkDependencies {
+  // RTK Query types the store's extra argument as unknown.
+  return queryApi.extra as ThunkDependencies;
+}
+
 /** Runs `call` for an endpoint's `queryFn`, which checks its result type against the route's. */
 export async function runQuery<Data>(
   queryApi: BaseQueryApi,
   call: ApiCall<Data>,
 ): Promise<{ data: Data } | { error: QueryError }> {
-  // RTK Query types the store's extra argument as unknown.
-  const { callApi } = queryApi.extra as ThunkDependencies;
+  const { callApi } = getDependencies(queryApi);
   try {
     return { data: await callApi(call) };
   } catch (error) {
@@ -40,4 +44,16 @@ export async function runCommand(
 ): Promise<{ data: null } | { error: QueryError }> {
   const result = await runQuery(queryApi, call);
   return 'error' in result ? result : { data: null };
+}
+
+/**
+ * Like `runQuery`, but status 404 gives null. RTK Query keeps cached data after an error, and
+ * data must leave the cache when access to it ends.
+ */
+export async function runNullableQuery<Data>(
+  queryApi: BaseQueryApi,
+  call: ApiCall<Data>,
+): Promise<{ data: Data | null } | { error: QueryError }> {
+  const result = await runQuery(queryApi, call);
+  return 'error' in result && hasErrorStatus(result.error, 404) ? { data: null } : result;
 }

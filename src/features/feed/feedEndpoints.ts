@@ -1,20 +1,13 @@
-import type { BaseQueryApi } from '@reduxjs/toolkit/query';
-
 import type { ApiCall } from '../../api/apiClient';
-import { baseApi, runQuery } from '../../api/baseApi';
+import { baseApi, getDependencies, runQuery } from '../../api/baseApi';
 import { CURSOR_PAGINATION } from '../../api/cursorPagination';
 import type { FeedPage, FeedPost, FeedScope } from '../../api/generated';
-import type { AppThunk, ThunkDependencies } from '../../store/types';
+import type { AppThunk } from '../../store/types';
 import { FEED_SCOPES, readCachedPosts, updateCachedPosts, writeCachedPosts } from './feedCache';
 
 type PostListSource = { kind: FeedScope } | { kind: 'profile'; userId: string };
 
 type PostListKind = PostListSource['kind'];
-
-function getUserStorage(queryApi: BaseQueryApi): ScopedStorage {
-  // RTK Query types the store's extra argument as unknown.
-  return (queryApi.extra as ThunkDependencies).userStorage;
-}
 
 function createPostListCall(source: PostListSource, cursor?: string): ApiCall<FeedPage> {
   if (source.kind === 'profile') {
@@ -34,7 +27,11 @@ const feedApi = baseApi.injectEndpoints({
         const isFirstFeedPage = source.kind !== 'profile' && cursor === null;
         // A block aborts running queries, whose responses may still contain the blocked author.
         if (isFirstFeedPage && 'data' in result && !queryApi.signal.aborted) {
-          await writeCachedPosts(getUserStorage(queryApi), source.kind, result.data.posts);
+          await writeCachedPosts(
+            getDependencies(queryApi).userStorage,
+            source.kind,
+            result.data.posts,
+          );
         }
         return result;
       },
@@ -44,7 +41,7 @@ const feedApi = baseApi.injectEndpoints({
     /** The first page that `listPosts` last stored on the device. */
     listCachedPosts: build.query<FeedPost[] | null, FeedScope>({
       queryFn: async (scope, queryApi) => ({
-        data: await readCachedPosts(getUserStorage(queryApi), scope),
+        data: await readCachedPosts(getDependencies(queryApi).userStorage, scope),
       }),
     }),
   }),

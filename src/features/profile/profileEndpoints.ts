@@ -1,5 +1,5 @@
 import type { ApiCall } from '../../api/apiClient';
-import { baseApi, runNullableQuery, runQuery } from '../../api/baseApi';
+import { baseApi, getDependencies, runNullableQuery, runQuery } from '../../api/baseApi';
 import { CURSOR_PAGINATION } from '../../api/cursorPagination';
 import type { ExplorePage, FollowState, UserPage, UserProfile } from '../../api/generated';
 import type { AppThunk } from '../../store/types';
@@ -53,7 +53,9 @@ export const profileApi = baseApi.injectEndpoints({
 
     /** The viewer's counts that `getUserProfile` last stored on the device. */
     getCachedFollowCounts: build.query<FollowCounts | null, void>({
-      queryFn: async (_argument, { dispatch }) => ({ data: await dispatch(readOwnFollowCounts()) }),
+      queryFn: async (_argument, queryApi) => ({
+        data: await readOwnFollowCounts(getDependencies(queryApi).userStorage),
+      }),
     }),
 
     listUserWorkouts: build.infiniteQuery<ExplorePage, string, string | null>({
@@ -84,9 +86,9 @@ function applyProfileToCaches(
   profile: UserProfile | null,
   previousFollowState: FollowState | undefined,
 ): AppThunk {
-  return async (dispatch, getState) => {
+  return async (dispatch, getState, { userStorage }) => {
     if (userId === selectUserId(getState())) {
-      if (profile) await dispatch(writeOwnFollowCounts(profile));
+      if (profile) await writeOwnFollowCounts(userStorage, profile);
     } else if (profile === null) {
       await dispatch(removeListedPosts(({ author }) => author.id === userId));
     } else if (previousFollowState && previousFollowState !== profile.followState) {

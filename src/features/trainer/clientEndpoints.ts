@@ -1,3 +1,4 @@
+import { runNullableQuery } from '../../api/baseApi';
 import type {
   BodyWeightList,
   ClientDetail,
@@ -5,7 +6,7 @@ import type {
   ClientSessionDetail,
   ClientSessionPage,
 } from '../../api/generated';
-import { runNullableQuery, trainerApi } from './trainerApi';
+import { trainerApi } from './trainerApi';
 
 interface ClientArgument {
   clientId: string;

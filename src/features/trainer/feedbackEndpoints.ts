@@ -1,6 +1,6 @@
-import { runCommand } from '../../api/baseApi';
+import { runCommand, runNullableQuery } from '../../api/baseApi';
 import type { NewFeedback, SessionFeedbackList } from '../../api/generated';
-import { runNullableQuery, trainerApi } from './trainerApi';
+import { trainerApi } from './trainerApi';
 
 export const { useListFeedbackQuery, useAddFeedbackMutation, useDeleteFeedbackMutation } =
   trainerApi.injectEndpoints({
