@@ -1,12 +1,11 @@
 import { valibotResolver } from '@hookform/resolvers/valibot';
-import { useRef } from 'react';
 import { useForm, type Control } from 'react-hook-form';
 import * as v from 'valibot';
 
 import { getErrorMessage } from '../../../api/errorMessages';
-import type { NewComment } from '../../../api/generated';
 import { useToast } from '../../../components/OverlayProvider';
 import { useAsyncAction } from '../../../components/useAsyncAction';
+import { useIdempotencyKey } from '../../../components/useIdempotencyKey';
 import { trimText } from '../../../domain/limits';
 import { commentSchema } from '../../../domain/textSchemas';
 import { useServices } from '../../../services/ServicesContext';
@@ -28,10 +27,10 @@ export interface CommentForm {
 
 export function useCommentForm(postId: string): CommentForm {
   const showToast = useToast();
-  const { generateId, getCurrentTime } = useServices();
+  const { getCurrentTime } = useServices();
   const account = useAppSelector(selectAccount);
   const [createComment] = useCreateCommentMutation();
-  const failedCommentRef = useRef<NewComment>(null);
+  const { getKey, resetKey } = useIdempotencyKey();
   const { control, handleSubmit, getValues, setValue } = useForm<CommentValues>({
     resolver: valibotResolver(commentFormSchema),
     mode: 'onChange',
@@ -39,23 +38,21 @@ export function useCommentForm(postId: string): CommentForm {
   });
 
   async function sendComment({ body }: CommentValues): Promise<void> {
-    // A retry reuses the id, because the server may have stored the attempt that seemed to fail.
-    const failedComment = failedCommentRef.current;
-    const id = failedComment?.body === body ? failedComment.id : generateId();
     const createdAt = getCurrentTime().toISOString();
     setValue('body', '');
 
     const { error } = await createComment({
-      id,
+      id: getKey(body),
       postId,
       body,
       createdAt,
       author: buildAuthor(account),
     });
-    failedCommentRef.current = error ? { id, body } : null;
     if (error) {
       setValue('body', trimText(`${body}\n${getValues('body')}`), { shouldValidate: true });
       showToast({ message: `Comment not posted. ${getErrorMessage(error)}`, tone: 'error' });
+    } else {
+      resetKey();
     }
   }
 

@@ -5,12 +5,12 @@ import type { ClientSummary, Workout } from '../../../api/generated';
 import { useToast } from '../../../components/OverlayProvider';
 import { useAsyncAction } from '../../../components/useAsyncAction';
 import { useDiscardConfirmation } from '../../../components/useDiscardConfirmation';
+import { useIdempotencyKey } from '../../../components/useIdempotencyKey';
 import { formatQuantity } from '../../../domain/numbers';
 import type { RootRoutes } from '../../../navigation/types';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { selectRecordData } from '../../../sync/selectors';
 import { assignWorkout, toAssignmentContent } from '../assignmentThunks';
-import { useIdempotencyKey } from './useIdempotencyKey';
 
 interface AssignmentForm {
   workout: Workout | undefined;

@@ -10,9 +10,9 @@ import { useToast } from '../../../../components/OverlayProvider';
 import { ScreenFooter } from '../../../../components/ScreenFooter';
 import { useAsyncAction } from '../../../../components/useAsyncAction';
 import { useDiscardConfirmation } from '../../../../components/useDiscardConfirmation';
+import { useIdempotencyKey } from '../../../../components/useIdempotencyKey';
 import { feedbackSchema } from '../../../../domain/textSchemas';
 import { useAddFeedbackMutation } from '../../feedbackEndpoints';
-import { useIdempotencyKey } from '../../hooks/useIdempotencyKey';
 
 const formSchema = v.object({ body: feedbackSchema });
 

@@ -1,6 +1,6 @@
 import { useRef } from 'react';
 
-import { useServices } from '../../../services/ServicesContext';
+import { useServices } from '../services/ServicesContext';
 
 interface IdempotencyKey {
   /** Returns the previous key if `content` is unchanged, so that a retry creates no duplicate. */
