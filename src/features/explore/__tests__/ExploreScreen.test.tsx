@@ -97,10 +97,12 @@ describe('list', () => {
 describe('search', () => {
   test('sends one request with trimmed text for consecutive keystrokes', async () => {
     const services = await renderExplore();
+    services.api.setRoute('get', '/explore', () => buildWorkoutPage('Leg Day'));
 
     ['s', 'sq', 'squat '].forEach(enterSearchText);
 
-    await waitFor(() => expect(listQueries(services)).toEqual([{}, { q: 'squat' }]));
+    await screen.findByText('Leg Day');
+    expect(listQueries(services)).toEqual([{}, { q: 'squat' }]);
   });
 
   test('keeps the previous results while loading', async () => {
@@ -125,10 +127,12 @@ describe('search', () => {
 
   test('accepts 100 code points', async () => {
     const services = await renderExplore();
+    services.api.setRoute('get', '/explore', () => buildWorkoutPage('Leg Day'));
 
     enterSearchText('💪'.repeat(100));
 
-    await waitFor(() => expect(listQueries(services)).toContainEqual({ q: '💪'.repeat(100) }));
+    await screen.findByText('Leg Day');
+    expect(listQueries(services)).toContainEqual({ q: '💪'.repeat(100) });
   });
 
   test('reports the limit at 101 characters and keeps the text', async () => {
