@@ -10,6 +10,7 @@ import {
 
 import { useServices } from '../services/ServicesContext';
 import { type LinkRoute, parseLinkUrl } from './linking';
+import { readPendingUrl, removePendingUrl, writePendingUrl } from './pendingLinkStorage';
 
 interface PendingLink {
   route: LinkRoute;
@@ -18,25 +19,42 @@ interface PendingLink {
 
 const PendingLinkContext = createContext<PendingLink | null>(null);
 
-/** Holds the latest link until a navigator exists, which is after sign-in and Profile setup. */
+function logLinkError(error: unknown): void {
+  console.warn('Reading or storing the pending link failed', error);
+}
+
+/**
+ * Holds the latest link until a navigator exists, which is after sign-in and Profile setup. The
+ * link is also stored, because the system may end the process while the user signs in.
+ */
 export function PendingLinkProvider({ children }: PropsWithChildren): ReactElement {
-  const { links } = useServices();
+  const services = useServices();
   const [pendingLink, setPendingLink] = useState<PendingLink | null>(null);
 
   useEffect(() => {
-    function handleUrl(url: string | null): void {
-      const route = url === null ? null : parseLinkUrl(url);
+    function markAsOpened(): void {
+      setPendingLink(null);
+      removePendingUrl(services).catch(logLinkError);
+    }
+
+    function handleUrl(url: string): void {
+      const route = parseLinkUrl(url);
       if (route !== null) {
-        setPendingLink({ route, markAsOpened: () => setPendingLink(null) });
+        writePendingUrl(services, url).catch(logLinkError);
+        setPendingLink({ route, markAsOpened });
       }
     }
 
-    links
-      .getInitialUrl()
-      .then(handleUrl)
-      .catch((error: unknown) => console.warn('Reading the launch URL failed', error));
-    return links.onUrl(handleUrl);
-  }, [links]);
+    async function handleLaunch(): Promise<void> {
+      const launchUrl = await services.links.getInitialUrl();
+      const isLaunchedByLink = launchUrl !== null && parseLinkUrl(launchUrl) !== null;
+      const url = isLaunchedByLink ? launchUrl : await readPendingUrl(services);
+      if (url !== null) handleUrl(url);
+    }
+
+    handleLaunch().catch(logLinkError);
+    return services.links.onUrl(handleUrl);
+  }, [services]);
 
   return <PendingLinkContext value={pendingLink}>{children}</PendingLinkContext>;
 }

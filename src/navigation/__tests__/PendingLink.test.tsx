@@ -1,4 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { addMinutes } from 'date-fns/addMinutes';
 
 import { createErrorResponse } from '../../../dev/fakes/api/FakeRouter';
 import { createFakeServices, type FakeServices } from '../../../dev/fakes/fakeServices';
@@ -55,6 +56,35 @@ test('the sign-in redirect does not replace a link opened on Sign-in', async () 
   expect(await screen.findByText('@nadia')).toBeOnTheScreen();
 });
 
+describe('a link opened on Sign-in before a restart', () => {
+  beforeEach(async () => {
+    render(<App services={services} />);
+    await screen.findByRole('button', { name: 'Sign in' });
+    await openUrl(PROFILE_URL);
+    screen.unmount();
+  });
+
+  test('opens after sign-in', async () => {
+    render(<App services={services} />);
+
+    await pressButton('Sign in');
+
+    expect(await screen.findByText('@nadia')).toBeOnTheScreen();
+  });
+
+  test('expires after an hour', async () => {
+    render(
+      <App
+        services={{ ...services, getCurrentTime: () => addMinutes(services.getCurrentTime(), 61) }}
+      />,
+    );
+
+    await pressButton('Sign in');
+
+    expect(await screen.findByText('Follow people or explore workouts')).toBeOnTheScreen();
+  });
+});
+
 test('an opened link does not open again after the next sign-in', async () => {
   services.links.initialUrl = PROFILE_URL;
   services.api.setRoute('post', '/follows', () => createErrorResponse(401, 'unauthorized'));
@@ -70,7 +100,7 @@ test('an opened link does not open again after the next sign-in', async () => {
 
 test.each([
   ['workout', 'Workout unavailable'],
-  ['post', 'This post isn’t available'],
+  ['post', 'Post unavailable'],
   ['profile', 'Profile unavailable'],
 ])('a link to a hidden %s shows its unavailable state', async (type, expectedTitle) => {
   services.api.setRoute('get', '/users/{id}', () => createErrorResponse(404, 'not_found'));
