@@ -27,11 +27,7 @@ export const trainerScreens = (
   <RootStack.Group>
     <RootStack.Screen name="TrainerHub" component={TrainerHubScreen} />
     <RootStack.Screen name="TrainerMode" component={TrainerModeScreen} />
-    <RootStack.Screen
-      name="ClientDetail"
-      component={ClientDetailScreen}
-      getId={({ params }) => params.clientId}
-    />
+    <RootStack.Screen name="ClientDetail" component={ClientDetailScreen} />
     <RootStack.Screen name="ClientSession" component={ClientSessionScreen} />
     <RootStack.Screen
       name="AssignWorkout"
@@ -40,11 +36,7 @@ export const trainerScreens = (
     />
     <RootStack.Screen name="AssignmentBuilder" component={AssignmentBuilderScreen} />
     <RootStack.Screen name="AssignmentEditor" component={AssignmentEditorScreen} />
-    <RootStack.Screen
-      name="JoinTrainer"
-      component={JoinTrainerScreen}
-      getId={({ params }) => params?.code}
-    />
+    <RootStack.Screen name="JoinTrainer" component={JoinTrainerScreen} />
     <RootStack.Screen name="OwnTrainer" component={OwnTrainerScreen} />
   </RootStack.Group>
 );
