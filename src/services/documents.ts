@@ -1,5 +1,6 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
+import { Platform } from 'react-native';
 
 export interface PickedDocument {
   name: string;
@@ -17,13 +18,16 @@ export interface DocumentService {
 }
 
 const OUTPUT_DIRECTORY_NAME = 'documents';
-/** expo-document-picker copies each picked file to this directory of the cache. */
+/** On iOS, expo-document-picker copies each picked file to this directory of the cache. */
 const PICKER_DIRECTORY_NAME = 'DocumentPicker';
 
 export const deviceDocuments: DocumentService = {
   async pickDocument() {
     // No type filter: Android file providers report a CSV file under many MIME types.
-    const { assets } = await getDocumentAsync();
+    const { assets } = await getDocumentAsync({
+      // Android would copy a file of any size on the UI thread, and can read its content URI.
+      copyToCacheDirectory: Platform.OS !== 'android',
+    });
     const asset = assets?.[0];
     if (asset === undefined) {
       return null;

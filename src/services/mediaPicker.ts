@@ -1,5 +1,5 @@
 import * as ImagePicker from 'expo-image-picker';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 
 import type { MediaKind } from '../api/generated';
 import { FILE_LIMITS } from '../domain/limits';
@@ -30,6 +30,9 @@ export interface MediaPickerService {
   openSystemSettings(): Promise<void>;
 }
 
+/** Below this Android API level, the camera also fails without the storage permission. */
+const SCOPED_STORAGE_API_LEVEL = 29;
+
 function convertAsset(asset: ImagePicker.ImagePickerAsset): LocalMediaFile {
   const { type, uri, mimeType, duration: durationMs } = asset;
   if (type !== 'video') {
@@ -43,19 +46,26 @@ function convertAsset(asset: ImagePicker.ImagePickerAsset): LocalMediaFile {
   };
 }
 
+async function requestGalleryPermission(): Promise<boolean> {
+  return (await ImagePicker.requestMediaLibraryPermissionsAsync()).granted;
+}
+
+async function requestCameraPermission(): Promise<boolean> {
+  const { granted } = await ImagePicker.requestCameraPermissionsAsync();
+  const needsStorage = Platform.OS === 'android' && Platform.Version < SCOPED_STORAGE_API_LEVEL;
+  return granted && needsStorage ? requestGalleryPermission() : granted;
+}
+
 export const deviceMediaPicker: MediaPickerService = {
-  async requestPermission(source) {
-    const { granted } =
-      source === 'camera'
-        ? await ImagePicker.requestCameraPermissionsAsync()
-        : await ImagePicker.requestMediaLibraryPermissionsAsync();
-    return granted;
-  },
+  requestPermission: (source) =>
+    source === 'camera' ? requestCameraPermission() : requestGalleryPermission(),
 
   async pickFiles({ source, kind, maxCount, isSquare }) {
     const options: ImagePicker.ImagePickerOptions = {
       mediaTypes: kind === 'video' ? 'videos' : 'images',
       allowsEditing: isSquare,
+      // The crop frame is always square on iOS, and has any shape by default on Android.
+      aspect: [1, 1],
     };
     const { assets } =
       source === 'camera'

@@ -1,14 +1,29 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
+import { Platform } from 'react-native';
 
 import { deviceDocuments } from '../documents';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 
+afterEach(() => jest.restoreAllMocks());
+
 test('a cancelled picker resolves to null', async () => {
   jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: true, assets: null });
 
   expect(await deviceDocuments.pickDocument()).toBeNull();
+});
+
+test.each([
+  ['android', false],
+  ['ios', true],
+] as const)('on %s, copyToCacheDirectory is %s', async (platform, copyToCacheDirectory) => {
+  jest.replaceProperty(Platform, 'OS', platform);
+  jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: true, assets: null });
+
+  await deviceDocuments.pickDocument();
+
+  expect(getDocumentAsync).toHaveBeenLastCalledWith({ copyToCacheDirectory });
 });
 
 test('the size of a document comes from its file if the provider reports none', async () => {

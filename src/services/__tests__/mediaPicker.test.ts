@@ -1,4 +1,5 @@
 import * as ImagePicker from 'expo-image-picker';
+import { Platform } from 'react-native';
 
 import { deviceMediaPicker, type PickOptions } from '../mediaPicker';
 
@@ -11,6 +12,13 @@ const VIDEO_OPTIONS: PickOptions = {
   isSquare: false,
 };
 const CANCELLED_RESULT = { canceled: true, assets: null } as const;
+
+afterEach(() => jest.restoreAllMocks());
+
+function buildPermission(granted: boolean): ImagePicker.PermissionResponse {
+  const { GRANTED, DENIED } = ImagePicker.PermissionStatus;
+  return { status: granted ? GRANTED : DENIED, granted, canAskAgain: false, expires: 'never' };
+}
 
 function buildResult(asset: Partial<ImagePicker.ImagePickerAsset>): ImagePicker.ImagePickerResult {
   const defaults = { type: 'video', uri: 'file:///cache/clip.MOV', width: 1, height: 1 } as const;
@@ -53,14 +61,33 @@ test.each([
   ['camera', ImagePicker.requestCameraPermissionsAsync],
   ['gallery', ImagePicker.requestMediaLibraryPermissionsAsync],
 ] as const)('a denied %s permission resolves to false', async (source, requestPermissions) => {
-  jest.mocked(requestPermissions).mockResolvedValueOnce({
-    status: ImagePicker.PermissionStatus.DENIED,
-    granted: false,
-    canAskAgain: false,
-    expires: 'never',
-  });
+  jest.mocked(requestPermissions).mockResolvedValue(buildPermission(false));
 
   expect(await deviceMediaPicker.requestPermission(source)).toBe(false);
+});
+
+test.each([
+  [28, false],
+  [29, true],
+])('on Android API %i, camera access without storage is %s', async (apiLevel, expected) => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  jest.spyOn(Platform, 'Version', 'get').mockReturnValue(apiLevel);
+  jest.mocked(ImagePicker.requestCameraPermissionsAsync).mockResolvedValue(buildPermission(true));
+  jest
+    .mocked(ImagePicker.requestMediaLibraryPermissionsAsync)
+    .mockResolvedValue(buildPermission(false));
+
+  expect(await deviceMediaPicker.requestPermission('camera')).toBe(expected);
+});
+
+test('a square crop passes the aspect ratio, which Android needs', async () => {
+  jest.mocked(ImagePicker.launchImageLibraryAsync).mockResolvedValue(CANCELLED_RESULT);
+
+  await deviceMediaPicker.pickFiles({ ...VIDEO_OPTIONS, kind: 'image', isSquare: true });
+
+  expect(ImagePicker.launchImageLibraryAsync).toHaveBeenLastCalledWith(
+    expect.objectContaining({ allowsEditing: true, aspect: [1, 1] }),
+  );
 });
 
 test.each([
