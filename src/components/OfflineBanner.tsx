@@ -29,7 +29,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
     borderRadius: radii.card,
-    backgroundColor: colors.streakMuted,
+    backgroundColor: colors.control,
   },
   message: { flex: 1 },
 });

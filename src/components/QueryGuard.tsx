@@ -2,18 +2,15 @@ import type { ReactElement, ReactNode } from 'react';
 
 import { hasErrorStatus } from '../api/ApiError';
 import { ConnectionBanner } from './ConnectionBanner';
+import type { PagedQuery } from './nextPageProps';
 import { RequestErrorState } from './RequestErrorState';
 import { ListSkeleton } from './Skeleton';
 
 /** The part of an RTK Query infinite query result that a list reads. */
-export interface InfiniteQuery<Page> {
+export interface InfiniteQuery<Page> extends PagedQuery {
   currentData?: { pages: Page[] };
   error?: unknown;
   isError: boolean;
-  hasNextPage: boolean;
-  isFetchingNextPage: boolean;
-  isFetchNextPageError: boolean;
-  fetchNextPage: () => unknown;
   refetch: () => Promise<unknown>;
 }
 

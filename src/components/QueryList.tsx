@@ -1,5 +1,6 @@
 import type { ComponentProps, ReactElement } from 'react';
 
+import { getNextPageProps } from './nextPageProps';
 import { PagedList } from './PagedList';
 import { QueryGuard, type InfiniteQuery } from './QueryGuard';
 import { useAsyncAction } from './useAsyncAction';
@@ -24,10 +25,7 @@ export function QueryList<Page, Item>({
         data={query.currentData?.pages.flatMap(getPageItems)}
         isRefreshing={isRefreshing}
         onRefresh={refreshList}
-        hasNextPage={query.hasNextPage}
-        isLoadingNextPage={query.isFetchingNextPage}
-        hasNextPageError={query.isFetchNextPageError}
-        onLoadNextPage={query.fetchNextPage}
+        {...getNextPageProps(query)}
         {...listProps}
       />
     </QueryGuard>
