@@ -20,13 +20,13 @@ export async function readDemoDataSet(): Promise<DataSet> {
   const { posts } = await requireSuccess(
     lifter.api.GET('/users/{id}/posts', { params: { path: { id: otherUser.id } } }),
   );
-  const sessionPost = posts.find(
-    (post) => post.content.type === 'session' && post.commentCount > 0,
-  );
+  const [sessionPost] = posts
+    .filter(({ content }) => content.type === 'session')
+    .sort((first, second) => second.commentCount - first.commentCount);
   const [invite] = (await requireSuccess(trainer.api.GET('/trainer/hub'))).invites;
   assert(session, 'sam has no session with two personal bests');
   assert(clientSession, 'ravi has no session');
-  assert(sessionPost, 'maya has no session post with a comment');
+  assert(sessionPost, 'maya has no session post');
   assert(invite, 'lena has no open invite');
 
   const otherWorkoutId = createSeededId('maya', 'Meet Prep: Squat');

@@ -6,6 +6,7 @@ import { pushRecords, requireSuccess } from '../../../dev/stack/apiUser';
 import type { PushResponse } from '../../../src/api/generated';
 import { buildBodyEntry, buildSession, buildWorkout } from '../../../src/testing/recordBuilders';
 import { API_HOSTNAME } from '../../support/appExport';
+import { chooseFiles, createImageFile } from '../../support/media';
 import { fillField, performActions, waitForText } from '../support/actions';
 import { pushRoute } from '../support/navigation';
 import type { RecordIds } from '../support/scenario';
@@ -58,7 +59,7 @@ export async function createUnsyncedDataSet(demoIds: RecordIds): Promise<DataSet
   };
 }
 
-/** Makes one edit whose push is rejected, and then several whose push gets no response. */
+/** Makes one edit whose push is rejected, and then several whose push or upload gets no response. */
 export async function createUnsentRecords(page: Page, ids: RecordIds): Promise<void> {
   const { workoutId, sessionId, entryId } = ids;
   await page.route(PUSH_URL, (route) => route.fulfill({ json: REJECTED_PUSH }));
@@ -67,14 +68,17 @@ export async function createUnsentRecords(page: Page, ids: RecordIds): Promise<v
   await performActions(page, [
     fillField('Title', 'Heavier Push'),
     'Save',
-    waitForText(/^Could.* sync$/),
+    waitForText(/^Couldn’t sync$/),
   ]);
 
   await page.route(PUSH_URL, (route) => route.abort());
+  await page.route(`http://${API_HOSTNAME}/media`, (route) => route.abort());
   await pushRoute(page, 'SessionEditor', { sessionId });
   await performActions(page, [fillField('Title', 'Hotel Gym'), 'Save', 'Library']);
   await pushRoute(page, 'BodyEntryEditor', { entryId });
-  await performActions(page, [fillField('Weight', '79.4'), 'Save', 'Library']);
+  await performActions(page, [fillField('Weight', '79.4'), 'Add a photo']);
+  await chooseFiles(page, 'Choose a photo', createImageFile());
+  await performActions(page, [waitForText(/^Change$/), 'Save', 'Library']);
   await pushRoute(page, 'ShareSession', { sessionId });
   await performActions(page, ['Post', 'Library']);
 }
