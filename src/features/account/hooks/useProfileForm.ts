@@ -1,4 +1,4 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import * as v from 'valibot';
 
@@ -28,7 +28,7 @@ export function useProfileForm(onSaved?: () => void): ProfileForm {
   const dispatch = useAppDispatch();
   const { handle, displayName, gym, avatarMediaId } = useAppSelector(selectAccount);
   const form = useForm<ProfileValues>({
-    resolver: valibotResolver(profileSchema),
+    resolver: standardSchemaResolver(profileSchema),
     defaultValues: { handle: handle ?? '', displayName, gym: gym ?? '', avatarMediaId },
   });
 

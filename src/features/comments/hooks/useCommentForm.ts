@@ -1,4 +1,4 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useForm, type Control } from 'react-hook-form';
 import * as v from 'valibot';
 
@@ -32,7 +32,7 @@ export function useCommentForm(postId: string): CommentForm {
   const [createComment] = useCreateCommentMutation();
   const { getKey, resetKey } = useIdempotencyKey();
   const { control, handleSubmit, getValues, setValue } = useForm<CommentValues>({
-    resolver: valibotResolver(commentFormSchema),
+    resolver: standardSchemaResolver(commentFormSchema),
     mode: 'onChange',
     defaultValues: { body: '' },
   });

@@ -1,4 +1,4 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useNavigation } from '@react-navigation/native';
 import { type Control, useForm } from 'react-hook-form';
 import { useStore } from 'react-redux';
@@ -41,7 +41,7 @@ export function useExerciseForm({
   const baseVersion = useBaseVersion('exercise', exerciseId);
 
   const form = useForm<ExerciseInput, unknown, ExerciseValues>({
-    resolver: valibotResolver(exerciseFormSchema),
+    resolver: standardSchemaResolver(exerciseFormSchema),
     defaultValues: storedExercise ?? {
       name: '',
       muscleGroup: null,

@@ -1,4 +1,4 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
@@ -47,7 +47,7 @@ function ReportForm({
 }: ReportFormProps): ReactElement {
   const [createReport] = useCreateReportMutation();
   const { control, formState, handleSubmit } = useForm<ReportValues>({
-    resolver: valibotResolver(reportFormSchema),
+    resolver: standardSchemaResolver(reportFormSchema),
     mode: 'onChange',
     defaultValues: { reason: undefined, details: '' },
   });

@@ -1,4 +1,4 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useNavigation } from '@react-navigation/native';
 import { useReducer, useState } from 'react';
 import { useForm, type Control } from 'react-hook-form';
@@ -47,7 +47,7 @@ export function useSessionEditor(session: Session): SessionEditorState {
   const { listRef, validateDraft } = useDraftValidation(editDraft);
   const storedMinutes = getDurationMinutes(session);
   const { control, formState, handleSubmit } = useForm<SessionFormValues>({
-    resolver: valibotResolver(createSessionFormSchema(storedMinutes)),
+    resolver: standardSchemaResolver(createSessionFormSchema(storedMinutes)),
     defaultValues: {
       title: session.title,
       note: session.note ?? '',

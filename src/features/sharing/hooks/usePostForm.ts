@@ -1,4 +1,4 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useForm, useWatch, type Control } from 'react-hook-form';
@@ -52,7 +52,7 @@ export function usePostForm(draft: PostDraft): PostForm {
   const [postId] = useState(generateId);
 
   const { control, formState, handleSubmit } = useForm<PostValues>({
-    resolver: valibotResolver(postFormSchema),
+    resolver: standardSchemaResolver(postFormSchema),
     mode: 'onChange',
     defaultValues: { title: draft.title ?? null, caption: '', visibility: draft.visibility },
   });

@@ -1,4 +1,4 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useForm, useWatch, type Control } from 'react-hook-form';
@@ -45,7 +45,7 @@ export function useEntryForm(entryId: string): EntryForm {
   );
 
   const { control, formState, handleSubmit, trigger } = useForm<EntryInput, unknown, EntryValues>({
-    resolver: valibotResolver(createEntryFormSchema(initialValues, today)),
+    resolver: standardSchemaResolver(createEntryFormSchema(initialValues, today)),
     defaultValues: toEntryInput(initialValues),
   });
   const { isDirty, isSubmitted } = formState;

@@ -1,4 +1,4 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import * as v from 'valibot';
@@ -30,7 +30,7 @@ export function TrainerModeScreen({ navigation }: RootScreenProps<'TrainerMode'>
   const showToast = useToast();
   const { isTrainer, trainerBio } = useAppSelector(selectAccount);
   const form = useForm({
-    resolver: valibotResolver(formSchema),
+    resolver: standardSchemaResolver(formSchema),
     mode: 'onChange',
     defaultValues: { bio: trainerBio ?? '' },
   });

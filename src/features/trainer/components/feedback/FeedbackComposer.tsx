@@ -1,4 +1,4 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import * as v from 'valibot';
@@ -27,7 +27,7 @@ export function FeedbackComposer({ sessionId }: FeedbackComposerProps): ReactEle
   const { getKey, resetKey } = useIdempotencyKey();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const form = useForm({
-    resolver: valibotResolver(formSchema),
+    resolver: standardSchemaResolver(formSchema),
     mode: 'onChange',
     defaultValues: { body: '' },
   });

@@ -1,4 +1,4 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import * as v from 'valibot';
@@ -30,7 +30,7 @@ interface InviteCodeFormProps {
 export function InviteCodeForm({ linkedCode, onPreview }: InviteCodeFormProps): ReactElement {
   const [previewInvite] = usePreviewInviteMutation();
   const form = useForm({
-    resolver: valibotResolver(formSchema),
+    resolver: standardSchemaResolver(formSchema),
     defaultValues: { code: linkedCode ?? '' },
   });
 

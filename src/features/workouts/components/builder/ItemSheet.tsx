@@ -1,4 +1,4 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import type { ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
@@ -37,7 +37,7 @@ interface NumberField {
 export function ItemSheet({ item, exercise, initialField, onClose }: ItemSheetProps): ReactElement {
   const unit = useAppSelector(selectWeightUnit);
   const { control, handleSubmit, setFocus } = useForm<ItemFormValues, unknown, WorkoutItem>({
-    resolver: valibotResolver(createItemSchema(item, unit)),
+    resolver: standardSchemaResolver(createItemSchema(item, unit)),
     defaultValues: getItemFormValues(item, unit),
   });
   const numberFields = listNumberFields(exercise.measurementType, unit);

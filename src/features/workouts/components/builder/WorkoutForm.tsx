@@ -1,4 +1,4 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useRef, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet, type FlatList } from 'react-native';
@@ -44,7 +44,7 @@ export function WorkoutForm({
 }: WorkoutFormProps): ReactElement {
   const listRef = useRef<FlatList<WorkoutItem>>(null);
   const form = useForm<WorkoutFormValues>({
-    resolver: valibotResolver(workoutFormSchema),
+    resolver: standardSchemaResolver(workoutFormSchema),
     mode: 'onChange',
     defaultValues: {
       title: initialValues.title,
