@@ -74,6 +74,14 @@ it('marks only the session with a personal best', async () => {
   );
 });
 
+it('announces the totals and the personal best of a session', async () => {
+  await renderHistory();
+
+  expect(
+    screen.getByLabelText('Heavy Push, Wednesday 6 January · 12:00, 550 kg, 1 set, new record'),
+  ).toBeOnTheScreen();
+});
+
 it('shows the volume of the current week', async () => {
   await renderHistory();
 

@@ -13,9 +13,11 @@ import { AppPressable } from '../../../components/AppPressable';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { groupDoneSetsByExercise } from '../../../domain/exerciseHistory';
+import { formatQuantity } from '../../../domain/numbers';
 import { findBestSet, getProgressMetric } from '../../../domain/progressMetric';
 import { formatSet } from '../../../domain/setText';
 import { calculateSessionTotals } from '../../../domain/totals';
+import { formatVolume } from '../../../domain/weight';
 import { spacing } from '../../../theme';
 import { formatSessionStart, getExerciseName } from '../historyText';
 import type { HistoryViewProps } from '../historyViewProps';
@@ -50,11 +52,19 @@ export const SessionCard = memo(function SessionCard({
   const exerciseSets = [...groupDoneSetsByExercise(session.exercises)];
   const hiddenCount = exerciseSets.length - MAX_EXERCISE_LINES;
   const startText = formatSessionStart(session, today);
+  const totals = calculateSessionTotals(session, exercisesById);
+  const summary = [
+    session.title,
+    startText,
+    totals.volumeKg > 0 && formatVolume(totals.volumeKg, unit),
+    formatQuantity(totals.setCount, 'set'),
+    personalBests.length > 0 && 'new record',
+  ];
 
   return (
     <Card padding="none" style={styles.card}>
       <AppPressable
-        aria-label={`${session.title}, ${startText}`}
+        aria-label={summary.filter(Boolean).join(', ')}
         onPress={() => onOpenSession(session.id)}
         style={styles.content}
       >
@@ -67,11 +77,7 @@ export const SessionCard = memo(function SessionCard({
           </View>
           {personalBests.length > 0 && <AchievementBadge kind="personal_best" />}
         </View>
-        <SessionStats
-          totals={calculateSessionTotals(session, exercisesById)}
-          unit={unit}
-          variant="inline"
-        />
+        <SessionStats totals={totals} unit={unit} variant="inline" />
         <View style={styles.lines}>
           {exerciseSets.slice(0, MAX_EXERCISE_LINES).map(([exerciseId, sets]) => (
             <ExerciseLine

@@ -11,12 +11,12 @@ import { AppPressable } from '../../../components/AppPressable';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
-import { IconLabel } from '../../../components/IconLabel';
 import { MuscleThumbnail } from '../../../components/MuscleThumbnail';
 import { calculateSetEstimatedMax } from '../../../domain/estimatedMax';
 import { formatQuantity } from '../../../domain/numbers';
 import { isWorkingSet, type LoggedExercise } from '../../../domain/sets';
 import { sizes, spacing } from '../../../theme';
+import { SupersetLabel } from '../../workouts/components/SupersetLabel';
 import { getExerciseName } from '../historyText';
 import { LoggedSetRow } from './LoggedSetRow';
 
@@ -102,7 +102,7 @@ function ExerciseTitle({ sessionExercise, exercise }: ExerciseTitleProps): React
           <AppText variant="caption" tone="secondary">
             {isSkipped ? 'Skipped' : formatQuantity(sets.filter(isWorkingSet).length, 'set')}
           </AppText>
-          {supersetGroup !== null && <IconLabel icon="link" label="Superset" tone="accent" />}
+          <SupersetLabel supersetGroup={supersetGroup} />
         </View>
       </View>
     </>
