@@ -8,6 +8,7 @@ import type { AppServices } from '../src/services/AppServices';
 import { createDeviceServices } from '../src/services/deviceServices';
 import { createBrowserServices } from './browser/browserServices';
 import { exposeNavigation } from './browser/exposeNavigation';
+import { loadIconFont } from './browser/iconFont';
 import { installPreviewStyles } from './browser/previewStyles';
 import { TestLoginChooser } from './signIn/TestLoginChooser';
 import { TestSignInService } from './signIn/TestSignInService';
@@ -15,6 +16,7 @@ import { FakeWatch } from './watch/FakeWatch';
 import { FakeWatchPanel } from './watch/FakeWatchPanel';
 
 if (Platform.OS === 'web') {
+  void loadIconFont();
   installPreviewStyles();
   exposeNavigation();
 }

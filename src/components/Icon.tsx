@@ -1,4 +1,4 @@
-// The static entry point loads no font itself; `fontAssets` provides it at start-up.
+// The static entry point uses the font that the package embeds in the native build.
 import { Ionicons, type IoniconsIconName } from '@react-native-vector-icons/ionicons/static';
 import type { ReactElement } from 'react';
 
