@@ -9,6 +9,16 @@ const DEV_CODE_PATTERN = {
   regex: '^(\\.\\.?/)+(src/)?(dev|e2e|bench|integration|scripts|testing)(/|$)',
   message: 'Production code must not import development or test code.',
 };
+const BUNDLE_SIZE_PATHS = [
+  {
+    name: 'date-fns',
+    message: 'Import date-fns/<function>. Metro bundles every module that the root exports.',
+  },
+  {
+    name: '@hookform/resolvers/valibot',
+    message: 'Use standardSchemaResolver. This resolver bundles a second copy of valibot.',
+  },
+];
 const PLATFORM_PATTERN = {
   regex: '^@?(react|expo)',
   message: 'Domain code must not depend on React, React Native or Expo.',
@@ -31,7 +41,12 @@ function restrictImports(files, patterns) {
   return {
     files,
     ignores: TEST_FILES,
-    rules: { 'no-restricted-imports': ['error', { patterns: [DEV_CODE_PATTERN, ...patterns] }] },
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        { paths: BUNDLE_SIZE_PATHS, patterns: [DEV_CODE_PATTERN, ...patterns] },
+      ],
+    },
   };
 }
 
