@@ -12,6 +12,7 @@ const DEV_CODE_PATTERN = {
 const BUNDLE_SIZE_PATHS = [
   {
     name: 'date-fns',
+    allowTypeImports: true,
     message: 'Import date-fns/<function>. Metro bundles every module that the root exports.',
   },
   {
