@@ -5,8 +5,8 @@ import { requireSuccess, type ApiUser } from './apiUser';
 const POLL_INTERVAL_MS = 100;
 const PROCESSING_TIMEOUT_MS = 30_000;
 
-/** Uploads `png` as media `id`, and resolves once it is ready. A second call has no effect. */
-export async function uploadImage(user: ApiUser, id: string, png: Buffer): Promise<void> {
+/** Sends `png` to the bucket as media `id`, without completing the upload. */
+export async function sendImage(user: ApiUser, id: string, png: Buffer): Promise<void> {
   const contentType = 'image/png';
   const { uploadUrl } = await requireSuccess(
     user.api.POST('/media', {
@@ -20,7 +20,11 @@ export async function uploadImage(user: ApiUser, id: string, png: Buffer): Promi
       throw new Error(`The PUT of media ${id} returned ${response.status}.`);
     }
   }
+}
 
+/** Uploads `png` as media `id`, and resolves once it is ready. A second call has no effect. */
+export async function uploadImage(user: ApiUser, id: string, png: Buffer): Promise<void> {
+  await sendImage(user, id, png);
   const options = { params: { path: { id } } };
   const deadline = Date.now() + PROCESSING_TIMEOUT_MS;
   let media = await requireSuccess(user.api.POST('/media/{id}/complete', options));

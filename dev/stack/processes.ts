@@ -17,7 +17,7 @@ export interface RunningProcess extends RunningService {
   exit: Promise<ProcessExit>;
 }
 
-export type ProcessOptions = Pick<SpawnOptions, 'cwd' | 'stdio'> & {
+export type ProcessOptions = Pick<SpawnOptions, 'cwd' | 'stdio' | 'uid' | 'gid'> & {
   /** Variables that are added to the environment of this process. */
   env?: Record<string, string>;
 };
