@@ -8,11 +8,14 @@ import { FormScrollView } from '../../../components/FormScrollView';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { useDiscardConfirmation } from '../../../components/useDiscardConfirmation';
+import { useAppSelector } from '../../../store/hooks';
 import { ProfileFields } from '../../account/components/ProfileFields';
 import { useProfileForm } from '../../account/hooks/useProfileForm';
+import { selectIsPickingMedia } from '../../media/queue/uploadsSlice';
 
 export function EditProfileScreen(): ReactElement {
   const navigation = useNavigation();
+  const isPickingMedia = useAppSelector(selectIsPickingMedia);
   const { form, saveProfile, isSaving } = useProfileForm(closeScreen);
   const { isDirty } = useFormState({ control: form.control });
   const markAsSaved = useDiscardConfirmation(isDirty);
@@ -30,7 +33,15 @@ export function EditProfileScreen(): ReactElement {
       <ScreenHeader
         title="Edit profile"
         leading="close"
-        actions={<Button label="Save" size="medium" isLoading={isSaving} onPress={saveProfile} />}
+        actions={
+          <Button
+            label="Save"
+            size="medium"
+            isLoading={isSaving}
+            isDisabled={isPickingMedia}
+            onPress={saveProfile}
+          />
+        }
       />
       <FormScrollView>
         <ConnectionBanner detail="Connect to save your profile." />

@@ -8,7 +8,9 @@ import { FormTextField } from '../../../components/FormTextField';
 import { Screen } from '../../../components/Screen';
 import { ScreenFooter } from '../../../components/ScreenFooter';
 import { ScreenHeader } from '../../../components/ScreenHeader';
+import { useAppSelector } from '../../../store/hooks';
 import { PostCardPreview } from '../../feed/components/PostCard';
+import { selectIsPickingMedia } from '../../media/queue/uploadsSlice';
 import { usePostForm, type PostDraft } from '../hooks/usePostForm';
 import { AudiencePicker, FixedAudience } from './AudiencePicker';
 
@@ -38,6 +40,7 @@ export function PostComposer({
   children,
 }: PostComposerProps): ReactElement {
   const { control, preview, submitPost, isSubmitting } = usePostForm(draft);
+  const isPickingMedia = useAppSelector(selectIsPickingMedia);
   const {
     field: { value: visibility, onChange: setVisibility },
     fieldState: { error: audienceError },
@@ -72,7 +75,7 @@ export function PostComposer({
         <Button
           label="Post"
           isLoading={isSubmitting}
-          isDisabled={disabledReason !== undefined}
+          isDisabled={isPickingMedia || disabledReason !== undefined}
           onPress={submitPost}
         />
       </ScreenFooter>
