@@ -52,7 +52,7 @@ export function ProfileHeader({
         <View style={styles.badges}>
           {user.isTrainer && (
             <View style={[styles.badge, styles.trainerBadge]}>
-              <IconLabel icon="ribbon" label="Personal trainer" tone="accent" />
+              <IconLabel icon="ribbon" label="Personal trainer" tone="primary" />
             </View>
           )}
           {followsViewer && (
