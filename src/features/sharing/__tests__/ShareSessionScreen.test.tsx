@@ -4,6 +4,7 @@ import type { SyncRecord, Visibility } from '../../../api/generated';
 import type { UserStore } from '../../../store/userStore';
 import { buildSession, buildWorkout } from '../../../testing/recordBuilders';
 import { renderScreen } from '../../../testing/renderScreen';
+import { typeText } from '../../workouts/__tests__/helpers';
 
 function renderComposer(workoutVisibility: Visibility) {
   const workout = buildWorkout({ title: 'Meet Prep', visibility: workoutVisibility });
@@ -36,7 +37,7 @@ test('the default title is the session’s if the workout is public', async () =
 test('the post has the edited title, trimmed', async () => {
   const { store } = await renderComposer('public');
 
-  fireEvent.changeText(screen.getByLabelText('Title'), ' Two plates ');
+  await typeText('Title', ' Two plates ');
 
   expect(await submitPost(store)).toMatchObject({ title: 'Two plates' });
 });
@@ -44,7 +45,7 @@ test('the post has the edited title, trimmed', async () => {
 test('an empty title is refused', async () => {
   await renderComposer('public');
 
-  fireEvent.changeText(screen.getByLabelText('Title'), '');
+  await typeText('Title', '');
   fireEvent.press(screen.getByText('Post'));
 
   expect(await screen.findByText('Enter a title.')).toBeOnTheScreen();

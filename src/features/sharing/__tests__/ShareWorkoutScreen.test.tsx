@@ -5,6 +5,7 @@ import type { UserStore } from '../../../store/userStore';
 import { selectWorkouts } from '../../../sync/selectors';
 import { buildWorkout } from '../../../testing/recordBuilders';
 import { renderScreen } from '../../../testing/renderScreen';
+import { typeText } from '../../workouts/__tests__/helpers';
 
 function renderComposer(overrides: Partial<Workout>) {
   const workout = buildWorkout(overrides);
@@ -22,7 +23,7 @@ function listPosts(store: UserStore) {
 test('the preview shows the caption as it is typed', async () => {
   await renderComposer({ visibility: 'public' });
 
-  fireEvent.changeText(screen.getByLabelText('Caption'), 'Pause every rep');
+  await typeText('Caption', 'Pause every rep');
 
   const preview = within(screen.getByLabelText('Post preview'));
   expect(await preview.findByText('Pause every rep')).toBeOnTheScreen();
@@ -85,7 +86,7 @@ test('a double press creates one post', async () => {
 test('a caption of 501 characters is refused', async () => {
   const { store } = await renderComposer({ visibility: 'public' });
 
-  fireEvent.changeText(screen.getByLabelText('Caption'), 'a'.repeat(501));
+  await typeText('Caption', 'a'.repeat(501));
   fireEvent.press(screen.getByText('Post'));
 
   expect(await screen.findByText('Use 500 characters or fewer.')).toBeOnTheScreen();
@@ -96,7 +97,7 @@ test('a failed local write keeps the caption', async () => {
   const { services } = await renderComposer({ visibility: 'public' });
   services.storage.shouldFailWrite = (key) => key.includes('records/post');
 
-  fireEvent.changeText(screen.getByLabelText('Caption'), 'Pause every rep');
+  await typeText('Caption', 'Pause every rep');
   fireEvent.press(screen.getByText('Post'));
 
   expect(await screen.findByText(/^Couldn’t save on this phone/)).toBeOnTheScreen();
@@ -105,7 +106,7 @@ test('a failed local write keeps the caption', async () => {
 
 test('closing with a typed caption asks for confirmation', async () => {
   await renderComposer({ visibility: 'public' });
-  await act(async () => fireEvent.changeText(screen.getByLabelText('Caption'), 'Pause every rep'));
+  await act(async () => await typeText('Caption', 'Pause every rep'));
 
   fireEvent.press(screen.getByLabelText('Close'));
 
