@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { ErrorState } from '../../../components/ErrorState';
 import { OfflineBanner } from '../../../components/OfflineBanner';
+import { ScreenToolbar } from '../../../components/ScreenToolbar';
 import { useAppSelector } from '../../../store/hooks';
 import { selectSessions } from '../../../sync/selectors';
 import {
@@ -11,7 +11,6 @@ import {
   selectIsOnline,
   selectSyncStatus,
 } from '../../../sync/syncSlice';
-import { spacing } from '../../../theme';
 import { HistoryErrorState } from '../../syncStatus/components/HistoryErrorState';
 import { useManualSync } from '../../syncStatus/hooks/useManualSync';
 
@@ -54,15 +53,11 @@ export function HistoryGuard({ skeleton, children }: HistoryGuardProps): ReactEl
   return (
     <>
       {isAwaitingFirstPull && (
-        <View style={styles.banner}>
+        <ScreenToolbar>
           <OfflineBanner message="Your history hasn’t finished downloading, so some sessions may be missing." />
-        </View>
+        </ScreenToolbar>
       )}
       {children}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  banner: { paddingHorizontal: spacing.screen, paddingBottom: spacing.md },
-});

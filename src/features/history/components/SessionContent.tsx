@@ -5,6 +5,7 @@ import type { PersonalBest, Session } from '../../../api/generated';
 import { AppText } from '../../../components/AppText';
 import { PagedList } from '../../../components/PagedList';
 import { SectionHeader } from '../../../components/SectionHeader';
+import { getTitleVariant } from '../../../components/titleVariant';
 import { calculateSessionTotals } from '../../../domain/totals';
 import { spacing } from '../../../theme';
 import { formatSessionStart } from '../historyText';
@@ -39,7 +40,7 @@ export function SessionContent({
   const header = (
     <View style={styles.header}>
       <View>
-        <AppText role="heading" variant="largeTitle">
+        <AppText role="heading" variant={getTitleVariant(session.title, 'largeTitle')}>
           {session.title}
         </AppText>
         <AppText variant="label" tone="secondary">

@@ -71,6 +71,6 @@ export function BodyWeightGraph({
 
 const styles = StyleSheet.create({
   graph: { gap: spacing.md },
-  headline: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  figures: { flex: 1 },
+  headline: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  figures: { flexGrow: 1, flexBasis: 136 },
 });

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { EmptyState } from '../../../components/EmptyState';
+import { UnavailableState } from '../../../components/UnavailableState';
 
 export function MissingExerciseState(): ReactElement {
   return (
-    <EmptyState
+    <UnavailableState
       illustration="search"
       title="Exercise not found"
       message="It was deleted, or it hasn’t downloaded to this phone yet."

@@ -1,15 +1,14 @@
 import { useMemo, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import type { ExerciseSummary, WeightUnit } from '../../../api/generated';
 import { BottomSheet } from '../../../components/BottomSheet';
 import { EmptyState } from '../../../components/EmptyState';
 import { PagedList } from '../../../components/PagedList';
+import { ScreenToolbar } from '../../../components/ScreenToolbar';
 import { SearchField } from '../../../components/SearchField';
 import type { ExerciseHistory } from '../../../domain/exerciseHistory';
 import { searchExercises } from '../../../domain/exerciseSearch';
 import { TEXT_LIMITS } from '../../../domain/limits';
-import { spacing } from '../../../theme';
 import { ProgressPickerRow } from './ProgressPickerRow';
 
 interface ProgressPickerSheetProps {
@@ -40,14 +39,14 @@ export function ProgressPickerSheet({
 
   return (
     <BottomSheet title="Choose an exercise" isScrollable={false} onClose={onClose}>
-      <View style={styles.search}>
+      <ScreenToolbar>
         <SearchField
           label="Search exercises"
           value={query}
           onChangeText={setQuery}
           maxLength={TEXT_LIMITS.search.max}
         />
-      </View>
+      </ScreenToolbar>
       <PagedList
         data={results}
         renderItem={({ item }) => (
@@ -69,7 +68,3 @@ export function ProgressPickerSheet({
     </BottomSheet>
   );
 }
-
-const styles = StyleSheet.create({
-  search: { paddingHorizontal: spacing.screen, paddingBottom: spacing.md },
-});

@@ -1,17 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import type { GraphRange, Session } from '../../../api/generated';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { Screen } from '../../../components/Screen';
+import { ScreenToolbar } from '../../../components/ScreenToolbar';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { ListSkeleton } from '../../../components/Skeleton';
 import { TabHeader } from '../../../components/TabHeader';
 import { useAppSelector } from '../../../store/hooks';
 import { selectSessions } from '../../../sync/selectors';
-import { spacing } from '../../../theme';
 import { selectExerciseHistory } from '../../exercises/historySelectors';
 import { ShareGraphButton } from '../../graphSharing/components/ShareGraphButton';
 import { HistoryGuard } from '../../history/components/HistoryGuard';
@@ -58,9 +57,9 @@ export function ProgressScreen(): ReactElement {
           section === 'exercises' && <ShareGraphButton exerciseId={exerciseId} range={range} />
         }
       />
-      <View style={styles.sections}>
+      <ScreenToolbar>
         <SegmentedControl label="View" options={SECTIONS} value={section} onChange={setSection} />
-      </View>
+      </ScreenToolbar>
       {section === 'exercises' ? (
         <HistoryGuard skeleton={<ProgressSkeleton />}>
           <OwnExercises
@@ -129,7 +128,3 @@ function NoSessionsState({ section }: { section: Section }): ReactElement {
     </EmptyState>
   );
 }
-
-const styles = StyleSheet.create({
-  sections: { paddingHorizontal: spacing.screen, paddingBottom: spacing.md },
-});
