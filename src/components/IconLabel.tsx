@@ -32,7 +32,7 @@ export function IconLabel({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.xs },
+  row: { maxWidth: '100%', flexDirection: 'row', gap: spacing.xs },
   // The height limit keeps the icon beside the first line of a label that wraps.
   icon: { maxHeight: spacing.xl, justifyContent: 'center' },
   label: { flexShrink: 1 },
