@@ -58,8 +58,8 @@ export function MuscleBreakdown({
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
-  rows: { flex: 1, gap: spacing.sm },
+  card: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.lg },
+  rows: { flex: 1, alignSelf: 'center', gap: spacing.sm },
   row: { gap: spacing.xs },
   labels: {
     flexDirection: 'row',
