@@ -1,11 +1,15 @@
 import assert from 'node:assert/strict';
-import { describe, mock, test } from 'node:test';
+import { once } from 'node:events';
+import path from 'node:path';
+import { after, describe, test } from 'node:test';
+import { MessageChannel, Worker } from 'node:worker_threads';
 
 import { registerBackendHooks } from './backend';
-import { runSimulation } from './simulation/runSimulation';
+import type { SeedResult } from './simulation/worker';
 
 const DEFAULT_SEED_COUNT = 40;
-const CONCURRENT_SEED_COUNT = 6;
+const WORKER_COUNT = 3;
+const CONCURRENT_SEED_COUNT = 9;
 
 function readPositiveInteger(variableName: string): number | undefined {
   const text = process.env[variableName];
@@ -21,25 +25,43 @@ const seeds = replayedSeed
   ? [replayedSeed]
   : Array.from({ length: seedCount }, (_, index) => index + 1);
 
+const workers = Array.from(
+  { length: WORKER_COUNT },
+  () =>
+    new Worker(path.join(__dirname, 'simulation/worker.ts'), {
+      execArgv: ['--require', 'tsx/cjs'],
+    }),
+);
+const workerFailure = new Promise<never>((_resolve, reject) =>
+  workers.forEach((worker) => worker.once('error', reject)),
+);
+
+after(() => Promise.all(workers.map((worker) => worker.terminate())));
 registerBackendHooks();
-// The app warns whenever an injected fault prevents the revocation of a token.
-mock.method(console, 'warn', () => {});
+
+async function runSeed(seed: number): Promise<SeedResult> {
+  const { port1: resultPort, port2: replyPort } = new MessageChannel();
+  workers[seed % WORKER_COUNT]!.postMessage({ seed, replyPort }, [replyPort]);
+  const [result] = await Promise.race([once(resultPort, 'message'), workerFailure]).finally(() =>
+    resultPort.close(),
+  );
+  return result;
+}
 
 test('a seed produces the same events on every run', async () => {
-  const firstEvents: string[] = [];
-  const secondEvents: string[] = [];
+  const [firstResult, secondResult] = await Promise.all([runSeed(1), runSeed(1)]);
 
-  await runSimulation(1, (event) => firstEvents.push(event));
-  await runSimulation(1, (event) => secondEvents.push(event));
-
-  assert.deepEqual(secondEvents, firstEvents);
+  assert.deepEqual(secondResult.events, firstResult.events);
 });
 
 describe('sync keeps its guarantees under faults', { concurrency: CONCURRENT_SEED_COUNT }, () => {
   for (const seed of seeds) {
     test(`SYNC_SEED=${seed}`, async () => {
-      const violations = await runSimulation(seed, replayedSeed ? console.log : () => {});
+      const { events, violations } = await runSeed(seed);
 
+      if (replayedSeed) {
+        console.log(events.join('\n'));
+      }
       assert.deepEqual(violations, []);
     });
   }

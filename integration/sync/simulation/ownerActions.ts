@@ -11,6 +11,7 @@ import {
   selectOpenConflicts,
   selectUnsentRecords,
 } from '../../../src/sync/selectors';
+import { syncRecords } from '../../../src/sync/syncRecords';
 import type { Device } from './Device';
 import {
   buildRandomRecord,
@@ -30,7 +31,7 @@ export const OWNER_ACTION_WEIGHTS: [OwnerAction, number][] = [
   [createRecord, 4],
   [editRecord, 12],
   [openOrSaveEditor, 10],
-  [resaveRecord, 8],
+  [resaveInsideEditor, 8],
   [restrictRecord, 5],
   [removeRecord, 3],
   [restoreLosingCopy, 3],
@@ -85,13 +86,19 @@ async function openOrSaveEditor(device: Device, store: UserStore): Promise<void>
   await device.trackEdit(record, superseded, store.dispatch(saveRecord(record, original.version)));
 }
 
-/** Saves the current copy and keeps its text, as Archive does from inside an open editor. */
-async function resaveRecord(device: Device, store: UserStore): Promise<void> {
+/** Pulls, saves the pulled copy as Archive does inside an editor, pushes, and saves the editor. */
+async function resaveInsideEditor(device: Device, store: UserStore): Promise<void> {
+  if (device.editorRecord === null) {
+    return;
+  }
+  await store.dispatch(syncRecords());
   const record = listLiveRecords(store).find(
     ({ data }) => data.id === device.editorRecord?.data.id,
   );
-  if (record !== undefined) {
+  if (record !== undefined && !device.isOwnLabel(getLabel(record))) {
     await device.trackEdit(record, [], store.dispatch(saveRecord(record)));
+    await store.dispatch(syncRecords());
+    await openOrSaveEditor(device, store);
   }
 }
 
