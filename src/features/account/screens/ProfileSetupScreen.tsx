@@ -1,21 +1,23 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { FormScrollView } from '../../../components/FormScrollView';
 import { KnurlMark } from '../../../components/KnurlMark';
 import { Screen } from '../../../components/Screen';
 import { ScreenFooter } from '../../../components/ScreenFooter';
-import { useAppDispatch } from '../../../store/hooks';
+import { ScreenIntroduction } from '../../../components/ScreenIntroduction';
+import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { spacing } from '../../../theme';
 import { signOut } from '../../auth/signOutThunks';
+import { selectIsPickingMedia } from '../../media/queue/uploadsSlice';
 import { ProfileFields } from '../components/ProfileFields';
 import { useProfileForm } from '../hooks/useProfileForm';
 
 export function ProfileSetupScreen(): ReactElement {
   const dispatch = useAppDispatch();
   const { form, saveProfile, isSaving } = useProfileForm();
+  const isPickingMedia = useAppSelector(selectIsPickingMedia);
 
   return (
     <Screen glow="accent">
@@ -29,18 +31,18 @@ export function ProfileSetupScreen(): ReactElement {
             onPress={() => dispatch(signOut())}
           />
         </View>
-        <View style={styles.introduction}>
-          <AppText role="heading" variant="largeTitle">
-            Set up your profile
-          </AppText>
-          <AppText tone="secondary">
-            This is how other lifters find you. Your training stays private until you share it.
-          </AppText>
-        </View>
+        <ScreenIntroduction title="Set up your profile">
+          This is how other lifters find you. Your training stays private until you share it.
+        </ScreenIntroduction>
         <ProfileFields form={form} />
       </FormScrollView>
       <ScreenFooter>
-        <Button label="Save" isLoading={isSaving} onPress={saveProfile} />
+        <Button
+          label="Save"
+          isDisabled={isPickingMedia}
+          isLoading={isSaving}
+          onPress={saveProfile}
+        />
       </ScreenFooter>
     </Screen>
   );
@@ -53,5 +55,4 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     paddingTop: spacing.md,
   },
-  introduction: { gap: spacing.xs, marginBottom: spacing.sm },
 });

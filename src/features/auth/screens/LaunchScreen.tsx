@@ -1,10 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { NetworkError } from '../../../api/ApiError';
-import { getErrorMessage } from '../../../api/errorMessages';
-import { ErrorState } from '../../../components/ErrorState';
 import { KnurlMark } from '../../../components/KnurlMark';
+import { RequestErrorState } from '../../../components/RequestErrorState';
 import { Screen } from '../../../components/Screen';
 
 export function LaunchScreen(): ReactElement {
@@ -23,11 +21,7 @@ interface LaunchErrorScreenProps {
 export function LaunchErrorScreen({ error, onRetry }: LaunchErrorScreenProps): ReactElement {
   return (
     <Screen>
-      <ErrorState
-        illustration={error instanceof NetworkError ? 'offline' : 'error'}
-        message={getErrorMessage(error)}
-        onRetry={onRetry}
-      />
+      <RequestErrorState title="Couldn’t open Knurl" error={error} onRetry={onRetry} />
     </Screen>
   );
 }

@@ -109,3 +109,11 @@ test('a restored version is based on the version that the card showed', async ()
 
   expect(services.api.listRequests('post', '/sync')[0]?.body.mutations[0]?.baseVersion).toBe(1);
 });
+
+test('a conflict is named by the title of the current version', async () => {
+  await renderWithConflict();
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Keep current' }));
+
+  expect(await screen.findByText(/The other version of “Winning title”/)).toBeOnTheScreen();
+});

@@ -41,12 +41,14 @@ export function ConflictCard({ conflict }: ConflictCardProps): ReactElement {
   const requestConfirmation = useConfirmation();
   const { kind, data } = conflict.record;
   const current = useAppSelector((state) => selectLocalRecord(state, kind, data.id));
+  // A tombstone has no title.
+  const titledRecord = current && !current.data.deleted ? current : conflict.record;
 
   const [resolveConflict] = useAsyncAction(async (resolution: keyof typeof RESOLUTIONS) => {
     const { title, removedVersion, confirmLabel, createThunk } = RESOLUTIONS[resolution];
     const isConfirmed = await requestConfirmation({
       title,
-      message: `The ${removedVersion} version of “${describeRecord(conflict.record, new Date()).title}” will be discarded.`,
+      message: `The ${removedVersion} version of “${describeRecord(titledRecord, new Date()).title}” will be discarded.`,
       confirmLabel,
     });
     if (isConfirmed) {
@@ -56,7 +58,7 @@ export function ConflictCard({ conflict }: ConflictCardProps): ReactElement {
 
   return (
     <RecordCard
-      record={conflict.record}
+      record={titledRecord}
       syncState="conflict"
       buttons={
         <>

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 
 import type { SyncConflict } from '../../../api/generated';
 import { Button } from '../../../components/Button';
+import { ConnectionBanner } from '../../../components/ConnectionBanner';
 import { EmptyState } from '../../../components/EmptyState';
-import { OfflineBanner } from '../../../components/OfflineBanner';
 import { PagedList } from '../../../components/PagedList';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
@@ -11,7 +11,7 @@ import { ListSkeleton } from '../../../components/Skeleton';
 import { useAppSelector } from '../../../store/hooks';
 import type { LocalRecord } from '../../../sync/localRecord';
 import { selectOpenConflicts, selectUnsentRecords } from '../../../sync/selectors';
-import { selectHistoryStatus, selectIsOnline, selectSyncStatus } from '../../../sync/syncSlice';
+import { selectHistoryStatus, selectSyncStatus } from '../../../sync/syncSlice';
 import { UploadCard } from '../../media/components/UploadCard';
 import { selectUnsentUploads } from '../../media/queue/selectors';
 import type { Upload } from '../../media/queue/upload';
@@ -42,9 +42,7 @@ function SyncRecordList(): ReactElement {
   const conflicts = useAppSelector(selectOpenConflicts);
   const unsentRecords = useAppSelector(selectUnsentRecords);
   const uploads = useAppSelector(selectUnsentUploads);
-  const isUnreachable = useAppSelector(
-    (state) => !selectIsOnline(state) || selectSyncStatus(state) === 'failed',
-  );
+  const hasSyncFailed = useAppSelector(selectSyncStatus) === 'failed';
   const { startSync, isSyncing } = useManualSync();
 
   if (historyStatus === 'loading') {
@@ -62,9 +60,10 @@ function SyncRecordList(): ReactElement {
       keyExtractor={(item) => ('data' in item ? item.data.id : item.id)}
       renderItem={({ item }) => renderCard(item)}
       ListHeaderComponent={
-        isUnreachable ? (
-          <OfflineBanner message="Can’t reach Knurl. Your changes are safe on this phone and sync when you’re back online." />
-        ) : null
+        <ConnectionBanner
+          detail="Your changes are safe on this phone and sync when you’re back online."
+          hasFailedRequest={hasSyncFailed}
+        />
       }
       emptyState={
         <EmptyState
