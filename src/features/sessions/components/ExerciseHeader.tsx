@@ -10,6 +10,7 @@ import type {
 import { AppText } from '../../../components/AppText';
 import { IconButton } from '../../../components/IconButton';
 import { IconLabel } from '../../../components/IconLabel';
+import { getTitleVariant } from '../../../components/titleVariant';
 import type { ExerciseHistoryEntry } from '../../../domain/exerciseHistory';
 import { isWorkingSet } from '../../../domain/sets';
 import { formatSetList } from '../../../domain/setText';
@@ -53,7 +54,7 @@ export function ExerciseHeader({
       <View style={styles.titleRow}>
         <ExerciseMediaButton exercise={exercise ?? { name, muscleGroup: 'full_body' }} />
         <View style={styles.title}>
-          <AppText role="heading" variant="heading">
+          <AppText role="heading" variant={getTitleVariant(name, 'heading')}>
             {name}
           </AppText>
           {previousWorkingSets.length > 0 && (

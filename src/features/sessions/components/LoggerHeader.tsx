@@ -6,6 +6,7 @@ import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { IconButton } from '../../../components/IconButton';
 import { ProgressBar } from '../../../components/ProgressBar';
+import { useIsNarrowLayout } from '../../../components/useIsNarrowLayout';
 import { spacing } from '../../../theme';
 import { getDisplayTitle, type SessionDraft } from '../draft/sessionDraft';
 import { getSetProgress } from '../draft/setLabels';
@@ -19,6 +20,7 @@ interface LoggerHeaderProps {
 
 export function LoggerHeader({ draft, isSaving, onFinish }: LoggerHeaderProps): ReactElement {
   const navigation = useNavigation();
+  const isNarrow = useIsNarrowLayout();
   const progress = getSetProgress(draft);
   return (
     <View style={styles.header}>
@@ -31,11 +33,13 @@ export function LoggerHeader({ draft, isSaving, onFinish }: LoggerHeaderProps): 
         <View style={styles.status}>
           <ElapsedTime startedAt={draft.startedAt} variant="title" />
           <View style={styles.subtitle}>
-            <AppText variant="caption" tone="secondary" numberOfLines={1} style={styles.title}>
-              {getDisplayTitle(draft)}
-            </AppText>
+            {!isNarrow && (
+              <AppText variant="caption" tone="secondary" numberOfLines={1} style={styles.title}>
+                {getDisplayTitle(draft)}
+              </AppText>
+            )}
             <AppText variant="caption" tone="secondary" style={styles.progress}>
-              {` · ${progress.text}`}
+              {isNarrow ? progress.text : ` · ${progress.text}`}
             </AppText>
           </View>
         </View>

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppPressable } from '../../../components/AppPressable';
 import { AppText } from '../../../components/AppText';
+import { useIsNarrowLayout } from '../../../components/useIsNarrowLayout';
 import { formatDuration } from '../../../domain/duration';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { colors, maxFontScales, radii, sizes, spacing } from '../../../theme';
@@ -35,6 +36,7 @@ export function RestTimer(): ReactElement | null {
 
 function RestCountdown({ startedAt, endsAt }: RestPeriod): ReactElement | null {
   const dispatch = useAppDispatch();
+  const isNarrow = useIsNarrowLayout();
   const secondsSinceEnd = useElapsedSeconds(endsAt, END_NOTICE_SEC);
   if (secondsSinceEnd >= END_NOTICE_SEC) return null;
   if (secondsSinceEnd >= 0) {
@@ -53,10 +55,8 @@ function RestCountdown({ startedAt, endsAt }: RestPeriod): ReactElement | null {
   return (
     <View style={styles.bar}>
       <View style={[styles.elapsedFill, { width: `${elapsedPercent}%` }]} />
-      <View accessible role="timer" style={styles.time}>
-        <AppText tone="inverseSecondary" numberOfLines={1} style={styles.caption}>
-          Rest
-        </AppText>
+      <View accessible role="timer" accessibilityHint="Rest remaining" style={styles.time}>
+        {!isNarrow && <AppText tone="inverseSecondary">Rest</AppText>}
         <AppText variant="title" tone="inverse" isTabular>
           {formatDuration(remainingSec)}
         </AppText>
@@ -118,7 +118,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.accentMuted,
   },
   time: { flex: 1, flexDirection: 'row', alignItems: 'baseline', gap: spacing.xs + 2 },
-  caption: { flexShrink: 1 },
   button: {
     minWidth: sizes.touchTarget,
     height: sizes.touchTarget,

@@ -3,9 +3,9 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import type { MeasurementType, WeightUnit } from '../../../api/generated';
 import { AppText } from '../../../components/AppText';
+import { useIsNarrowLayout } from '../../../components/useIsNarrowLayout';
 import { maxFontScales, sizes, spacing } from '../../../theme';
 import { getFieldUnit, SET_COLUMNS, type SetColumn } from '../draft/setFields';
-import { useHasNarrowColumns } from '../hooks/useHasNarrowColumns';
 
 interface SetColumnHeadingsProps {
   measurementType: MeasurementType;
@@ -18,7 +18,7 @@ interface HeadingProps {
 }
 
 export function SetColumnHeadings({ measurementType, unit }: SetColumnHeadingsProps): ReactElement {
-  const hasNarrowColumns = useHasNarrowColumns();
+  const hasNarrowColumns = useIsNarrowLayout();
 
   function formatHeading({ field, label }: SetColumn): string {
     const showsUnit = hasNarrowColumns && (field === 'weight' || field === 'distance');

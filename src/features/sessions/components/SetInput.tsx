@@ -5,12 +5,12 @@ import { KeyboardController } from 'react-native-keyboard-controller';
 import type { WeightUnit } from '../../../api/generated';
 import { AppText } from '../../../components/AppText';
 import { AppTextInput } from '../../../components/AppTextInput';
+import { useIsNarrowLayout } from '../../../components/useIsNarrowLayout';
 import { maskDurationText } from '../../../domain/duration';
 import { colors, maxFontScales, radii, sizes, spacing } from '../../../theme';
 import type { PersonalBestMark } from '../draft/personalBestMark';
 import type { DraftSet } from '../draft/sessionDraft';
 import { formatFieldValue, getFieldUnit, type SetField } from '../draft/setFields';
-import { useHasNarrowColumns } from '../hooks/useHasNarrowColumns';
 import { columnStyles } from './SetColumnHeadings';
 
 const MAX_TEXT_LENGTH = 8;
@@ -45,7 +45,7 @@ export function SetInput({
   mark,
   onChangeText,
 }: SetInputProps): ReactElement {
-  const hasNarrowColumns = useHasNarrowColumns();
+  const hasNarrowColumns = useIsNarrowLayout();
   const [isFocused, setIsFocused] = useState(false);
   // Keeps text such as "42," as typed, where the draft holds only the number.
   const [typedInput, setTypedInput] = useState<TypedInput | null>(null);

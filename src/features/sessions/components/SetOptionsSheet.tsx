@@ -72,7 +72,7 @@ export function SetOptionsSheet({
 
   return (
     <ActionMenu
-      title={`${getExerciseName(exercise)} · ${setName}`}
+      title={`${setName} · ${getExerciseName(exercise)}`}
       actions={actions.filter((action) => action !== false)}
       onClose={onClose}
     >
@@ -107,6 +107,7 @@ function RpePicker({ rpe, onChange }: RpePickerProps): ReactElement {
           <View key={option} style={styles.rpeOption}>
             <Chip
               role="radio"
+              hasFixedWidth
               label={String(option)}
               isSelected={option === rpe}
               onPress={() => onChange(option === rpe ? null : option)}

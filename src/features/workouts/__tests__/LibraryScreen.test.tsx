@@ -92,6 +92,12 @@ test('assigned workouts are listed in their own section, first', async () => {
   ]);
 });
 
+test('a client with only assigned workouts is told how to add their own', async () => {
+  await renderLibrary({ assignedById: TRAINER_ID, assignedByName: 'Lena Marx' });
+
+  expect(screen.getByText('Tap + to build one of your own.')).toBeOnTheScreen();
+});
+
 test.each([
   ['nadia', 'Saved from @nadia'],
   [null, 'Source unavailable'],

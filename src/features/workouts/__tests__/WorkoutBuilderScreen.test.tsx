@@ -232,7 +232,7 @@ describe('items', () => {
     const { services } = await renderEditor({ items });
 
     await pressButton('Options for Bench Press');
-    await pressButton('Remove');
+    await pressButton('Remove exercise');
     await pressButton('Save');
 
     expect((await waitForPushedWorkout(services))?.items).toMatchObject([
@@ -243,7 +243,7 @@ describe('items', () => {
   test('replacing an exercise with a timed one changes reps to a duration', async () => {
     await renderEditor();
     await pressButton('Options for Bench Press');
-    await pressButton('Replace');
+    await pressButton('Replace exercise');
 
     await typeText('Search exercises', 'plank');
     await pressControl('checkbox', 'Plank');

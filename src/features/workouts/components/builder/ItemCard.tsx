@@ -67,7 +67,7 @@ export function ItemCard({
       (await requestConfirmation({
         title: `Remove ${exercise.name}?`,
         message: 'Its note will be removed too.',
-        confirmLabel: 'Remove exercise',
+        confirmLabel: 'Remove',
         isDestructive: true,
       }));
     if (canRemove) {
@@ -85,14 +85,19 @@ export function ItemCard({
       title: exercise.name,
       actions: [
         {
-          label: item.note === null ? 'Add a note' : 'Edit note',
+          label: item.note === null ? 'Add note' : 'Edit note',
           icon: 'create-outline',
           onPress: () => onEditField('note'),
         },
         ...(hasNextItem ? [supersetAction] : []),
-        { label: 'Replace', icon: 'swap-horizontal', onPress: () => actions.replaceExercise(item) },
+        { label: 'Replace exercise', icon: 'repeat', onPress: () => actions.replaceExercise(item) },
         ...moveActions,
-        { label: 'Remove', icon: 'trash-outline', isDestructive: true, onPress: removeItem },
+        {
+          label: 'Remove exercise',
+          icon: 'trash-outline',
+          isDestructive: true,
+          onPress: removeItem,
+        },
       ],
     });
   }

@@ -105,7 +105,7 @@ export function ItemList({
             <Button
               label="Add exercises"
               icon="add"
-              variant="secondary"
+              variant="accent"
               isDisabled={isFull}
               onPress={actions.addItems}
             />

@@ -54,7 +54,7 @@ export function ItemSheet({ item, exercise, initialField, onClose }: ItemSheetPr
     >
       <View style={styles.row}>
         {numberFields.map(({ name, label }, index) => (
-          <View key={name} style={styles.cell}>
+          <View key={name} style={name === 'weight' ? styles.wideCell : styles.cell}>
             <FormTextField
               control={control}
               name={name}
@@ -100,4 +100,5 @@ function listNumberFields(measurementType: MeasurementType, unit: WeightUnit): N
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.sm },
   cell: { flex: 1 },
+  wideCell: { flex: 1.5 },
 });

@@ -1,9 +1,10 @@
 import type { ComponentProps, ReactElement } from 'react';
-import { useController, type Control } from 'react-hook-form';
+import { useController, useWatch, type Control } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import { AppTextInput } from '../../../../components/AppTextInput';
 import { FieldMessage } from '../../../../components/FieldMessage';
+import { getTitleVariant } from '../../../../components/titleVariant';
 import { sizes, spacing } from '../../../../theme';
 import type { WorkoutFormValues } from '../../workoutSchema';
 
@@ -16,6 +17,8 @@ interface BorderlessFieldProps extends WorkoutTextFieldsProps, ComponentProps<ty
 }
 
 export function WorkoutTextFields({ control }: WorkoutTextFieldsProps): ReactElement {
+  const title = useWatch({ control, name: 'title' });
+
   return (
     <View>
       <BorderlessField
@@ -23,7 +26,7 @@ export function WorkoutTextFields({ control }: WorkoutTextFieldsProps): ReactEle
         name="title"
         aria-label="Title"
         placeholder="Workout title"
-        variant="largeTitle"
+        variant={getTitleVariant(title, 'largeTitle')}
         autoCapitalize="words"
         returnKeyType="done"
         submitBehavior="blurAndSubmit"

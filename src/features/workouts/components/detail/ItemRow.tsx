@@ -34,12 +34,21 @@ export function ItemRow({ item, exercisesById, isComparing }: ItemRowProps): Rea
   const comparedExercise = isComparing ? exercisesById.get(item.exerciseId) : undefined;
   const description = <ItemDescription item={item} exercise={exercise} />;
   return (
-    <View style={styles.row}>
-      <ExerciseMediaButton exercise={exercise} />
-      {comparedExercise ? (
-        <ComparedRow exercise={comparedExercise}>{description}</ComparedRow>
-      ) : (
-        description
+    <View>
+      <View style={styles.row}>
+        <ExerciseMediaButton exercise={exercise} />
+        {comparedExercise ? (
+          <ComparedRow exercise={comparedExercise}>{description}</ComparedRow>
+        ) : (
+          description
+        )}
+      </View>
+      {item.note !== null && (
+        <View style={styles.note}>
+          <AppText variant="label" tone="secondary">
+            {item.note}
+          </AppText>
+        </View>
       )}
     </View>
   );
@@ -61,13 +70,6 @@ function ItemDescription({ item, exercise }: ItemDescriptionProps): ReactElement
         )}
         <SupersetLabel supersetGroup={item.supersetGroup} />
       </View>
-      {item.note !== null && (
-        <View style={styles.note}>
-          <AppText variant="label" tone="secondary">
-            {item.note}
-          </AppText>
-        </View>
-      )}
     </View>
   );
 }
@@ -77,7 +79,7 @@ const styles = StyleSheet.create({
   text: { flex: 1, justifyContent: 'center' },
   targets: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.md },
   note: {
-    marginTop: spacing.xs,
+    marginTop: spacing.sm,
     paddingLeft: spacing.sm,
     borderLeftWidth: 2,
     borderLeftColor: colors.borderStrong,

@@ -2,15 +2,14 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { hasErrorStatus, NetworkError } from '../../../../api/ApiError';
-import { getErrorMessage } from '../../../../api/errorMessages';
+import { hasErrorStatus } from '../../../../api/ApiError';
 import type { UserSummary, WorkoutDetail } from '../../../../api/generated';
 import { AppPressable } from '../../../../components/AppPressable';
 import { AppText } from '../../../../components/AppText';
 import { Button } from '../../../../components/Button';
-import { ErrorState } from '../../../../components/ErrorState';
+import { ConnectionBanner } from '../../../../components/ConnectionBanner';
 import { IconButton } from '../../../../components/IconButton';
-import { OfflineBanner } from '../../../../components/OfflineBanner';
+import { RequestErrorState } from '../../../../components/RequestErrorState';
 import { Screen } from '../../../../components/Screen';
 import { ScreenFooter } from '../../../../components/ScreenFooter';
 import { ScreenHeader } from '../../../../components/ScreenHeader';
@@ -53,12 +52,7 @@ export function SharedWorkoutDetail({
       <Screen>
         <ScreenHeader />
         {error && !isFetching ? (
-          <ErrorState
-            title="Couldn’t load this workout"
-            illustration={error instanceof NetworkError ? 'offline' : 'error'}
-            message={getErrorMessage(error)}
-            onRetry={refetch}
-          />
+          <RequestErrorState title="Couldn’t load this workout" error={error} onRetry={refetch} />
         ) : (
           <DetailSkeleton />
         )}
@@ -73,7 +67,7 @@ export function SharedWorkoutDetail({
       <WorkoutOverview
         workout={workout}
         exercisesById={new Map(exercises.map((exercise) => [exercise.id, exercise]))}
-        banner={error && <OfflineBanner message="Can’t reach Knurl. This may be out of date." />}
+        banner={<ConnectionBanner hasFailedRequest={error !== undefined} />}
         metadata={<AuthorLink author={author} />}
         extraStat={{ label: saveCount === 1 ? 'Save' : 'Saves', value: formatCount(saveCount) }}
         isComparing={compareProps.isComparing}

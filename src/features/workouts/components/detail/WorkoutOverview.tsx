@@ -7,15 +7,15 @@ import { MuscleMap } from '../../../../components/MuscleMap';
 import { PagedList } from '../../../../components/PagedList';
 import { SectionHeader } from '../../../../components/SectionHeader';
 import { StatRow, type Stat } from '../../../../components/StatRow';
+import { getTitleVariant, isLongTitle } from '../../../../components/titleVariant';
+import { useIsNarrowLayout } from '../../../../components/useIsNarrowLayout';
 import type { ExercisesById } from '../../../../domain/exercises';
-import { getTextLength } from '../../../../domain/limits';
 import { getTrainedMuscles } from '../../../../domain/muscles';
 import { normalizeSupersets } from '../../../../domain/supersets';
 import { calculateWorkoutTotals } from '../../../../domain/totals';
 import { spacing } from '../../../../theme';
 import { ItemRow } from './ItemRow';
 
-const MAX_LARGE_TITLE_LENGTH = 20;
 const MUSCLE_MAP_WIDTH_RATIO = 0.35;
 const MAX_MUSCLE_MAP_SIZE = 150;
 
@@ -45,7 +45,13 @@ export function WorkoutOverview({
 }: WorkoutOverviewProps): ReactElement {
   const { width } = useWindowDimensions();
   const { exerciseCount, setCount } = calculateWorkoutTotals(items);
-  const titleVariant = getTextLength(title) > MAX_LARGE_TITLE_LENGTH ? 'title' : 'largeTitle';
+  // Beside the muscle map, a long word would break.
+  const hasFullWidthTitle = useIsNarrowLayout() || isLongTitle(title);
+  const heading = (
+    <AppText role="heading" variant={getTitleVariant(title, 'largeTitle')}>
+      {title}
+    </AppText>
+  );
 
   return (
     <PagedList
@@ -59,11 +65,10 @@ export function WorkoutOverview({
       ListHeaderComponent={
         <View style={styles.header}>
           {banner}
+          {hasFullWidthTitle && heading}
           <View style={styles.titleRow}>
             <View style={styles.titleColumn}>
-              <AppText role="heading" variant={titleVariant}>
-                {title}
-              </AppText>
+              {!hasFullWidthTitle && heading}
               {metadata}
             </View>
             <MuscleMap

@@ -3,15 +3,16 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Workout } from '../../../../api/generated';
+import { AppText } from '../../../../components/AppText';
+import { ConnectionBanner } from '../../../../components/ConnectionBanner';
 import { ErrorState } from '../../../../components/ErrorState';
 import type { LabeledAction } from '../../../../components/labeledAction';
-import { OfflineBanner } from '../../../../components/OfflineBanner';
 import { PagedList } from '../../../../components/PagedList';
 import { SectionHeader } from '../../../../components/SectionHeader';
 import { useToday } from '../../../../services/useToday';
 import { useAppSelector } from '../../../../store/hooks';
 import { selectSessions } from '../../../../sync/selectors';
-import { selectIsAwaitingFirstPull, selectIsOnline } from '../../../../sync/syncSlice';
+import { selectIsAwaitingFirstPull } from '../../../../sync/syncSlice';
 import { spacing } from '../../../../theme';
 import { useStartSession } from '../../../sessions/hooks/useStartSession';
 import { useManualSync } from '../../../syncStatus/hooks/useManualSync';
@@ -27,11 +28,12 @@ interface HeadingRow {
   id: string;
   heading: string;
   action?: LabeledAction;
+  /** Set if the section has no workout. */
+  emptyMessage?: string;
 }
 
 export function WorkoutList({ workouts }: WorkoutListProps): ReactElement {
   const today = useToday();
-  const isOnline = useAppSelector(selectIsOnline);
   const isAwaitingFirstPull = useAppSelector(selectIsAwaitingFirstPull);
   const hasSessions = useAppSelector((state) => selectSessions(state).length > 0);
   const { startSync, isSyncing } = useManualSync();
@@ -60,20 +62,31 @@ export function WorkoutList({ workouts }: WorkoutListProps): ReactElement {
       emptyState={emptyState}
       ListHeaderComponent={
         <View style={styles.header}>
-          {!isOnline && (
-            <OfflineBanner message="You’re offline. Changes sync when you reconnect." />
-          )}
+          <ConnectionBanner detail="Changes sync when you reconnect." />
           {(workouts.length > 0 || hasSessions) && <WeekCard today={today} />}
         </View>
       }
       renderItem={({ item }) =>
         'heading' in item ? (
-          <SectionHeader title={item.heading} action={item.action} />
+          <SectionHeading {...item} />
         ) : (
           <WorkoutRow workout={item} todayWeekday={getISODay(today)} />
         )
       }
     />
+  );
+}
+
+function SectionHeading({ heading, action, emptyMessage }: HeadingRow): ReactElement {
+  return (
+    <View>
+      <SectionHeader title={heading} action={action} />
+      {emptyMessage !== undefined && (
+        <AppText variant="label" tone="secondary">
+          {emptyMessage}
+        </AppText>
+      )}
+    </View>
   );
 }
 
@@ -85,11 +98,13 @@ function listRows(
     return [];
   }
   const assignedWorkouts = workouts.filter(({ assignedById }) => assignedById !== null);
+  const ownWorkouts = workouts.filter(({ assignedById }) => assignedById === null);
+  const emptyMessage = ownWorkouts.length === 0 ? 'Tap + to build one of your own.' : undefined;
   return [
     ...(assignedWorkouts.length > 0 ? [{ id: 'assigned', heading: 'From your trainer' }] : []),
     ...assignedWorkouts,
-    { id: 'own', heading: 'Your workouts', action: startEmptyAction },
-    ...workouts.filter(({ assignedById }) => assignedById === null),
+    { id: 'own', heading: 'Your workouts', action: startEmptyAction, emptyMessage },
+    ...ownWorkouts,
   ];
 }
 

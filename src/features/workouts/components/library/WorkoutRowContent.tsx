@@ -30,7 +30,9 @@ export function WorkoutRowContent({
     <View style={styles.row}>
       <MuscleThumbnail muscleGroup={muscleGroup} size={isCompact ? 48 : 64} />
       <View style={styles.text}>
-        <AppText variant="bodyStrong">{title}</AppText>
+        <AppText variant="bodyStrong" numberOfLines={3}>
+          {title}
+        </AppText>
         <AppText variant="label" tone="secondary">
           {formatWorkoutTotals(totals)}
         </AppText>
