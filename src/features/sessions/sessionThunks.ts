@@ -53,8 +53,7 @@ export function saveSession(
       selectExerciseHistory(state),
       selectExercisesById(state),
     );
-    // An edited session leaves its import, so that undoing the import keeps it.
-    const data = { ...session, personalBests, importId: null };
+    const data = { ...session, personalBests };
     await dispatch(saveRecord({ kind: 'session', data }, baseVersion));
   };
 }
