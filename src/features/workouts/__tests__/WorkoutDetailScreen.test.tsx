@@ -177,6 +177,22 @@ describe('another user’s workout', () => {
     expect(screen.queryByText('Paused Bench')).toBeNull();
   });
 
+  test('a failed request after a 404 does not restore the content', async () => {
+    const { services, store } = await renderSource();
+    await screen.findByText('Paused Bench');
+    services.api.setRoute('get', '/workouts/{id}', () => createErrorResponse(404, 'not_found'));
+    act(() => void store.dispatch(baseApi.util.invalidateTags(['Workout'])));
+    await screen.findByText('Workout unavailable');
+    services.api.setRoute('get', '/workouts/{id}', () => new Response(null, { status: 503 }));
+
+    await act(async () => {
+      store.dispatch(baseApi.util.invalidateTags(['Workout']));
+      await Promise.all(store.dispatch(baseApi.util.getRunningQueriesThunk()));
+    });
+
+    expect(screen.queryByText('Paused Bench')).toBeNull();
+  });
+
   test('Retry loads the workout after a server error', async () => {
     const services = createServicesWithSource();
     services.api.setRoute('get', '/workouts/{id}', () => new Response(null, { status: 503 }));

@@ -2,7 +2,6 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { hasErrorStatus } from '../../../../api/ApiError';
 import type { UserSummary, WorkoutDetail } from '../../../../api/generated';
 import { AppPressable } from '../../../../components/AppPressable';
 import { AppText } from '../../../../components/AppText';
@@ -43,8 +42,7 @@ export function SharedWorkoutDetail({
   const { currentData: workout, error, isFetching, refetch } = useGetWorkoutQuery(workoutId);
   const [refreshWorkout, isRefreshing] = useAsyncAction(refetch);
 
-  // A 404 takes precedence over cached data, which the viewer may no longer see.
-  if (hasErrorStatus(error, 404)) {
+  if (workout === null) {
     return <WorkoutUnavailable />;
   }
   if (workout === undefined) {
