@@ -7,6 +7,7 @@ import { AppText } from '../../../components/AppText';
 import { FieldMessage } from '../../../components/FieldMessage';
 import { Icon } from '../../../components/Icon';
 import { SET_TYPE_MARKERS } from '../../../components/setTypeMarkers';
+import { useIsNarrowLayout } from '../../../components/useIsNarrowLayout';
 import { calculateSetEstimatedMax } from '../../../domain/estimatedMax';
 import { formatRpe } from '../../../domain/reps';
 import { formatEstimate, getDisplayEstimate } from '../../../domain/weight';
@@ -146,6 +147,8 @@ function SetMarker({ set, setNumber, label, onPress }: SetMarkerProps): ReactEle
 }
 
 function EstimateText({ estimateKg, unit, isPersonalBest }: EstimateTextProps): ReactElement {
+  const hasNarrowColumns = useIsNarrowLayout();
+
   if (estimateKg === null) {
     return (
       <AppText aria-hidden tone="secondary" align="center" style={columnStyles.estimate}>
@@ -164,7 +167,7 @@ function EstimateText({ estimateKg, unit, isPersonalBest }: EstimateTextProps): 
     >
       {getDisplayEstimate(estimateKg, unit)}
       <AppText variant="caption" tone="secondary" maxFontSizeMultiplier={maxFontScales.compact}>
-        {` ${unit}`}
+        {hasNarrowColumns ? '' : ` ${unit}`}
       </AppText>
     </AppText>
   );
