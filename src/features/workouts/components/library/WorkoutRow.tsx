@@ -59,9 +59,7 @@ export const WorkoutRow = memo(function WorkoutRow({
             >
               <View style={styles.labels}>
                 <ScheduleLabel workout={workout} todayWeekday={todayWeekday} />
-                <View style={styles.origin}>
-                  <OriginLabel workout={workout} />
-                </View>
+                <OriginLabel workout={workout} />
                 {syncState === 'pending' && <SyncStateLabel state="pending" />}
               </View>
             </WorkoutRowContent>
@@ -110,6 +108,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.md },
   body: { flex: 1, flexDirection: 'row', padding: spacing.md, paddingRight: spacing.xs },
   labels: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, rowGap: 2 },
-  origin: { maxWidth: '100%' },
   syncProblem: { marginHorizontal: spacing.md, borderTopWidth: 1, borderTopColor: colors.border },
 });
