@@ -22,7 +22,7 @@ export function useCommentMenu(comment: Comment, postAuthorId: string): () => vo
   async function confirmDeletion(): Promise<void> {
     const isConfirmed = await requestConfirmation({
       title: 'Delete this comment?',
-      message: `“${formatExcerpt(body)}” goes away for everyone.`,
+      message: `“${formatExcerpt(body)}” will be deleted for everyone.`,
       confirmLabel: 'Delete',
       isDestructive: true,
     });

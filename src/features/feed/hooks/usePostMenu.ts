@@ -72,12 +72,12 @@ export function usePostMenu(post: FeedPost, onRemoved?: () => void): () => void 
 function formatDeletionMessage(content: PostContent): string {
   switch (content.type) {
     case 'workout':
-      return `Your post of “${content.title}” goes away. The workout stays in your Library and on your profile.`;
+      return `Your post of “${content.title}” will be deleted. The workout stays in your Library and on your profile.`;
     case 'session':
-      return `Your post “${content.title}” goes away. The session stays in your history.`;
+      return `Your post “${content.title}” will be deleted. The session stays in your history.`;
     case 'graph':
-      return `Your post of the ${content.exerciseName} graph goes away. Your progress stays as it is.`;
+      return `Your post of the ${content.exerciseName} graph will be deleted. Your progress stays as it is.`;
     case 'timeline':
-      return 'Your check-in post goes away. The entry stays in your Timeline.';
+      return 'Your check-in post will be deleted. The entry stays in your Timeline.';
   }
 }

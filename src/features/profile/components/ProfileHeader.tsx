@@ -29,6 +29,10 @@ export function ProfileHeader({
   action,
 }: ProfileHeaderProps): ReactElement {
   const hasLongName = isLongTitle(user.displayName);
+  const hasLongGym = isLongTitle(user.gym ?? '');
+  const gymLabel = user.gym ? (
+    <IconLabel icon="location-outline" label={user.gym} variant="label" />
+  ) : null;
   const names = (
     <View>
       <AppText role="heading" variant={getTitleVariant(user.displayName, 'title')}>
@@ -37,6 +41,7 @@ export function ProfileHeader({
       <AppText variant="label" tone="secondary">
         @{user.handle}
       </AppText>
+      {!hasLongGym && gymLabel}
     </View>
   );
   return (
@@ -47,7 +52,7 @@ export function ProfileHeader({
         {action}
       </View>
       {hasLongName && names}
-      {user.gym ? <IconLabel icon="location-outline" label={user.gym} variant="label" /> : null}
+      {hasLongGym && gymLabel}
       {(user.isTrainer || followsViewer) && (
         <View style={styles.badges}>
           {user.isTrainer && (
