@@ -5,12 +5,12 @@ use crate::error::ApiResult;
 use crate::pagination::{Cursor, PAGE_QUERY_LIMIT};
 use crate::posts::queries::{FeedPostRow, query_feed_posts};
 
-// The queries below spell out the limit. With a parameter, PostgreSQL plans each execution again,
-// which takes longer than running it.
+// The queries below spell out the limit. For a parameter, a generic plan assumes a tenth of all rows.
 const _: () = assert!(PAGE_QUERY_LIMIT == 21);
 
 /// A page can only hold posts of the authors whose newest posts rank within a page. The query finds
-/// those authors with one index entry per followee, then reads at most a page from each of them.
+/// those authors with one index entry per followee, then reads from each as many posts as remain in
+/// a page that has one post of each preceding author.
 pub async fn list_following_posts(
     executor: impl PgExecutor<'_>,
     viewer_id: Uuid,
@@ -38,7 +38,8 @@ pub async fn list_following_posts(
                 order by newest.created_at desc, newest.id desc
             ),
             page_authors as (
-                select ranked_authors.id
+                select ranked_authors.id,
+                    row_number() over (order by created_at desc, post_id desc) - 1 as preceding_count
                 from ranked_authors, lateral (
                     select from visible_users($1) where id = ranked_authors.id limit 1
                 ) visible_author
@@ -52,7 +53,7 @@ pub async fn list_following_posts(
                     and visibility <> 'private'
                     and (created_at, id) < ($2, $3)
                 order by created_at desc, id desc
-                limit 21
+                limit 21 - preceding_count
             ) candidate
             order by candidate.created_at desc, candidate.id desc
             limit 21

@@ -1,10 +1,10 @@
 use chrono::{DateTime, Utc};
+use serde_json::value::RawValue;
 use sqlx::PgExecutor;
 use sqlx::types::Json;
 use uuid::Uuid;
 
 use super::types::FeedPost;
-use crate::cards::types::PostContent;
 use crate::error::{ApiError, ApiResult};
 use crate::media::url::MediaUrl;
 use crate::sessions::types::Session;
@@ -25,11 +25,13 @@ pub struct FeedPostRow {
     pub like_count: i32,
     pub comment_count: i32,
     pub liked_by_viewer: bool,
-    pub content: Json<PostContent>,
+    pub content: Json<Box<RawValue>>,
 }
 
 /// Builds a checked query for the [`FeedPostRow`]s that the viewer may see. `$clauses` filters and
 /// orders the alias `post`. The viewer's id is `$1`, and `$arguments` start at `$2`.
+///
+/// `liked_by_viewer` is not an EXISTS, which PostgreSQL may run by reading all the viewer's likes.
 macro_rules! query_feed_posts {
     ($viewer_id:expr, $clauses:literal, $($arguments:expr),+ $(,)?) => {
         sqlx::query_as!(
@@ -46,9 +48,9 @@ macro_rules! query_feed_posts {
                 (select id from saved_copy($1, coalesce(post.workout_id, post.id))) as saved_copy_id,
                 post.like_count as "like_count!",
                 post.comment_count as "comment_count!",
-                exists (
-                    select from likes where post_id = post.id and user_id = $1
-                ) as "liked_by_viewer!",
+                (
+                    select true from likes where post_id = post.id and user_id = $1
+                ) is not null as "liked_by_viewer!",
                 post.content as "content!: _"
             from visible_posts($1) post
             join users author on author.id = post.author_id

@@ -24,7 +24,7 @@ pub async fn get_post(
 ) -> ApiResult<Json<PostDetail>> {
     let mut connection = pool.acquire().await?;
     let post = require_visible_post(&mut *connection, viewer.id, id).await?;
-    if !matches!(post.content, PostContent::Session(_)) {
+    if !matches!(post.parse_content()?, PostContent::Session(_)) {
         return Ok(Json(PostDetail {
             post,
             session_exercises: Vec::new(),

@@ -1,4 +1,6 @@
+use anyhow::Context;
 use serde::{Deserialize, Serialize};
+use serde_json::value::RawValue;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
@@ -109,7 +111,16 @@ pub struct FeedPost {
     pub like_count: i32,
     pub comment_count: i32,
     pub liked_by_viewer: bool,
-    pub content: PostContent,
+    // The stored JSON. Parsing and serializing it again would be the largest cost of a feed page.
+    #[schema(value_type = PostContent)]
+    pub content: Box<RawValue>,
+}
+
+impl FeedPost {
+    pub fn parse_content(&self) -> anyhow::Result<PostContent> {
+        serde_json::from_str(self.content.get())
+            .with_context(|| format!("the content of post {} is not a PostContent", self.id))
+    }
 }
 
 /// A post with the sets behind its card. The three lists are empty unless it is a session post.

@@ -6,6 +6,22 @@ use super::types::{UserProfile, UserSummary};
 use crate::error::{ApiError, ApiResult};
 use crate::follows::types::FollowState;
 
+pub async fn require_visible_user(
+    executor: impl PgExecutor<'_>,
+    viewer_id: Uuid,
+    user_id: Uuid,
+) -> ApiResult<()> {
+    sqlx::query_scalar!(
+        "select id from visible_users($1) where id = $2",
+        viewer_id,
+        user_id
+    )
+    .fetch_optional(executor)
+    .await?
+    .ok_or(ApiError::NotFound)?;
+    Ok(())
+}
+
 pub async fn require_visible_profile(
     executor: impl PgExecutor<'_>,
     viewer_id: Uuid,

@@ -3,7 +3,7 @@ use sqlx::PgPool;
 use uuid::Uuid;
 
 use super::content;
-use super::queries::require_visible_profile;
+use super::queries::{require_visible_profile, require_visible_user};
 use super::types::UserProfile;
 use crate::auth::viewer::Viewer;
 use crate::error::ApiResult;
@@ -41,7 +41,7 @@ pub async fn list_user_posts(
     Path(id): Path<Uuid>,
     Query(page): Query<PageParams>,
 ) -> ApiResult<Json<FeedPage>> {
-    require_visible_profile(&pool, viewer.id, id).await?;
+    require_visible_user(&pool, viewer.id, id).await?;
     let posts = content::list_posts(&pool, viewer.id, id, page.cursor()).await?;
     Ok(Json(posts))
 }
@@ -60,7 +60,7 @@ pub async fn list_user_workouts(
     Path(id): Path<Uuid>,
     Query(page): Query<PageParams>,
 ) -> ApiResult<Json<ExplorePage>> {
-    require_visible_profile(&pool, viewer.id, id).await?;
+    require_visible_user(&pool, viewer.id, id).await?;
     let workouts = content::list_shared_workouts(&pool, viewer.id, id, page.cursor()).await?;
     Ok(Json(workouts))
 }
