@@ -8,12 +8,16 @@ language sql stable parallel safe as $$
 $$;
 
 -- Excludes users who have no handle, are suspended or deleted, or are blocked in either direction.
+-- The NOT IN is uncorrelated, so the viewer's blocks are read once and not for each user.
 create function visible_users(viewer_id uuid) returns setof users
 language sql stable parallel safe as $$
     select * from users profile
     where profile.is_active
-        and not exists (select from blocks where blocker_id = viewer_id and blocked_id = profile.id)
-        and not exists (select from blocks where blocked_id = viewer_id and blocker_id = profile.id)
+        and profile.id not in (
+            select blocked_id from blocks where blocker_id = viewer_id
+            union all
+            select blocker_id from blocks where blocked_id = viewer_id
+        )
 $$;
 
 -- The users whose followers-only content the viewer may read, unless visible_users excludes them.
@@ -54,14 +58,17 @@ language sql stable parallel safe as $$
         ))
 $$;
 
--- The workouts that Explore covers. A null filter matches all of them.
+-- The workouts that Explore covers. A null filter matches all of them. Each search is planned anew,
+-- so this is the public case of visible_workouts without the subqueries of the other cases.
+-- The subquery is scalar because PostgreSQL may run an EXISTS as a hash join with all users.
 create function searchable_workouts(
     viewer_id uuid, muscle muscle_group, min_exercise_count integer, max_exercise_count integer
 ) returns setof workouts
 language sql stable parallel safe as $$
-    select * from visible_workouts(viewer_id)
+    select * from workouts workout
     where visibility = 'public'
         and removed_at is null
+        and (select true from visible_users(viewer_id) where id = workout.owner_id)
         and (muscle is null or muscle = any(muscle_groups))
         and (min_exercise_count is null or exercise_count >= min_exercise_count)
         and (max_exercise_count is null or exercise_count <= max_exercise_count)

@@ -11,7 +11,7 @@ use crate::error::{ApiError, ApiResult};
 use crate::http::extract::{Json, Path, Query};
 use crate::pagination::PageParams;
 use crate::users::lists::UserPage;
-use crate::users::queries::{lock_user_pair, require_visible_profile};
+use crate::users::queries::{lock_user_pair, require_visible_profile, require_visible_user};
 use crate::validation::reject_field;
 
 /// Follow a user, or send a request if they approve their followers. Idempotent.
@@ -92,7 +92,7 @@ pub async fn list_followers(
     Path(id): Path<Uuid>,
     Query(page): Query<PageParams>,
 ) -> ApiResult<Json<UserPage>> {
-    require_visible_profile(&pool, viewer.id, id).await?;
+    require_visible_user(&pool, viewer.id, id).await?;
     let users = lists::list_followers(&pool, viewer.id, id, page.cursor()).await?;
     Ok(Json(users))
 }
@@ -111,7 +111,7 @@ pub async fn list_followees(
     Path(id): Path<Uuid>,
     Query(page): Query<PageParams>,
 ) -> ApiResult<Json<UserPage>> {
-    require_visible_profile(&pool, viewer.id, id).await?;
+    require_visible_user(&pool, viewer.id, id).await?;
     let users = lists::list_followees(&pool, viewer.id, id, page.cursor()).await?;
     Ok(Json(users))
 }

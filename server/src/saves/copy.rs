@@ -69,7 +69,7 @@ pub async fn copy_post(
     if let Some(workout_id) = post.workout_id {
         return copy_workout(connection, writer, workout_id).await;
     }
-    let PostContent::Session(content) = post.content else {
+    let PostContent::Session(content) = post.parse_content()? else {
         return Err(ApiError::BadRequest(format!(
             "post {post_id} must have type workout or session"
         )));
