@@ -17,6 +17,8 @@ create table sync_records (
     writer_device_id uuid,
     -- The version of the last edit of another writer that the document is based on, or 0.
     inherited_version bigint not null default 0,
+    -- Set by a moderator. A post or workout that is deleted and then restored takes it from here.
+    removed_at timestamptz,
     document jsonb not null,
     byte_count integer not null generated always as (octet_length(document::text)) stored
 );

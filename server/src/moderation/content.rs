@@ -6,6 +6,7 @@ use crate::reports::types::ReportTarget;
 use crate::sync::writer::RecordWriter;
 
 pub async fn remove_post(connection: &mut PgConnection, post_id: Uuid) -> anyhow::Result<String> {
+    mark_record_removed(connection, post_id).await?;
     let result = sqlx::query!(
         "update posts set removed_at = coalesce(removed_at, now()) where id = $1",
         post_id,
@@ -30,6 +31,7 @@ pub async fn remove_workout(
         .with_context(|| format!("no workout has id {workout_id}"))?;
     // A concurrent push could otherwise add a post that misses the removal.
     RecordWriter::lock(connection, owner_id).await?;
+    mark_record_removed(connection, workout_id).await?;
     sqlx::query!(
         "update workouts set removed_at = coalesce(removed_at, now()) where id = $1",
         workout_id,
@@ -70,6 +72,17 @@ async fn resolve_reports(
         ",
         target as ReportTarget,
         target_id,
+    )
+    .execute(connection)
+    .await?;
+    Ok(())
+}
+
+/// Makes a removal outlast the row in `posts` or `workouts`, which a deletion by its owner drops.
+async fn mark_record_removed(connection: &mut PgConnection, record_id: Uuid) -> sqlx::Result<()> {
+    sqlx::query!(
+        "update sync_records set removed_at = coalesce(removed_at, now()) where id = $1",
+        record_id,
     )
     .execute(connection)
     .await?;

@@ -57,10 +57,11 @@ pub async fn project_posts(
         "
         insert into posts (
             id, author_id, post_type, ref_id, audience, caption, media_id, exercise_ids, content,
-            created_at, workout_id
+            created_at, removed_at, workout_id
         )
         select id, $1, post_type, ref_id, audience, caption, media_id, exercise_ids, content,
             created_at,
+            (select removed_at from sync_records where id = input.id),
             case post_type
                 when 'workout' then ref_id
                 when 'session' then (

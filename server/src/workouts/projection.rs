@@ -52,11 +52,13 @@ pub async fn project_workouts(
         insert into workouts (
             id, owner_id, title, visibility, exercise_ids, set_count, muscle_groups,
             scheduled_weekdays, source_workout_id, source_post_id, source_author_handle,
-            assigned_by_name, created_at, schedule_updated_at, assigned_by_id, search_vector
+            assigned_by_name, created_at, schedule_updated_at, removed_at, assigned_by_id,
+            search_vector
         )
         select id, $1, title, visibility, exercise_ids, set_count, muscle_groups,
             scheduled_weekdays, source_workout_id, source_post_id, source_author_handle,
             assigned_by_name, created_at, schedule_updated_at,
+            (select removed_at from sync_records where id = input.id),
             (select id from users where id = input.assigned_by_id),
             build_search_vector(title || ' ' || (element ->> 'exercise_names'))
         from jsonb_array_elements($2) element, jsonb_populate_record(null::workouts, element) input

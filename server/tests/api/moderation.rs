@@ -146,6 +146,35 @@ async fn remove_workout_hides_it_and_its_posts(pool: PgPool) {
 }
 
 #[sqlx::test]
+async fn removed_post_stays_hidden_after_deletion_and_restoration(pool: PgPool) {
+    let scenario = create_reported_post(pool).await;
+    let post = scenario.post;
+    run_command(&scenario.app, &format!("remove-post {}", post.id));
+
+    scenario.author.store([&post.with("/deleted", true)]).await;
+    scenario.author.store([&post]).await;
+
+    let response = scenario.reporter.get(&post.path()).await;
+    response.assert_status_not_found();
+}
+
+#[sqlx::test]
+async fn removed_workout_stays_hidden_after_deletion_and_restoration(pool: PgPool) {
+    let scenario = create_reported_post(pool).await;
+    let workout = scenario.workout;
+    run_command(&scenario.app, &format!("remove-workout {}", workout.id));
+
+    scenario
+        .author
+        .store([&workout.with("/deleted", true)])
+        .await;
+    scenario.author.store([&workout]).await;
+
+    let response = scenario.reporter.get(&workout.path()).await;
+    response.assert_status_not_found();
+}
+
+#[sqlx::test]
 async fn remove_comment_deletes_it(pool: PgPool) {
     let Scenario {
         app, author, post, ..
