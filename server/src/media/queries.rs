@@ -27,6 +27,43 @@ pub async fn find_foreign_media_ids(
     Ok(HashSet::from_iter(foreign_ids))
 }
 
+/// Returns those of `media_ids` that were declared as videos.
+pub async fn find_video_ids(
+    connection: &mut PgConnection,
+    media_ids: &[Uuid],
+) -> sqlx::Result<HashSet<Uuid>> {
+    if media_ids.is_empty() {
+        return Ok(HashSet::new());
+    }
+    let video_ids = sqlx::query_scalar!(
+        "select id from media where id = any($1) and kind = 'video'",
+        media_ids
+    )
+    .fetch_all(connection)
+    .await?;
+    Ok(HashSet::from_iter(video_ids))
+}
+
+/// Whether an exercise of `owner_id` lists `media_id` together with other media.
+pub async fn is_listed_with_other_media(
+    executor: impl PgExecutor<'_>,
+    owner_id: Uuid,
+    media_id: Uuid,
+) -> sqlx::Result<bool> {
+    sqlx::query_scalar!(
+        r#"
+        select exists (
+            select from exercises
+            where owner_id = $1 and $2 = any(media_ids) and cardinality(media_ids) > 1
+        ) as "exists!"
+        "#,
+        owner_id,
+        media_id,
+    )
+    .fetch_one(executor)
+    .await
+}
+
 /// Creates the missing rows of `media_ids` for `owner_id`. Fails if a concurrent transaction
 /// created one for another user.
 pub async fn claim_media(

@@ -3,14 +3,14 @@ use sqlx::PgPool;
 use uuid::Uuid;
 
 use super::queries;
-use super::types::{Media, MediaStatus, UploadRequest, UploadResponse};
+use super::types::{Media, MediaKind, MediaStatus, UploadRequest, UploadResponse};
 use crate::auth::viewer::Viewer;
 use crate::error::{ApiError, ApiResult, FieldErrorCode};
 use crate::http::extract::{Json, Path};
 use crate::jobs::{Job, enqueue_job};
 use crate::limits;
 use crate::storage::ObjectStorage;
-use crate::validation::Validator;
+use crate::validation::{Validator, reject_field};
 
 /// Request a URL to upload an image or video to.
 ///
@@ -29,6 +29,15 @@ pub async fn request_upload(
     Json(request): Json<UploadRequest>,
 ) -> ApiResult<Json<UploadResponse>> {
     validate_upload_request(&request)?;
+    // An exercise usually syncs before its files, when the kind of its media is still unknown.
+    if request.kind == MediaKind::Video
+        && queries::is_listed_with_other_media(&pool, viewer.id, request.id).await?
+    {
+        return Err(reject_field(
+            "kind",
+            "must be image for media of an exercise with several mediaIds, got video",
+        ));
+    }
     let mut transaction = pool.begin().await?;
     queries::claim_media_id(&mut transaction, viewer.id, "id", request.id).await?;
     queries::mark_uploading(&mut *transaction, request.id, request.kind).await?;

@@ -11,7 +11,7 @@ use super::writer::RecordWriter;
 use crate::error::{ApiError, ApiResult};
 use crate::exercises::queries::list_exercises;
 use crate::exercises::types::MeasurementType;
-use crate::media::queries::{find_foreign_media_ids, reject_foreign_media};
+use crate::media::queries::{find_foreign_media_ids, find_video_ids, reject_foreign_media};
 use crate::posts::types::{Post, PostType};
 use crate::validation::reject_field;
 
@@ -22,6 +22,7 @@ pub struct References {
     /// The media of accepted records that is new or already the owner's.
     pub own_media_ids: HashSet<Uuid>,
     foreign_media_ids: HashSet<Uuid>,
+    video_ids: HashSet<Uuid>,
     catalogue_ids: HashSet<Uuid>,
 }
 
@@ -43,6 +44,7 @@ impl References {
             .collect();
         let exercises = list_exercises(&mut *connection, owner_id, &exercise_ids).await?;
         let foreign_media_ids = find_foreign_media_ids(connection, owner_id, &media_ids).await?;
+        let video_ids = find_video_ids(connection, &media_ids).await?;
 
         Ok(Self {
             measurement_types: exercises
@@ -51,6 +53,7 @@ impl References {
                 .collect(),
             own_media_ids: HashSet::new(),
             foreign_media_ids,
+            video_ids,
             catalogue_ids: exercises
                 .iter()
                 .filter(|exercise| !exercise.is_custom)
@@ -65,6 +68,7 @@ impl References {
 
     pub fn check_record(&self, record: &SyncRecord, writer: &RecordWriter) -> ApiResult<()> {
         self.check_media(record, writer)?;
+        self.check_single_video(record)?;
         if let SyncRecord::Post(post) = record {
             check_post_source(post, writer)?;
         }
@@ -89,6 +93,20 @@ impl References {
             self.measurement_types
                 .insert(exercise.id, exercise.measurement_type);
         }
+    }
+
+    fn check_single_video(&self, record: &SyncRecord) -> ApiResult<()> {
+        let media_ids = record.list_media_ids();
+        if media_ids.len() > 1 && media_ids.iter().any(|id| self.video_ids.contains(id)) {
+            return Err(reject_field(
+                "mediaIds",
+                format!(
+                    "must have 1 item if it names a video, got {}",
+                    media_ids.len()
+                ),
+            ));
+        }
+        Ok(())
     }
 
     /// A copied exercise may keep its source's media, but no record may add another user's.

@@ -164,3 +164,29 @@ async fn content_that_is_no_complete_video_fails(pool: PgPool) {
         assert_eq!(media["failureReason"], "unsupported_format");
     }
 }
+
+#[sqlx::test]
+async fn request_upload_rejects_video_of_exercise_with_other_media(pool: PgPool) {
+    let app = TestApp::new(pool).await;
+    let user = app.create_user("user").await;
+    let video = TestFile::from_fixture("location.mp4");
+    let exercise = build_exercise("Pin Press").with("/mediaIds", [video.id, build_photo().id]);
+    user.store([&exercise]).await;
+
+    let response = user.post("/media", video.build_upload_request()).await;
+
+    response.assert_json_contains(&json!({ "fieldErrors": [{ "field": "kind" }] }));
+}
+
+#[sqlx::test]
+async fn push_rejects_exercise_with_video_and_other_media(pool: PgPool) {
+    let app = TestApp::new(pool).await;
+    let user = app.create_user("user").await;
+    let video = TestFile::from_fixture("location.mp4");
+    user.request_upload(&video).await;
+    let exercise = build_exercise("Pin Press").with("/mediaIds", [video.id, build_photo().id]);
+
+    let result = user.push(&exercise).await;
+
+    assert_eq!(result["error"]["fieldErrors"][0]["field"], "mediaIds");
+}
