@@ -13,11 +13,7 @@ export type WorkoutRoutes = {
 export const workoutScreens = (
   <RootStack.Group>
     <RootStack.Screen name="WorkoutDetail" component={WorkoutDetailScreen} />
-    <RootStack.Screen
-      name="WorkoutBuilder"
-      component={WorkoutBuilderScreen}
-      getId={({ params }) => params.workoutId}
-    />
+    <RootStack.Screen name="WorkoutBuilder" component={WorkoutBuilderScreen} />
     <RootStack.Screen
       name="ExercisePicker"
       component={ExercisePickerScreen}
