@@ -4,7 +4,7 @@ use clap::Parser;
 use knurl_server::config::{Config, DatabaseConfig};
 use knurl_server::database::open_database;
 use knurl_server::http::router::build_openapi;
-use knurl_server::http::server::serve;
+use knurl_server::http::server::run_server;
 use knurl_server::moderation::ModerationCommand;
 use tracing_subscriber::EnvFilter;
 
@@ -29,7 +29,7 @@ async fn main() -> anyhow::Result<()> {
     match Command::parse() {
         Command::Serve(config) => {
             initialize_logging();
-            serve(*config).await?;
+            run_server(*config).await?;
         }
         Command::Openapi => writeln!(stdout(), "{}", build_openapi().to_pretty_json()?)?,
         Command::Moderate { database, command } => {

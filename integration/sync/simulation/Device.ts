@@ -12,7 +12,7 @@ import { getLabel } from './records';
 
 const STEP_DURATION_MS = 1000;
 
-/** The user does one thing at a time, while one sync can run in the background. */
+/** User actions run one at a time, while one sync can run in the background. */
 type OperationKind = 'user_action' | 'sync';
 
 /** A phone that runs the app's store on faulty storage, a faulty network and its own clock. */

@@ -17,7 +17,7 @@ use crate::mail::Mailer;
 use crate::storage::{DownloadUrlSigner, ObjectStorage};
 
 /// Serves the API and runs jobs until SIGINT or SIGTERM, then completes the work in progress.
-pub async fn serve(config: Config) -> anyhow::Result<()> {
+pub async fn run_server(config: Config) -> anyhow::Result<()> {
     let pool = open_database(&config.database).await?;
     let event_hub = EventHub::default();
     start_event_listener(&pool, event_hub.clone()).await?;
