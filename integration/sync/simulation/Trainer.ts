@@ -4,6 +4,7 @@ import { requireSuccess } from '../../../dev/stack/apiUser';
 import type { Assignment, SyncRecord, Workout } from '../../../src/api/generated';
 import {
   editAssignment,
+  withdrawAssignment,
   toAssignmentContent,
 } from '../../../src/features/trainer/assignmentThunks';
 import { buildWorkout } from '../../../src/testing/recordBuilders';
@@ -27,17 +28,16 @@ export class Trainer {
   }
 
   async performAction(): Promise<void> {
-    if (this.editorAssignment !== null) {
-      return this.saveEditor(this.editorAssignment);
-    }
     const { random, scheduler } = this.device.environment;
-    // One task, so that the trainer withdraws the content that they have just seen.
+    if (this.editorAssignment !== null) {
+      return random.drawBoolean(WITHDRAWAL_PROBABILITY)
+        ? this.withdrawWorkout(this.editorAssignment)
+        : this.saveEditor(this.editorAssignment);
+    }
     await scheduler.scheduleTask('trainer/network', async () => {
       const assignment = await this.fetchAssignment();
       if (assignment === undefined) {
         await this.assignWorkout();
-      } else if (random.drawBoolean(WITHDRAWAL_PROBABILITY)) {
-        await this.withdrawWorkout(assignment.workout);
       } else {
         this.editorAssignment = assignment;
       }
@@ -60,12 +60,13 @@ export class Trainer {
     return client.assignments[0];
   }
 
-  private withdrawWorkout(workout: Workout): Promise<void> {
-    const params = { path: { id: workout.id } };
-    return this.device.trackEdit(
+  private async withdrawWorkout({ workout, version }: Assignment): Promise<void> {
+    this.editorAssignment = null;
+    const store = await this.device.openStore();
+    await this.device.trackEdit(
       toRecord({ ...workout, deleted: true }),
       [toRecord(workout)],
-      requireSuccess(this.user.api.DELETE('/trainer/assignments/{id}', { params })),
+      store.dispatch(withdrawAssignment(workout.id, version)),
     );
   }
 

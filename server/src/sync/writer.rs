@@ -76,6 +76,13 @@ impl RecordWriter {
         self.records.get(&id).map(|stored| &stored.document)
     }
 
+    /// Whether any writer changed the record's content after `base_version`.
+    pub fn is_edited_after(&self, id: Uuid, base_version: i64) -> bool {
+        self.records
+            .get(&id)
+            .is_some_and(|stored| stored.content_version > base_version)
+    }
+
     pub fn get_versioned_record(&self, id: Uuid) -> Option<VersionedRecord> {
         self.records.get(&id).map(|stored| VersionedRecord {
             version: stored.version,

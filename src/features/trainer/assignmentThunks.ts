@@ -50,9 +50,10 @@ export function editAssignment(
   };
 }
 
-export function withdrawAssignment(id: string): AppThunk<Promise<unknown>> {
+/** An edit that the client made after `baseVersion` is kept for them as a conflict. */
+export function withdrawAssignment(id: string, baseVersion: number): AppThunk<Promise<unknown>> {
   return sendClientWrite((api) =>
-    api.DELETE('/trainer/assignments/{id}', { params: { path: { id } } }),
+    api.DELETE('/trainer/assignments/{id}', { params: { path: { id }, query: { baseVersion } } }),
   );
 }
 

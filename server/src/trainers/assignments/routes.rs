@@ -6,11 +6,12 @@ use uuid::Uuid;
 
 use super::types::{
     AssignedCopy, AssignedCopyList, AssignmentEdit, AssignmentEditResult, NewAssignment,
+    WithdrawalParams,
 };
 use super::writes::{write_copy, write_edit, write_withdrawal};
 use crate::auth::viewer::Viewer;
 use crate::error::ApiResult;
-use crate::http::extract::{Json, Path};
+use crate::http::extract::{Json, Path, Query};
 use crate::limits;
 use crate::trainers::links::queries::lock_active_links;
 use crate::validation::Validator;
@@ -77,15 +78,17 @@ pub async fn edit_assignment(
     delete,
     path = "/trainer/assignments/{id}",
     tag = "trainers",
+    params(WithdrawalParams),
     responses((status = NO_CONTENT))
 )]
 pub async fn withdraw_assignment(
     State(pool): State<PgPool>,
     viewer: Viewer,
     Path(id): Path<Uuid>,
+    Query(params): Query<WithdrawalParams>,
 ) -> ApiResult<StatusCode> {
     let mut transaction = pool.begin().await?;
-    write_withdrawal(&mut transaction, viewer.id, id).await?;
+    write_withdrawal(&mut transaction, viewer.id, id, params.base_version).await?;
     transaction.commit().await?;
     Ok(StatusCode::NO_CONTENT)
 }

@@ -1,5 +1,5 @@
 use serde::{Deserialize, Serialize};
-use utoipa::ToSchema;
+use utoipa::{IntoParams, ToSchema};
 use uuid::Uuid;
 
 use crate::timestamp::Timestamp;
@@ -57,6 +57,15 @@ pub struct AssignmentEdit {
     pub base_version: i64,
     pub updated_at: Timestamp,
     pub content: AssignmentContent,
+}
+
+#[derive(Debug, Deserialize, IntoParams)]
+#[serde(rename_all = "camelCase")]
+#[into_params(parameter_in = Query)]
+pub struct WithdrawalParams {
+    /// The version that the trainer saw. Absent means none. The client receives content that is
+    /// newer as a `SyncConflict`.
+    pub base_version: Option<i64>,
 }
 
 #[derive(Debug, Serialize, ToSchema)]

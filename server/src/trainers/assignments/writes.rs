@@ -126,8 +126,12 @@ pub async fn write_withdrawal(
     connection: &mut PgConnection,
     trainer_id: Uuid,
     workout_id: Uuid,
+    base_version: Option<i64>,
 ) -> ApiResult<()> {
     let (mut writer, mut workout) = lock_assignment(connection, trainer_id, workout_id).await?;
+    if writer.is_edited_after(workout_id, base_version.unwrap_or(0)) {
+        writer.add_conflict(SyncRecord::Workout(workout.clone()));
+    }
     let (client_id, title) = (workout.owner_id, workout.title.clone());
     workout.updated_at = Timestamp::now();
     writer.write_as_server(SyncRecord::Workout(workout).into_tombstone());

@@ -242,3 +242,31 @@ async fn trainer_is_not_notified_when_stored_edit_wins(pool: PgPool) {
         json!(["trainer_link_started"])
     );
 }
+
+async fn withdraw_assignment(users: &LinkedUsers, copy: &TestRecord, base_version: i64) {
+    let path = format!("{}?baseVersion={base_version}", get_assignment_path(copy));
+    users.trainer.delete(&path).await.assert_status_success();
+}
+
+#[sqlx::test]
+async fn withdrawal_keeps_unseen_client_edit_as_conflict(pool: PgPool) {
+    let (users, copy, version) = set_up_assignment(pool).await;
+    push_client_edit(&users, &copy.with("/title", "Client title"), version).await;
+
+    withdraw_assignment(&users, &copy, version).await;
+
+    let conflicts = &users.client.pull(0).await["conflicts"];
+    assert_eq!(
+        select_each(conflicts, "/record/data/title"),
+        json!(["Client title"])
+    );
+}
+
+#[sqlx::test]
+async fn withdrawal_of_seen_version_creates_no_conflict(pool: PgPool) {
+    let (users, copy, version) = set_up_assignment(pool).await;
+
+    withdraw_assignment(&users, &copy, version).await;
+
+    assert_eq!(users.client.pull(0).await["conflicts"], json!([]));
+}

@@ -21,11 +21,13 @@ import { withdrawAssignment } from '../../assignmentThunks';
 interface AssignmentRowProps {
   /** The client's copy. */
   workout: Workout;
+  version: number;
   exercisesById: ExercisesById;
 }
 
 export const AssignmentRow = memo(function AssignmentRow({
   workout,
+  version,
   exercisesById,
 }: AssignmentRowProps): ReactElement {
   const { id, ownerId, title, items, scheduledWeekdays } = workout;
@@ -43,7 +45,7 @@ export const AssignmentRow = memo(function AssignmentRow({
       isDestructive: true,
     });
     if (isConfirmed) {
-      await dispatch(withdrawAssignment(id));
+      await dispatch(withdrawAssignment(id, version));
       showToast({ message: 'Workout withdrawn' });
     }
   });

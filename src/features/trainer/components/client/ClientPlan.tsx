@@ -37,7 +37,11 @@ export function ClientPlan({ client, ...refreshProps }: ClientPlanProps): ReactE
         )}
         keyExtractor={({ workout }) => workout.id}
         renderItem={({ item }) => (
-          <AssignmentRow workout={item.workout} exercisesById={exercisesById} />
+          <AssignmentRow
+            workout={item.workout}
+            version={item.version}
+            exercisesById={exercisesById}
+          />
         )}
         ListHeaderComponent={
           <View style={styles.header}>
