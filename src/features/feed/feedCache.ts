@@ -11,8 +11,14 @@ export const FEED_SCOPES: readonly FeedScope[] = ['following', 'latest'];
 
 const pageSchema = v.array(feedPostSchema);
 
-/** Serializes access, so that no concurrent read or update restores a removed post. */
-const cacheMutex = new Mutex();
+const mutexesByStorage = new WeakMap<ScopedStorage, Mutex>();
+
+/** Serializes access to one user's pages, so that no concurrent update restores a removed post. */
+function getCacheMutex(userStorage: ScopedStorage): Mutex {
+  const mutex = mutexesByStorage.get(userStorage) ?? new Mutex();
+  mutexesByStorage.set(userStorage, mutex);
+  return mutex;
+}
 
 function getCacheKey(scope: FeedScope): string {
   return `feed/${scope}`;
@@ -22,7 +28,7 @@ export function readCachedPosts(
   userStorage: ScopedStorage,
   scope: FeedScope,
 ): Promise<FeedPost[] | null> {
-  return cacheMutex.runExclusive(() =>
+  return getCacheMutex(userStorage).runExclusive(() =>
     readCachedValue(userStorage, getCacheKey(scope), pageSchema),
   );
 }
@@ -32,7 +38,9 @@ export function writeCachedPosts(
   scope: FeedScope,
   posts: readonly FeedPost[],
 ): Promise<void> {
-  return cacheMutex.runExclusive(() => writeCachedValue(userStorage, getCacheKey(scope), posts));
+  return getCacheMutex(userStorage).runExclusive(() =>
+    writeCachedValue(userStorage, getCacheKey(scope), posts),
+  );
 }
 
 /** Rewrites each stored page that `transformPosts` changes. */
@@ -40,7 +48,7 @@ export function updateCachedPosts(
   userStorage: ScopedStorage,
   transformPosts: (posts: FeedPost[], scope: FeedScope) => FeedPost[],
 ): Promise<void> {
-  return cacheMutex.runExclusive(async () => {
+  return getCacheMutex(userStorage).runExclusive(async () => {
     for (const scope of FEED_SCOPES) {
       const posts = (await readCachedValue(userStorage, getCacheKey(scope), pageSchema)) ?? [];
       const updatedPosts = transformPosts(posts, scope);
