@@ -1,7 +1,7 @@
 import type { StackSettings } from '../stack/settings';
 import { createDemoUser } from './demoUser';
 import { DEMO_LIFTERS } from './lifters';
-import { markStepCompleted, readLoadState } from './loadState';
+import { markStepCompleted, readLoadState, runWithLoadLock } from './loadState';
 import { loadAvatars } from './steps/avatars';
 import { loadCustomExercise } from './steps/customExercise';
 import { loadFollows } from './steps/follows';
@@ -31,7 +31,11 @@ const STEPS: Record<string, DemoStep> = {
 };
 
 /** Runs, through the API, each step that has not yet completed on this database. */
-export async function loadDemoData(settings: StackSettings): Promise<void> {
+export function loadDemoData(settings: StackSettings): Promise<void> {
+  return runWithLoadLock(settings.databaseUrl, () => runPendingSteps(settings));
+}
+
+async function runPendingSteps(settings: StackSettings): Promise<void> {
   const { startedAt, completedStepNames } = await readLoadState(settings.databaseUrl);
   const pendingSteps = Object.entries(STEPS).filter(([name]) => !completedStepNames.includes(name));
   if (pendingSteps.length === 0) {

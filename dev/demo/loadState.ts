@@ -1,4 +1,4 @@
-import { executeStatement } from '../stack/database';
+import { executeStatement, runWithClient } from '../stack/database';
 
 /** The progress of loading, stored beside the demo data in a schema that the server does not use. */
 interface LoadState {
@@ -7,12 +7,22 @@ interface LoadState {
   completedStepNames: string[];
 }
 
+/** Lets one process at a time run `operation`, because test workers share a database. */
+export function runWithLoadLock(
+  databaseUrl: string,
+  operation: () => Promise<void>,
+): Promise<void> {
+  return runWithClient(databaseUrl, async (client) => {
+    // Closing the connection releases the lock.
+    await client.query("SELECT pg_advisory_lock(hashtext('demo.load_state'))");
+    await operation();
+  });
+}
+
 export async function readLoadState(databaseUrl: string): Promise<LoadState> {
-  // `IF NOT EXISTS` alone fails if two test workers run it at the same time.
   await executeStatement(
     databaseUrl,
-    `SELECT pg_advisory_xact_lock(hashtext('demo.load_state'));
-     CREATE SCHEMA IF NOT EXISTS demo;
+    `CREATE SCHEMA IF NOT EXISTS demo;
      CREATE TABLE IF NOT EXISTS demo.load_state AS
      SELECT now() AS started_at, ARRAY[]::text[] AS completed_steps`,
   );

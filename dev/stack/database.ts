@@ -11,11 +11,19 @@ export async function executeStatement<Row extends QueryResultRow>(
   statement: string,
   values: unknown[] = [],
 ): Promise<Row[]> {
+  const result = await runWithClient(databaseUrl, (client) => client.query<Row>(statement, values));
+  return result.rows;
+}
+
+/** Opens a connection for the duration of `operation`. */
+export async function runWithClient<Result>(
+  databaseUrl: string,
+  operation: (client: Client) => Promise<Result>,
+): Promise<Result> {
   const client = new Client({ connectionString: databaseUrl, connectionTimeoutMillis: 10_000 });
   await client.connect();
   try {
-    const result = await client.query<Row>(statement, values);
-    return result.rows;
+    return await operation(client);
   } finally {
     await client.end();
   }
