@@ -1,7 +1,10 @@
+import { createDemoUser } from '../dev/demo/demoUser';
+import { DEMO_LIFTERS } from '../dev/demo/lifters';
 import { generateImportHistory } from '../dev/importHistory';
+import { pushRecords, updateAccount } from '../dev/stack/apiUser';
+import { readTestSettings } from '../dev/stack/settings';
 import type { Session } from '../src/api/generated';
 import { listServerSessions, openSettingsRow, pickImportFile } from './support/dataTransfer';
-import { signInDemoUser } from './support/demoData';
 import { expect, test } from './support/fixtures';
 import { captureSharedContent } from './support/sharing';
 
@@ -22,11 +25,23 @@ function describeSets(sessions: Session[]): string[] {
     .sort();
 }
 
+/** Returns a user with the sessions of one demo lifter, and no posts or workouts for other tests to see. */
+async function createUserWithHistory() {
+  const lifter = DEMO_LIFTERS.find(({ loginName }) => loginName === 'theo')!;
+  const user = await createDemoUser(readTestSettings(), lifter, new Date());
+  await updateAccount(user, lifter.profile);
+  await pushRecords(
+    user,
+    user.sessions.map((data) => ({ kind: 'session', data })),
+  );
+  return user;
+}
+
 test('a CSV export restores the same sets in another account and time zone', async ({
   createUser,
   openDevice,
 }) => {
-  const owner = await signInDemoUser('theo');
+  const owner = await createUserWithHistory();
   const ownerPage = await openDevice(owner);
   await openSettingsRow(ownerPage, 'Export');
   const csv = await captureSharedContent(ownerPage.getByRole('button', { name: 'Export CSV' }));
