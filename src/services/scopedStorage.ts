@@ -5,7 +5,7 @@ import type { KeyValueStorage } from './keyValueStorage';
 /** The version of every stored value. Raising it requires a migration of the earlier formats. */
 const FORMAT_VERSION = 1;
 
-/** Keys with this prefix hold copies of server data. Sign-out removes them and keeps the others. */
+/** Keys with this prefix hold copies of server data. `clearSyncedData` removes them at sign-out. */
 export const CACHE_KEY_PREFIX = 'cache/';
 
 export class StorageError extends Error {

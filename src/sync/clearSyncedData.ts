@@ -1,14 +1,23 @@
 import { CACHE_KEY_PREFIX, type ScopedStorage } from '../services/scopedStorage';
 import { splitIntoBatches } from './batches';
 import { READ_BATCH_SIZE } from './loadRecords';
-import { DEVICE_KEY, getRecordKey, RECORD_KEY_PREFIX } from './storageKeys';
-import { localRecordSchema } from './storedSchemas';
+import { CONFLICT_KEY_PREFIX, DEVICE_KEY, getRecordKey, RECORD_KEY_PREFIX } from './storageKeys';
+import { localRecordSchema, syncConflictSchema } from './storedSchemas';
 
 /** Removes what the server has a copy of, and keeps everything that is unsent. */
 export async function clearSyncedData(userStorage: ScopedStorage): Promise<void> {
   const keys = await userStorage.listKeys();
+  const isConflictKey = (key: string): boolean => key.startsWith(CONFLICT_KEY_PREFIX);
   // The pull cursor goes first. If it outlived the records, they would never be pulled again.
-  await userStorage.removeValues(keys.filter((key) => key.startsWith(CACHE_KEY_PREFIX)));
+  await userStorage.removeValues(
+    keys.filter((key) => key.startsWith(CACHE_KEY_PREFIX) && !isConflictKey(key)),
+  );
+
+  // A stored conflict with `resolved` set is a decision that the server has not received.
+  const conflicts = await userStorage.readValues(keys.filter(isConflictKey), syncConflictSchema);
+  await userStorage.removeValues(
+    conflicts.filter(({ resolved }) => !resolved).map(({ id }) => CONFLICT_KEY_PREFIX + id),
+  );
 
   let unsentRecordCount = 0;
   const recordKeys = keys.filter((key) => key.startsWith(RECORD_KEY_PREFIX));

@@ -3,7 +3,7 @@ import type { SyncConflict, SyncRecord } from '../api/generated';
 import type { AppThunk, RootState } from '../store/types';
 import { saveRecord } from './editRecords';
 import { loadHistory } from './loadRecords';
-import { selectRecordData } from './selectors';
+import { selectRecordData, selectResolvedConflicts } from './selectors';
 import { CONFLICT_KEY_PREFIX } from './storageKeys';
 import { conflictsRemoved, conflictsStored, syncRequested } from './syncSlice';
 
@@ -29,7 +29,7 @@ export function discardConflict(conflict: SyncConflict): AppThunk {
 
 export function pushResolvedConflicts(): AppThunk {
   return async (dispatch, getState, { callApi }) => {
-    for (const { id } of getState().sync.conflicts.filter(({ resolved }) => resolved)) {
+    for (const { id } of selectResolvedConflicts(getState())) {
       try {
         await callApi((client) =>
           client.DELETE('/sync/conflicts/{id}', { params: { path: { id } } }),

@@ -83,6 +83,12 @@ export const selectOpenConflicts = createSelector(
   (conflicts) => conflicts.filter((conflict) => !conflict.resolved),
 );
 
+/** The conflicts that the user has resolved, until the server has been told. */
+export const selectResolvedConflicts = createSelector(
+  [(state: RootState) => state.sync.conflicts],
+  (conflicts) => conflicts.filter((conflict) => conflict.resolved),
+);
+
 export function selectSyncState(
   state: RootState,
   kind: RecordKind,

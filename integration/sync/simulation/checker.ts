@@ -24,6 +24,7 @@ export function findViolations(
     ...findLostEdits(history, server),
     ...findWidenedAudiences(history, server),
     ...findFalseConflicts(history, server),
+    ...findReopenedConflicts(history, server),
   ];
 }
 
@@ -98,6 +99,13 @@ function findFalseConflicts(history: History, server: ServerState): string[] {
   return server.conflicts
     .filter(({ record }) => countWriters(history, record.data.id) < 2)
     .map(({ record }) => `False conflict: ${getLabel(record)} lost to its own device`);
+}
+
+/** A conflict that a user discarded is resolved on the server, also if they then signed out. */
+function findReopenedConflicts(history: History, server: ServerState): string[] {
+  return listOpenConflicts(server)
+    .filter(({ id }) => history.discardedConflictIds.includes(id))
+    .map(({ record }) => `Reopened conflict: ${getLabel(record)} was discarded and is open`);
 }
 
 function countWriters(history: History, recordId: string): number {

@@ -24,4 +24,5 @@ export interface History {
   restrictions: Restriction[];
   /** The rejected edits and losing copies that a user chose to discard. */
   discardedLabels: string[];
+  discardedConflictIds: string[];
 }

@@ -158,6 +158,7 @@ async function discardLosingCopy(device: Device, store: UserStore): Promise<void
   if (conflict !== undefined) {
     await store.dispatch(discardConflict(conflict));
     history.discardedLabels.push(getLabel(conflict.record));
+    history.discardedConflictIds.push(conflict.id);
   }
 }
 

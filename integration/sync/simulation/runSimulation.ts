@@ -84,7 +84,7 @@ async function createSimulation(
   const environment: Environment = {
     random,
     scheduler: new Scheduler(random),
-    history: { edits: [], restrictions: [], discardedLabels: [] },
+    history: { edits: [], restrictions: [], discardedLabels: [], discardedConflictIds: [] },
     stepNumber: 0,
     areFaultsEnabled: false,
     delayedDeliveries: [],

@@ -1,6 +1,6 @@
 import type { AppThunk, RootState } from '../../store/types';
 import { loadHistory } from '../../sync/loadRecords';
-import { selectUnsentRecords } from '../../sync/selectors';
+import { selectResolvedConflicts, selectUnsentRecords } from '../../sync/selectors';
 import { syncRecords } from '../../sync/syncRecords';
 import { selectIsOnline } from '../../sync/syncSlice';
 import { selectUnsentUploads } from '../media/queue/selectors';
@@ -11,8 +11,13 @@ import { selectOrphanedSets } from '../watch/watchSlice';
 function countUnsentItems(state: RootState): number {
   const activeSessionCount = selectActiveSession(state) === null ? 0 : 1;
   const preferencesCount = state.account.unsentPreferences === null ? 0 : 1;
+  // Restoring a conflict also edits its record, and the user sees the two as one change.
+  const changedRecordIds = new Set([
+    ...selectUnsentRecords(state).map(({ data }) => data.id),
+    ...selectResolvedConflicts(state).map(({ record }) => record.data.id),
+  ]);
   return (
-    selectUnsentRecords(state).length +
+    changedRecordIds.size +
     selectUnsentUploads(state).length +
     activeSessionCount +
     preferencesCount +

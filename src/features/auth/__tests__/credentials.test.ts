@@ -1,6 +1,8 @@
 import { createFakeServices, type FakeServices } from '../../../../dev/fakes/fakeServices';
+import type { SyncConflict } from '../../../api/generated';
+import { discardConflict, restoreConflict } from '../../../sync/conflicts';
 import { saveRecord } from '../../../sync/editRecords';
-import { selectWorkouts } from '../../../sync/selectors';
+import { selectOpenConflicts, selectWorkouts } from '../../../sync/selectors';
 import { syncRecords } from '../../../sync/syncRecords';
 import { connectivityChanged } from '../../../sync/syncSlice';
 import { openTestStore } from '../../../testing/openTestStore';
@@ -131,4 +133,54 @@ test('account deletion also removes pending records', async () => {
   await clearCredentials(services, 'account_deleted');
 
   expect(await services.storage.getAllKeys()).toEqual([]);
+});
+
+describe('with a conflict', () => {
+  const losingCopy = buildWorkout({ title: 'Losing title' });
+  const conflict: SyncConflict = {
+    id: 'conflict-1',
+    record: { kind: 'workout', data: losingCopy },
+    createdAt: losingCopy.updatedAt,
+    resolved: false,
+  };
+
+  async function pullConflictAndDisconnect() {
+    services.api.conflicts = [conflict];
+    const store = await signInAndSync();
+    store.dispatch(connectivityChanged(false));
+    return store;
+  }
+
+  test('sign-out removes an open conflict', async () => {
+    await pullConflictAndDisconnect();
+
+    await clearCredentials(services, 'requested');
+
+    expect(await services.storage.getAllKeys()).toEqual([]);
+  });
+
+  test('a conflict resolved offline stays resolved after sign-out and sign-in', async () => {
+    const previousStore = await pullConflictAndDisconnect();
+    await previousStore.dispatch(discardConflict(conflict));
+    await clearCredentials(services, 'requested');
+
+    const store = await signInAndSync();
+
+    expect(selectOpenConflicts(store.getState())).toEqual([]);
+    expect(services.api.conflicts).toEqual([]);
+  });
+
+  test('sign-out counts a conflict discarded offline', async () => {
+    const store = await pullConflictAndDisconnect();
+    await store.dispatch(discardConflict(conflict));
+
+    expect(await store.dispatch(prepareSignOut())).toBe(1);
+  });
+
+  test('sign-out counts a conflict restored offline once', async () => {
+    const store = await pullConflictAndDisconnect();
+    await store.dispatch(restoreConflict(conflict, null));
+
+    expect(await store.dispatch(prepareSignOut())).toBe(1);
+  });
 });
