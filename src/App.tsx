@@ -7,11 +7,16 @@ import { Provider } from 'react-redux';
 import { AppProviders } from './AppProviders';
 import { OverlayProvider } from './components/OverlayProvider';
 import { useAuthentication } from './features/auth/hooks/useAuthentication';
-import { LaunchErrorScreen, LaunchScreen } from './features/auth/screens/LaunchScreen';
+import {
+  LaunchCorruptDataScreen,
+  LaunchErrorScreen,
+  LaunchScreen,
+} from './features/auth/screens/LaunchScreen';
 import { SignInScreen } from './features/auth/screens/SignInScreen';
 import { useWatchSignOut } from './features/watch/hooks/useWatchSignOut';
 import { RootNavigator } from './navigation/RootNavigator';
 import type { AppServices } from './services/AppServices';
+import { CorruptValueError } from './services/scopedStorage';
 import { fontAssets } from './theme';
 
 void SplashScreen.preventAutoHideAsync();
@@ -36,13 +41,16 @@ export function App({ services }: AppProps): ReactElement {
 
 function AppContent(): ReactElement {
   const [areFontsLoaded, fontError] = useFonts(fontAssets);
-  const { state, reloadState } = useAuthentication();
+  const { state, reloadState, reloadWithQuarantine } = useAuthentication();
   useWatchSignOut(state);
   // LaunchScreen continues the native splash screen.
   useEffect(() => SplashScreen.hide(), []);
 
   if (state.status === 'loading' || (!areFontsLoaded && fontError === null)) {
     return <LaunchScreen />;
+  }
+  if (state.status === 'failed' && state.error instanceof CorruptValueError) {
+    return <LaunchCorruptDataScreen onQuarantine={reloadWithQuarantine} onRetry={reloadState} />;
   }
   if (state.status === 'failed') {
     return <LaunchErrorScreen error={state.error} onRetry={reloadState} />;

@@ -5,6 +5,12 @@ import type { KeyValueStorage } from './keyValueStorage';
 /** The version of every stored value. Raising it requires a migration of the earlier formats. */
 const FORMAT_VERSION = 1;
 
+// `value` is optional, because a later format may have another envelope.
+const envelopeSchema = v.object({
+  formatVersion: v.pipe(v.number(), v.minValue(1)),
+  value: v.optional(v.unknown()),
+});
+
 /** Keys with this prefix hold copies of server data. `clearSyncedData` removes them at sign-out. */
 export const CACHE_KEY_PREFIX = 'cache/';
 
@@ -15,6 +21,28 @@ export class StorageError extends Error {
     super(`Local storage ${operation} failed: ${String(cause)}`, { cause });
     this.name = 'StorageError';
     this.operation = operation;
+  }
+}
+
+/** Values that no retry can read: malformed, or invalid in the current format version. */
+export class CorruptValueError extends StorageError {
+  readonly storage: ScopedStorage;
+  readonly keys: readonly string[];
+
+  constructor(storage: ScopedStorage, keys: readonly string[]) {
+    super('read', `corrupt value of ${keys.join(', ')}`);
+    this.name = 'CorruptValueError';
+    this.storage = storage;
+    this.keys = keys;
+  }
+}
+
+/** Returns null if `json` is malformed or has no format version. */
+function parseEnvelope(json: string): v.InferOutput<typeof envelopeSchema> | null {
+  try {
+    return v.parse(envelopeSchema, JSON.parse(json));
+  } catch {
+    return null;
   }
 }
 
@@ -45,15 +73,39 @@ export class ScopedStorage {
   }
 
   /** Resolves to the values of those `keys` that are present. */
-  readValues<Value>(keys: readonly string[], schema: v.GenericSchema<Value>): Promise<Value[]> {
-    const envelopeSchema = v.object({
-      formatVersion: v.literal(FORMAT_VERSION),
-      value: v.unknown(),
-    });
+  async readValues<Value>(
+    keys: readonly string[],
+    schema: v.GenericSchema<Value>,
+  ): Promise<Value[]> {
+    const values: Value[] = [];
+    const corruptKeys: string[] = [];
+    for (const [key, json] of await this.readRawEntries(keys)) {
+      const envelope = parseEnvelope(json);
+      if (envelope !== null && envelope.formatVersion > FORMAT_VERSION) {
+        throw new StorageError(
+          'read',
+          `${key} has formatVersion ${envelope.formatVersion}, expected ${FORMAT_VERSION}`,
+        );
+      }
+      const result = envelope && v.safeParse(schema, envelope.value);
+      if (result?.success) {
+        values.push(result.output);
+      } else {
+        corruptKeys.push(key);
+      }
+    }
+    if (corruptKeys.length > 0) {
+      throw new CorruptValueError(this, corruptKeys);
+    }
+    return values;
+  }
+
+  /** Resolves to those `keys` that are present, each with its unparsed text. */
+  readRawEntries(keys: readonly string[]): Promise<[key: string, text: string][]> {
     return this.runOperation('read', async () => {
       const entries = keys.length === 0 ? [] : await this.storage.multiGet(this.addPrefix(keys));
-      return entries.flatMap(([, json]) =>
-        json === null ? [] : [v.parse(schema, v.parse(envelopeSchema, JSON.parse(json)).value)],
+      return entries.flatMap(([key, text]): [string, string][] =>
+        text === null ? [] : [[key.slice(this.keyPrefix.length), text]],
       );
     });
   }
@@ -62,16 +114,20 @@ export class ScopedStorage {
     return this.writeValues([[key, value]]);
   }
 
-  async writeValues(entries: readonly (readonly [string, unknown])[]): Promise<void> {
-    // AsyncStorage rejects an empty list.
-    if (entries.length === 0) {
-      return;
-    }
-    const serializedEntries = entries.map(([key, value]): [string, string] => [
-      this.keyPrefix + key,
-      JSON.stringify({ formatVersion: FORMAT_VERSION, value }),
-    ]);
-    await this.runOperation('write', () => this.storage.multiSet(serializedEntries));
+  writeValues(entries: readonly (readonly [string, unknown])[]): Promise<void> {
+    return this.writeRawEntries(
+      entries.map(([key, value]) => [
+        key,
+        JSON.stringify({ formatVersion: FORMAT_VERSION, value }),
+      ]),
+    );
+  }
+
+  /** Copies the text of each key to `targetPrefix` + key, and then removes the originals. */
+  async moveValues(keys: readonly string[], targetPrefix: string): Promise<void> {
+    const entries = await this.readRawEntries(keys);
+    await this.writeRawEntries(entries.map(([key, text]) => [targetPrefix + key, text]));
+    await this.removeValues(keys);
   }
 
   async removeValues(keys: readonly string[]): Promise<void> {
@@ -83,6 +139,15 @@ export class ScopedStorage {
   /** Makes every later operation fail, so that a late response cannot write after sign-out. */
   close(): void {
     this.isClosed = true;
+  }
+
+  private async writeRawEntries(entries: readonly [key: string, text: string][]): Promise<void> {
+    // AsyncStorage rejects an empty list.
+    if (entries.length > 0) {
+      await this.runOperation('write', () =>
+        this.storage.multiSet(entries.map(([key, text]) => [this.keyPrefix + key, text])),
+      );
+    }
   }
 
   private addPrefix(keys: readonly string[]): string[] {

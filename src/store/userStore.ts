@@ -25,6 +25,7 @@ import { ScopedStorage } from '../services/scopedStorage';
 import { startConnectivityMonitor } from '../sync/connectivity';
 import { loadLocalRecords } from '../sync/loadRecords';
 import { startSyncScheduler } from '../sync/scheduler';
+import { verifySyncDevice } from '../sync/syncDevice';
 import { rootReducer } from './rootReducer';
 import type { AppDispatch, AppThunk, BackgroundTask, RootState, ThunkDependencies } from './types';
 
@@ -33,6 +34,7 @@ const LOADERS: (() => AppThunk)[] = [
   loadAccount,
   loadCatalogue,
   loadLocalRecords,
+  verifySyncDevice,
   loadUploads,
   loadActiveSession,
   loadWatchState,

@@ -1,5 +1,6 @@
 import { freeze } from '@reduxjs/toolkit';
 
+import { CorruptValueError } from '../services/scopedStorage';
 import type { AppThunk } from '../store/types';
 import { splitIntoBatches } from './batches';
 import type { LocalRecord, RecordKind } from './localRecord';
@@ -9,6 +10,7 @@ import { CONFLICT_KEY_PREFIX, getRecordKey, listRecordIds, PULL_PROGRESS_KEY } f
 import { localRecordSchema, pullProgressSchema, syncConflictSchema } from './storedSchemas';
 import {
   conflictsStored,
+  historyCorruptionFound,
   historyStatusChanged,
   pullProgressStored,
   selectHistoryStatus,
@@ -73,7 +75,8 @@ function readHistory(): AppThunk {
       await dispatch(loadRecords('post', listRecordIds(keys, 'post')));
       dispatch(historyStatusChanged('loaded'));
     } catch (error) {
-      dispatch(historyStatusChanged('failed'));
+      const isCorrupt = error instanceof CorruptValueError;
+      dispatch(isCorrupt ? historyCorruptionFound() : historyStatusChanged('failed'));
       throw error;
     }
   };

@@ -5,7 +5,7 @@ import { splitIntoBatches } from './batches';
 import { copySyncRecord, createSyncedRecord, type LocalRecord } from './localRecord';
 import { writeRecords } from './recordStorage';
 import { selectLocalRecord, selectUnsentRecords } from './selectors';
-import { readDeviceId } from './syncDevice';
+import { getPushDeviceId } from './syncDevice';
 
 const MAX_BATCH_RECORD_COUNT = 100;
 /** Half of the server's body limit, so that a batch also uploads in time on a weak connection. */
@@ -68,7 +68,8 @@ function pushBatch(batch: readonly LocalRecord[]): AppThunk<Promise<PushResult[]
 
 function sendBatch(batch: readonly LocalRecord[]): AppThunk<Promise<PushResult[]>> {
   return async (dispatch, _getState, { callApi }) => {
-    const deviceId = await dispatch(readDeviceId());
+    const maxMutationId = Math.max(...batch.map(({ mutationId }) => mutationId));
+    const deviceId = await dispatch(getPushDeviceId(maxMutationId));
     const mutations = batch.map((record) => ({
       mutationId: record.mutationId,
       baseVersion: record.version,

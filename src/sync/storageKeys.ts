@@ -5,6 +5,7 @@ export const RECORD_KEY_PREFIX = 'records/';
 export const CONFLICT_KEY_PREFIX = `${CACHE_KEY_PREFIX}conflicts/`;
 export const PULL_PROGRESS_KEY = `${CACHE_KEY_PREFIX}pullProgress`;
 export const DEVICE_KEY = 'syncDevice';
+export const QUARANTINE_KEY_PREFIX = 'quarantine/';
 
 export function getRecordKey(kind: RecordKind, id: string): string {
   return `${RECORD_KEY_PREFIX}${kind}/${id}`;

@@ -12,6 +12,8 @@ interface SyncSliceState {
   isOnline: boolean;
   /** Whether the stored sessions, body entries and posts are in memory. */
   historyStatus: 'loading' | 'loaded' | 'failed';
+  /** Whether `historyStatus` is `failed` because of a `CorruptValueError`. */
+  isHistoryCorrupt: boolean;
   syncStatus: 'idle' | 'running' | 'failed';
   pullProgress: PullProgress;
   conflicts: SyncConflict[];
@@ -20,6 +22,7 @@ interface SyncSliceState {
 const initialState: SyncSliceState = {
   isOnline: true,
   historyStatus: 'loading',
+  isHistoryCorrupt: false,
   syncStatus: 'idle',
   pullProgress: { cursor: 0, hasReachedEnd: false },
   conflicts: [],
@@ -34,12 +37,20 @@ export const syncSlice = createSlice({
     },
     historyStatusChanged(state, action: PayloadAction<SyncSliceState['historyStatus']>) {
       state.historyStatus = action.payload;
+      state.isHistoryCorrupt = false;
+    },
+    historyCorruptionFound(state) {
+      state.historyStatus = 'failed';
+      state.isHistoryCorrupt = true;
     },
     syncStatusChanged(state, action: PayloadAction<SyncSliceState['syncStatus']>) {
       state.syncStatus = action.payload;
     },
     pullProgressStored(state, action: PayloadAction<PullProgress>) {
       state.pullProgress = action.payload;
+    },
+    pullProgressReset(state) {
+      state.pullProgress = initialState.pullProgress;
     },
     conflictsStored(state, { payload: conflicts }: PayloadAction<SyncConflict[]>) {
       const ids = new Set(conflicts.map(({ id }) => id));
@@ -52,6 +63,7 @@ export const syncSlice = createSlice({
   selectors: {
     selectIsOnline: (state) => state.isOnline,
     selectHistoryStatus: (state) => state.historyStatus,
+    selectIsHistoryCorrupt: (state) => state.isHistoryCorrupt,
     selectSyncStatus: (state) => state.syncStatus,
     /** True on a new device until its first pull ends, when an empty list proves nothing. */
     selectIsAwaitingFirstPull: (state) => !state.pullProgress.hasReachedEnd,
@@ -72,8 +84,10 @@ export const appResumed = createAction('sync/appResumed');
 export const {
   connectivityChanged,
   historyStatusChanged,
+  historyCorruptionFound,
   syncStatusChanged,
   pullProgressStored,
+  pullProgressReset,
   conflictsStored,
   conflictsRemoved,
 } = syncSlice.actions;
@@ -81,6 +95,7 @@ export const {
 export const {
   selectIsOnline,
   selectHistoryStatus,
+  selectIsHistoryCorrupt,
   selectSyncStatus,
   selectIsAwaitingFirstPull,
   selectIsFirstPullRunning,

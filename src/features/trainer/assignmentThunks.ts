@@ -7,7 +7,7 @@ import type {
 } from '../../api/generated';
 import type { AppThunk } from '../../store/types';
 import { selectSyncState } from '../../sync/selectors';
-import { allocateMutationId, readDeviceId } from '../../sync/syncDevice';
+import { allocateMutationId, getPushDeviceId } from '../../sync/syncDevice';
 import { syncRecords } from '../../sync/syncRecords';
 import { trainerApi } from './trainerApi';
 
@@ -35,9 +35,10 @@ export function editAssignment(
 ): AppThunk<Promise<AssignmentEditStatus>> {
   return async (dispatch, _getState, { recordMutex, services }) => {
     await dispatch(syncPendingExercises(content));
+    const mutationId = await recordMutex.runExclusive(() => dispatch(allocateMutationId()));
     const body = {
-      mutationId: await recordMutex.runExclusive(() => dispatch(allocateMutationId())),
-      deviceId: await dispatch(readDeviceId()),
+      mutationId,
+      deviceId: await dispatch(getPushDeviceId(mutationId)),
       baseVersion: assignment.version,
       updatedAt: services.getCurrentTime().toISOString(),
       content,

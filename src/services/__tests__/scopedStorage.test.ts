@@ -37,13 +37,29 @@ test('an empty write does not reach AsyncStorage, which rejects it', async () =>
 
 test.each([
   ['malformed JSON', '{'],
-  ['a later format version', '{"formatVersion":2,"value":"kg"}'],
+  ['a value without a format version', '"kg"'],
   ['a value of another type', '{"formatVersion":1,"value":5}'],
-])('%s is a read error', async (_description, json) => {
+])('%s is corrupt', async (_description, json) => {
   await AsyncStorage.setItem('user-1/unit', json);
 
-  await expect(storage.readValue('unit', v.string())).rejects.toMatchObject({ operation: 'read' });
+  await expect(storage.readValue('unit', v.string())).rejects.toMatchObject({
+    name: 'CorruptValueError',
+    operation: 'read',
+    keys: ['unit'],
+  });
 });
+
+test.each(['{"formatVersion":2,"value":"kg"}', '{"formatVersion":2,"unit":"kg"}'])(
+  'the later format %s is a read error, and is not corrupt',
+  async (json) => {
+    await AsyncStorage.setItem('user-1/unit', json);
+
+    await expect(storage.readValue('unit', v.string())).rejects.toMatchObject({
+      name: 'StorageError',
+      operation: 'read',
+    });
+  },
+);
 
 test('a full database is a write error', async () => {
   jest.mocked(AsyncStorage.multiSet).mockRejectedValueOnce(new Error('database or disk is full'));

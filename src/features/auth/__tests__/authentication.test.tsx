@@ -1,5 +1,6 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
+import { FAKE_USER_ID } from '../../../../dev/fakes/api/FakeApi';
 import { createErrorResponse } from '../../../../dev/fakes/api/FakeRouter';
 import { createFakeServices, type FakeServices } from '../../../../dev/fakes/fakeServices';
 import { App } from '../../../App';
@@ -82,4 +83,59 @@ test('an unreadable token storage shows Retry and keeps the user signed in', asy
   await pressButton('Retry');
 
   expect(await screen.findByText('Follow people or explore workouts')).toBeOnTheScreen();
+});
+
+test.each([
+  'device/userId',
+  `${FAKE_USER_ID}/cache/account`,
+  `${FAKE_USER_ID}/cache/catalogue`,
+  `${FAKE_USER_ID}/cache/pullProgress`,
+  `${FAKE_USER_ID}/cache/conflicts/1`,
+  `${FAKE_USER_ID}/records/workout/1`,
+  `${FAKE_USER_ID}/syncDevice`,
+  `${FAKE_USER_ID}/unsentPreferences`,
+  `${FAKE_USER_ID}/uploads/1`,
+  `${FAKE_USER_ID}/activeSession`,
+  `${FAKE_USER_ID}/watch`,
+])('the app opens after the user sets aside the corrupt value of %s', async (key) => {
+  await signIn(services);
+  services.storage.values.set(key, '{');
+  render(<App services={services} />);
+
+  await pressButton('Set aside and continue');
+
+  expect(await screen.findByText('Follow people or explore workouts')).toBeOnTheScreen();
+});
+
+test('Retry leaves a corrupt value under its key', async () => {
+  await signIn(services);
+  services.storage.values.set(`${FAKE_USER_ID}/activeSession`, '{');
+  render(<App services={services} />);
+
+  await pressButton('Retry');
+
+  expect(await screen.findByText('Some data on this phone is damaged')).toBeOnTheScreen();
+  expect(services.storage.values.get(`${FAKE_USER_ID}/activeSession`)).toBe('{');
+});
+
+test('a value of a later format version cannot be set aside', async () => {
+  await signIn(services);
+  services.storage.values.set(`${FAKE_USER_ID}/activeSession`, '{"formatVersion":2,"value":{}}');
+
+  render(<App services={services} />);
+
+  expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Set aside and continue' })).toBeNull();
+});
+
+test('a corrupt session can be set aside from Progress', async () => {
+  await signIn(services);
+  services.storage.values.set(`${FAKE_USER_ID}/records/session/1`, '{');
+  render(<App services={services} />);
+  fireEvent.press(await screen.findByText('Progress'));
+  const button = await screen.findByRole('button', { name: 'Set aside and continue' });
+
+  await act(async () => fireEvent.press(button));
+
+  expect(await screen.findByText('Watch your strength grow')).toBeOnTheScreen();
 });

@@ -3,6 +3,7 @@ import { useCallback, useEffect, useState } from 'react';
 import type { AppServices } from '../../../services/AppServices';
 import { useServices } from '../../../services/ServicesContext';
 import { openUserStore, type UserStore } from '../../../store/userStore';
+import { runWithQuarantine } from '../../../sync/quarantine';
 import { clearCredentials, restoreCredentials, type SignOutReason } from '../credentials';
 
 type AuthenticationState =
@@ -15,6 +16,13 @@ interface Authentication {
   state: AuthenticationState;
   /** Reads the stored credentials again, after a sign-in or a failure. */
   reloadState: () => void;
+  /** Like `reloadState`, but quarantines each corrupt value that the launch reads. */
+  reloadWithQuarantine: () => void;
+}
+
+interface LoadRequest {
+  signOutReason: SignOutReason | null;
+  shouldQuarantine?: boolean;
 }
 
 /** Opens the store of the signed-in user, and closes it on sign-out. */
@@ -22,18 +30,17 @@ export function useAuthentication(): Authentication {
   const services = useServices();
   const [state, setState] = useState<AuthenticationState>({ status: 'loading' });
   // Each new request object restarts the effect, which discards the previous request's result.
-  const [request, setRequest] = useState<{ signOutReason: SignOutReason | null }>({
-    signOutReason: null,
-  });
+  const [request, setRequest] = useState<LoadRequest>({ signOutReason: null });
 
-  const restartLoading = useCallback((signOutReason: SignOutReason | null) => {
+  const restartLoading = useCallback((nextRequest: LoadRequest) => {
     setState({ status: 'loading' });
-    setRequest({ signOutReason });
+    setRequest(nextRequest);
   }, []);
 
   useEffect(() => {
     let isCurrent = true;
-    const loading = loadState(services, request.signOutReason, restartLoading).then((loaded) => {
+    const handleSignOut = (signOutReason: SignOutReason): void => restartLoading({ signOutReason });
+    const loading = loadState(services, request, handleSignOut).then((loaded) => {
       const store = loaded.status === 'signed_in' ? loaded.store : null;
       if (isCurrent) {
         setState(loaded);
@@ -47,19 +54,21 @@ export function useAuthentication(): Authentication {
     };
   }, [services, request, restartLoading]);
 
+  // A sign-out that failed is repeated.
+  const signOutReason = state.status === 'failed' ? request.signOutReason : null;
   return {
     state,
-    // A sign-out that failed is repeated.
-    reloadState: () => restartLoading(state.status === 'failed' ? request.signOutReason : null),
+    reloadState: () => restartLoading({ signOutReason }),
+    reloadWithQuarantine: () => restartLoading({ signOutReason, shouldQuarantine: true }),
   };
 }
 
 async function loadState(
   services: AppServices,
-  signOutReason: SignOutReason | null,
+  { signOutReason, shouldQuarantine }: LoadRequest,
   onSignOut: (reason: SignOutReason) => void,
 ): Promise<AuthenticationState> {
-  try {
+  async function readState(): Promise<AuthenticationState> {
     if (signOutReason !== null) {
       await clearCredentials(services, signOutReason);
     }
@@ -68,6 +77,10 @@ async function loadState(
       return { status: 'signed_out', reason: signOutReason };
     }
     return { status: 'signed_in', store: await openUserStore(services, credentials, onSignOut) };
+  }
+
+  try {
+    return await (shouldQuarantine ? runWithQuarantine(services, readState) : readState());
   } catch (error) {
     return { status: 'failed', error };
   }

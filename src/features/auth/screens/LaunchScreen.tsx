@@ -1,6 +1,7 @@
-import type { ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { CorruptDataState } from '../../../components/CorruptDataState';
 import { KnurlMark } from '../../../components/KnurlMark';
 import { RequestErrorState } from '../../../components/RequestErrorState';
 import { Screen } from '../../../components/Screen';
@@ -22,6 +23,16 @@ export function LaunchErrorScreen({ error, onRetry }: LaunchErrorScreenProps): R
   return (
     <Screen>
       <RequestErrorState title="Couldn’t open Knurl" error={error} onRetry={onRetry} />
+    </Screen>
+  );
+}
+
+export function LaunchCorruptDataScreen(
+  props: ComponentProps<typeof CorruptDataState>,
+): ReactElement {
+  return (
+    <Screen>
+      <CorruptDataState {...props} />
     </Screen>
   );
 }

@@ -2,6 +2,7 @@ import { isAnyOf, type UnknownAction } from '@reduxjs/toolkit';
 
 import { addActionListener } from '../../../store/listeners';
 import type { AppThunk, BackgroundTask } from '../../../store/types';
+import { readQuarantinedIds } from '../../../sync/quarantine';
 import { recordsStored } from '../../../sync/recordsSlice';
 import { startRetryingTask } from '../../../sync/retryingTask';
 import { appResumed, conflictsStored, syncStatusChanged } from '../../../sync/syncSlice';
@@ -51,13 +52,18 @@ function startUsedDrafts(): AppThunk {
 }
 
 function removeUnusedUploads(): AppThunk {
-  return async (dispatch, getState) => {
+  return async (dispatch, getState, { userStorage }) => {
     const state = getState();
-    for (const upload of selectUploads(state)) {
+    const unusedUploads = selectUploads(state).filter((upload) => {
       const mayBeInForm = upload.status === 'draft' && state.uploads.recentIds.includes(upload.id);
-      if (!mayBeInForm && !selectUnsentUploads(state).includes(upload)) {
-        await dispatch(removeUpload(upload));
-      }
+      return !mayBeInForm && !selectUnsentUploads(state).includes(upload);
+    });
+    if (unusedUploads.length === 0) {
+      return;
+    }
+    const quarantinedIds = await readQuarantinedIds(userStorage, await userStorage.listKeys());
+    for (const upload of unusedUploads.filter(({ id }) => !quarantinedIds.includes(id))) {
+      await dispatch(removeUpload(upload));
     }
   };
 }

@@ -1,6 +1,8 @@
+import { FILE_EXTENSIONS } from '../../../domain/mediaLimits';
 import type { AppServices } from '../../../services/AppServices';
 import type { ScopedStorage } from '../../../services/scopedStorage';
 import type { AppThunk } from '../../../store/types';
+import { readQuarantinedIds } from '../../../sync/quarantine';
 import { getRecordKey } from '../../../sync/storageKeys';
 import { localRecordSchema } from '../../../sync/storedSchemas';
 import { selectUserId } from '../../account/accountSlice';
@@ -15,17 +17,30 @@ function getUploadKey(id: string): string {
   return UPLOAD_KEY_PREFIX + id;
 }
 
-async function readUploads(userStorage: ScopedStorage): Promise<Upload[]> {
-  const keys = (await userStorage.listKeys()).filter((key) => key.startsWith(UPLOAD_KEY_PREFIX));
-  return userStorage.readValues(keys, uploadSchema);
+function readUploads(userStorage: ScopedStorage, keys: readonly string[]): Promise<Upload[]> {
+  const uploadKeys = keys.filter((key) => key.startsWith(UPLOAD_KEY_PREFIX));
+  return userStorage.readValues(uploadKeys, uploadSchema);
+}
+
+/** The type of a quarantined upload is unknown, so its id is listed with every extension. */
+function listKeptFileNames(
+  uploads: readonly Upload[],
+  quarantinedIds: readonly string[],
+): string[] {
+  const extensions = Object.values(FILE_EXTENSIONS);
+  return [
+    ...uploads.map(({ fileName }) => fileName),
+    ...quarantinedIds.flatMap((id) => extensions.map((extension) => `${id}.${extension}`)),
+  ];
 }
 
 export function loadUploads(): AppThunk {
   return async (dispatch, getState, { services, userStorage }) => {
-    const uploads = await readUploads(userStorage);
+    const keys = await userStorage.listKeys();
+    const uploads = await readUploads(userStorage, keys);
     dispatch(uploadsStored(uploads));
     // A file is written before its upload and deleted after it, so a crash can leave one behind.
-    const fileNames = uploads.map(({ fileName }) => fileName);
+    const fileNames = listKeptFileNames(uploads, await readQuarantinedIds(userStorage, keys));
     await services.mediaFiles
       .pruneFiles(selectUserId(getState()), fileNames)
       .catch((error: unknown) => console.warn('Deleting orphaned media files failed', error));
@@ -63,24 +78,26 @@ export function removeUpload(upload: Upload): AppThunk {
 }
 
 /**
- * Clears the image cache, and deletes each media file of the user that is not an unsent upload.
- * It reads the stored records, so it runs before `clearSyncedData`.
+ * Clears the image cache, and deletes each media file of the user that no unsent upload or
+ * quarantined value names. It reads the stored records, so it runs before `clearSyncedData`.
  */
 export async function clearSentMedia(
   services: AppServices,
   userId: string,
   userStorage: ScopedStorage,
 ): Promise<void> {
-  const recordKeys = (await userStorage.listKeys()).filter((key) =>
+  const keys = await userStorage.listKeys();
+  const recordKeys = keys.filter((key) =>
     RECORD_KINDS_WITH_MEDIA.some((kind) => key.startsWith(getRecordKey(kind, ''))),
   );
   const records = await userStorage.readValues(recordKeys, localRecordSchema);
   const usedIds = new Set(records.flatMap(listMediaIds));
   const isUnsent = ({ id, status }: Upload): boolean => status !== 'draft' || usedIds.has(id);
 
-  const uploads = await readUploads(userStorage);
+  const uploads = await readUploads(userStorage, keys);
+  const quarantinedIds = await readQuarantinedIds(userStorage, keys);
   const discardedDrafts = uploads.filter((upload) => !isUnsent(upload));
-  const keptFileNames = uploads.filter(isUnsent).map(({ fileName }) => fileName);
+  const keptFileNames = listKeptFileNames(uploads.filter(isUnsent), quarantinedIds);
   await userStorage.removeValues(discardedDrafts.map(({ id }) => getUploadKey(id)));
   await services.mediaFiles.pruneFiles(userId, keptFileNames);
   await services.imageCache.clearImages();
