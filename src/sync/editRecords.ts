@@ -1,8 +1,9 @@
 import type { SyncRecord } from '../api/generated';
-import type { AppThunk } from '../store/types';
+import { deriveScheduleUpdatedAt } from '../domain/workoutSchedule';
+import type { AppThunk, RootState } from '../store/types';
 import { copySyncRecord, type LocalRecord, type RecordKind } from './localRecord';
 import { writeRecords } from './recordStorage';
-import { selectLocalRecord } from './selectors';
+import { selectLocalRecord, selectRecordData } from './selectors';
 import { allocateMutationId } from './syncDevice';
 import { syncRequested } from './syncSlice';
 
@@ -48,6 +49,16 @@ function detachFromImport(record: SyncRecord, stored: LocalRecord | undefined): 
   }
 }
 
+function setEditTimestamps(state: RootState, record: SyncRecord, updatedAt: string): SyncRecord {
+  if (record.kind !== 'workout') {
+    return copySyncRecord(record, { updatedAt });
+  }
+  const edited = { ...record.data, updatedAt };
+  const stored = selectRecordData(state, 'workout', edited.id);
+  const scheduleUpdatedAt = deriveScheduleUpdatedAt(edited, stored);
+  return { kind: 'workout', data: { ...edited, scheduleUpdatedAt } };
+}
+
 function queueEdits(
   edits: readonly { record: SyncRecord; baseVersion?: number | null }[],
 ): AppThunk {
@@ -64,7 +75,7 @@ function queueEdits(
       const mutationId = await dispatch(allocateMutationId());
       const updatedAt = services.getCurrentTime().toISOString();
       const pendingRecords = versionedEdits.map(({ record, version }): LocalRecord => ({
-        ...copySyncRecord(record, { updatedAt }),
+        ...setEditTimestamps(getState(), record, updatedAt),
         syncState: 'pending',
         version,
         mutationId,

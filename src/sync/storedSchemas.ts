@@ -91,6 +91,7 @@ const workoutSchema = v.object({
   visibility: visibilitySchema,
   visibilityLocked: v.boolean(),
   scheduledWeekdays: v.array(v.number()),
+  scheduleUpdatedAt: v.optional(v.string()),
   items: v.array(workoutItemSchema),
   sourceWorkoutId: nullableString,
   sourcePostId: nullableString,

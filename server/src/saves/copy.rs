@@ -143,6 +143,7 @@ async fn write_copy(
         description: source.description,
         visibility: Visibility::Private,
         scheduled_weekdays: Vec::new(),
+        schedule_updated_at: None,
         items: source.items,
         source_workout_id: source.workout_id,
         source_post_id: source.post_id,

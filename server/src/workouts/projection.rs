@@ -47,6 +47,7 @@ pub async fn project_workouts(
         .collect();
 
     // The document keeps `assignedById` after the trainer's account is removed; the row cannot.
+    // The row keeps its `schedule_updated_at`, which is exact also if the document lacks the field.
     sqlx::query!(
         "
         insert into workouts (
@@ -101,7 +102,7 @@ fn build_row<'a>(workout: &'a Workout, exercises: &ExercisesById) -> WorkoutRow<
         set_count: workout.count_sets(),
         muscle_groups: workout.list_trained_muscles(exercises).primary,
         scheduled_weekdays: &workout.scheduled_weekdays,
-        schedule_updated_at: workout.updated_at,
+        schedule_updated_at: workout.get_schedule_updated_at(),
         source_workout_id: workout.source_workout_id,
         source_post_id: workout.source_post_id,
         source_author_handle: workout.source_author_handle.as_deref(),

@@ -1,3 +1,5 @@
+use std::collections::BTreeSet;
+
 use uuid::Uuid;
 
 use super::types::{Workout, WorkoutItem};
@@ -6,6 +8,7 @@ use crate::exercises::types::ExercisesById;
 use crate::limits;
 use crate::sync::record::RecordData;
 use crate::sync::types::SyncRecord;
+use crate::timestamp::Timestamp;
 use crate::validation::{Validator, trim_optional_text, trim_text};
 use crate::visibility::Visibility;
 use crate::weight::round_weight;
@@ -22,6 +25,30 @@ impl Workout {
             .map(|item| (item.exercise_id, item.target_sets as usize));
         list_trained_muscles(set_counts, exercises)
     }
+
+    pub fn get_schedule_updated_at(&self) -> Timestamp {
+        self.schedule_updated_at.unwrap_or(self.updated_at)
+    }
+
+    /// Returns the last change of the weekdays once `self` replaces `stored`.
+    fn derive_schedule_updated_at(&self, stored: Option<&Self>) -> Timestamp {
+        // A device that was offline can push the change together with later edits.
+        let device_time = self.get_schedule_updated_at().min(self.updated_at);
+        let Some(stored) = stored else {
+            return device_time;
+        };
+        let stored_time = stored.get_schedule_updated_at();
+        if BTreeSet::from_iter(&self.scheduled_weekdays)
+            == BTreeSet::from_iter(&stored.scheduled_weekdays)
+        {
+            stored_time
+        } else if device_time > stored_time {
+            device_time
+        } else {
+            // This edit brings back weekdays that `stored` had replaced.
+            self.updated_at
+        }
+    }
 }
 
 impl RecordData for Workout {
@@ -30,6 +57,8 @@ impl RecordData for Workout {
         trim_optional_text(&mut self.description);
         self.scheduled_weekdays.sort_unstable();
         self.scheduled_weekdays.dedup();
+        self.schedule_updated_at =
+            (!self.scheduled_weekdays.is_empty()).then(|| self.get_schedule_updated_at());
         self.items.sort_by_key(|item| item.position);
         for (item, position) in self.items.iter_mut().zip(0..) {
             item.position = position;
@@ -55,6 +84,7 @@ impl RecordData for Workout {
     fn set_server_fields(&mut self, owner_id: Uuid, stored: Option<&SyncRecord>) {
         let stored = stored.and_then(SyncRecord::as_workout);
         self.owner_id = owner_id;
+        self.schedule_updated_at = Some(self.derive_schedule_updated_at(stored));
         self.source_workout_id = stored.and_then(|stored| stored.source_workout_id);
         self.source_post_id = stored.and_then(|stored| stored.source_post_id);
         self.source_author_handle = stored.and_then(|stored| stored.source_author_handle.clone());
@@ -71,6 +101,7 @@ impl RecordData for Workout {
         self.description = None;
         self.visibility = Visibility::Private;
         self.scheduled_weekdays.clear();
+        self.schedule_updated_at = None;
         self.items.clear();
         self.source_author_handle = None;
         self.assigned_by_name = None;

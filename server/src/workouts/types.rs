@@ -24,6 +24,11 @@ pub struct Workout {
     pub visibility: Visibility,
     /// ISO weekdays: 1 is Monday.
     pub scheduled_weekdays: Vec<i32>,
+    /// The last change of `scheduledWeekdays`, or absent if there are none. `updatedAt` takes its
+    /// place in a workout that has weekdays and lacks it.
+    #[serde(skip_serializing_if = "Option::is_none")]
+    #[schema(nullable = false)]
+    pub schedule_updated_at: Option<Timestamp>,
     pub items: Vec<WorkoutItem>,
     #[schema(required)]
     pub source_workout_id: Option<Uuid>,

@@ -10,8 +10,8 @@ import {
 } from '../../domain/dates';
 import { filterSessionsByPeriod, getWeekPeriod } from '../../domain/periods';
 import { summarizeWeek, type WeekSummary } from '../../domain/streaks';
+import { listScheduledWeekdays } from '../../domain/workoutSchedule';
 import { formatWeekdays } from '../../domain/workoutText';
-import { listScheduledWeekdays } from '../workouts/workoutSchedule';
 
 const MAX_INACTIVE_DAYS = 7;
 

@@ -53,6 +53,7 @@ pub async fn write_copy(
         description: content.description,
         visibility: Visibility::Private,
         scheduled_weekdays: content.scheduled_weekdays,
+        schedule_updated_at: Some(now),
         items: content.items,
         source_workout_id: None,
         source_post_id: None,
@@ -94,6 +95,7 @@ pub async fn write_edit(
             title: content.title,
             description: content.description,
             scheduled_weekdays: content.scheduled_weekdays,
+            schedule_updated_at: None,
             items: content.items,
             ..stored
         }),

@@ -28,10 +28,11 @@ async fn push_stores_each_record_kind_for_a_second_device(pool: PgPool) {
 async fn push_keeps_every_field(pool: PgPool) {
     let app = TestApp::new(pool).await;
     let user = app.create_user("user").await;
-    let workout = build_workout("followers")
+    let mut workout = build_workout("followers")
         .with("/ownerId", user.id)
         .with("/scheduledWeekdays", [1, 4])
         .with("/items/0/targetWeightKg", 61.25);
+    workout.data["scheduleUpdatedAt"] = json!("2025-03-01T10:00:00.000Z");
 
     user.store([&workout]).await;
 

@@ -6,3 +6,4 @@ pub mod fixture;
 mod hub;
 mod invites;
 mod links;
+mod schedules;

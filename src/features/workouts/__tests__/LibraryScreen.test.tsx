@@ -2,6 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 
 import { createFakeServices } from '../../../../dev/fakes/fakeServices';
 import type { SyncRecord, Workout } from '../../../api/generated';
+import { saveRecord } from '../../../sync/editRecords';
 import { pullProgressStored } from '../../../sync/syncSlice';
 import { buildSession, buildWorkout } from '../../../testing/recordBuilders';
 import { renderScreen } from '../../../testing/renderScreen';
@@ -53,6 +54,21 @@ test('going offline before the first pull ends replaces the skeleton with an err
   act(() => services.network.setOnline(false));
 
   expect(screen.getByText('Not downloaded yet')).toBeOnTheScreen();
+});
+
+test('renaming a workout offline keeps its missed days', async () => {
+  const services = createFakeServices();
+  services.getCurrentTime = () => new Date('2026-03-05T12:00:00');
+  const workout = buildWorkout({ scheduledWeekdays: [3], updatedAt: '2026-02-01T12:00:00.000Z' });
+  const records: SyncRecord[] = [{ kind: 'workout', data: workout }];
+  const { store } = await renderScreen('Tabs', { screen: 'Library' }, { services, records });
+  act(() => services.network.setOnline(false));
+
+  await act(() =>
+    store.dispatch(saveRecord({ kind: 'workout', data: { ...workout, title: 'Renamed' } })),
+  );
+
+  expect(screen.getByLabelText('This week: Wednesday missed')).toBeOnTheScreen();
 });
 
 test('the week card shows the streak and the done, missed and planned days', async () => {

@@ -8,12 +8,12 @@ import { Skeleton, SkeletonGroup } from '../../../../components/Skeleton';
 import { WeekStrip } from '../../../../components/WeekStrip';
 import { formatQuantity } from '../../../../domain/numbers';
 import { calculateWeeklyStreak, summarizeWeek } from '../../../../domain/streaks';
+import { listScheduledWeekdays } from '../../../../domain/workoutSchedule';
 import { useAppSelector } from '../../../../store/hooks';
 import { selectSessions, selectWorkouts } from '../../../../sync/selectors';
 import { selectHistoryStatus } from '../../../../sync/syncSlice';
 import { spacing } from '../../../../theme';
 import { HistoryErrorState } from '../../../syncStatus/components/HistoryErrorState';
-import { listScheduledWeekdays } from '../../workoutSchedule';
 
 const CARD_HEIGHT = 118;
 
