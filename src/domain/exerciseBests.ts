@@ -1,5 +1,5 @@
-import type { MeasurementType, ProgressMetric } from '../api/generated';
-import type { ExerciseHistoryEntry } from './exerciseHistory';
+import type { MeasurementType, ProgressMetric, SetLog } from '../api/generated';
+import { listEntrySets, type ExerciseHistoryEntry } from './exerciseHistory';
 import { findBestSet, getProgressMetric, type BestSet } from './progressMetric';
 import { getLiftedWeightKg, isWorkingSet } from './sets';
 import { areWeightsEqual } from './weight';
@@ -14,6 +14,8 @@ export interface ExerciseBests {
   repsByWeightBucket: ReadonlyMap<number, ReadonlyMap<number, number>>;
 }
 
+type RepsSet = SetLog & { reps: number };
+
 /** Wider than the weight tolerance, so equal weights are in the same or adjacent buckets. */
 const WEIGHT_BUCKET_KG = 0.1;
 
@@ -25,26 +27,40 @@ function getWeightBucket(weightKg: number): number {
   return Math.round(weightKg / WEIGHT_BUCKET_KG);
 }
 
+function hasReps(set: SetLog): set is RepsSet {
+  return set.reps !== null;
+}
+
+/** Returns the first set with the most reps at each exact weight. */
+function listMostRepsSets(sets: readonly SetLog[]): RepsSet[] {
+  const setsByWeight = new Map<number, RepsSet>();
+  for (const set of sets) {
+    if (!hasReps(set)) continue;
+    const weightKg = set.weightKg ?? 0;
+    const best = setsByWeight.get(weightKg);
+    if (!best || set.reps > best.reps) setsByWeight.set(weightKg, set);
+  }
+  return [...setsByWeight.values()];
+}
+
 /** Summarizes the working sets of `entries`. Returns null if there are none. */
 export function summarizeExerciseBests(
   entries: readonly ExerciseHistoryEntry[],
   measurementType: MeasurementType,
 ): ExerciseBests | null {
-  const sets = entries.flatMap((entry) => entry.sets.filter(isWorkingSet));
+  const sets = listEntrySets(entries).filter(isWorkingSet);
   if (sets.length === 0) return null;
 
   let heaviestWeightKg: number | null = null;
   const repsByWeightBucket = new Map<number, Map<number, number>>();
-  for (const set of sets) {
-    if (set.reps === null) continue;
+  for (const set of listMostRepsSets(sets)) {
     const liftedWeightKg = getLiftedWeightKg(set, measurementType);
     if (liftedWeightKg !== null) heaviestWeightKg = Math.max(heaviestWeightKg ?? 0, liftedWeightKg);
 
     const weightKg = set.weightKg ?? 0;
     const bucket = getWeightBucket(weightKg);
     const repsByWeight = repsByWeightBucket.get(bucket) ?? new Map<number, number>();
-    repsByWeight.set(weightKg, Math.max(repsByWeight.get(weightKg) ?? 0, set.reps));
-    repsByWeightBucket.set(bucket, repsByWeight);
+    repsByWeightBucket.set(bucket, repsByWeight.set(weightKg, set.reps));
   }
 
   const metric = getProgressMetric([{ sets }], measurementType);

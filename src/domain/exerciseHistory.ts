@@ -26,12 +26,17 @@ function compareNewestFirst(first: Session, second: Session): number {
   return first.startedAt > second.startedAt ? -1 : 1;
 }
 
+function isDone(set: SetLog): boolean {
+  return set.done;
+}
+
 export function groupDoneSetsByExercise(
   exercises: readonly LoggedExercise[],
-): Map<string, SetLog[]> {
-  const setsByExerciseId = new Map<string, SetLog[]>();
+): Map<string, readonly SetLog[]> {
+  const setsByExerciseId = new Map<string, readonly SetLog[]>();
   for (const { exerciseId, sets } of exercises) {
-    const doneSets = sets.filter((set) => set.done);
+    // The sets of a saved session are normally all done, and then need no copy.
+    const doneSets = sets.every(isDone) ? sets : sets.filter(isDone);
     if (doneSets.length === 0) continue;
     setsByExerciseId.set(
       exerciseId,
@@ -53,6 +58,11 @@ function listSessionEntries(session: Session): SessionEntry[] {
   return entries;
 }
 
+/** Does in advance the part of `buildExerciseHistory` that depends on `session` alone. */
+export function cacheSessionEntries(session: Session): void {
+  listSessionEntries(session);
+}
+
 /** Indexes `sessions`, which may be in any order. Deleted sessions are skipped. */
 export function buildExerciseHistory(sessions: readonly Session[]): ExerciseHistory {
   const history = new Map<string, ExerciseHistoryEntry[]>();
@@ -66,16 +76,33 @@ export function buildExerciseHistory(sessions: readonly Session[]): ExerciseHist
   return history;
 }
 
-/**
- * Lists the entries that started before `session`, newest first. The stored copy of `session` is
- * excluded by id, because an edit may have changed its start.
- */
+/** The stored copy of `session` is excluded by id, because an edit may have changed its start. */
+function isEntryBefore(entry: ExerciseHistoryEntry, session: SessionStart): boolean {
+  return entry.session.startedAt < session.startedAt && entry.session.id !== session.id;
+}
+
+/** Lists the entries of other sessions that started before `session`, newest first. */
 export function listEntriesBefore(
   history: ExerciseHistory,
   exerciseId: string,
   session: SessionStart,
 ): ExerciseHistoryEntry[] {
-  return (history.get(exerciseId) ?? []).filter(
-    (entry) => entry.session.startedAt < session.startedAt && entry.session.id !== session.id,
-  );
+  return (history.get(exerciseId) ?? []).filter((entry) => isEntryBefore(entry, session));
+}
+
+export function hasEntryBefore(
+  history: ExerciseHistory,
+  exerciseId: string,
+  session: SessionStart,
+): boolean {
+  return (history.get(exerciseId) ?? []).some((entry) => isEntryBefore(entry, session));
+}
+
+/** Lists the sets of `entries` in order. V8's `flatMap` takes several times as long. */
+export function listEntrySets(entries: readonly ExerciseHistoryEntry[]): SetLog[] {
+  const sets: SetLog[] = [];
+  for (const entry of entries) {
+    sets.push(...entry.sets);
+  }
+  return sets;
 }

@@ -1,4 +1,4 @@
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 
 import type { RootState } from '../store/types';
 import type { LocalRecord, RecordData, RecordKind } from './localRecord';
@@ -14,6 +14,11 @@ function listLiveData<Kind extends RecordKind>(table: RecordTable<Kind>): Record
     .map((record) => record.data)
     .filter((data) => !data.deleted);
 }
+
+/** Memoized, so that a change to one table does not scan the others. */
+const listUnsentRecords = weakMapMemoize((table: Record<string, LocalRecord>) =>
+  Object.values(table).filter((record) => record.syncState !== 'synced'),
+);
 
 /** Returns the stored record, which may be a tombstone. */
 export function selectLocalRecord<Kind extends RecordKind>(
@@ -73,8 +78,7 @@ export const selectBodyEntries = createSelector(
 /** The pending and failed records, in creation order. */
 export const selectUnsentRecords = createSelector([(state: RootState) => state.records], (tables) =>
   Object.values(tables)
-    .flatMap((table) => Object.values<LocalRecord>(table))
-    .filter((record) => record.syncState !== 'synced')
+    .flatMap((table) => listUnsentRecords(table))
     .sort((first, second) => compareTimestamps(first.data.createdAt, second.data.createdAt)),
 );
 

@@ -5,7 +5,7 @@ import type {
   SetLog,
   WeightUnit,
 } from '../../api/generated';
-import type { ExerciseHistory } from '../../domain/exerciseHistory';
+import { listEntrySets, type ExerciseHistory } from '../../domain/exerciseHistory';
 import { findMatchingExercise } from '../../domain/exerciseMatching';
 import type { ExercisesById } from '../../domain/exercises';
 import { formatMetricValue } from '../../domain/metricText';
@@ -44,8 +44,7 @@ export function findViewerResults(
   if (exercise === null) return null;
 
   const entries = history.get(exercise.id) ?? [];
-  const allSets = entries.flatMap(({ sets }) => sets);
-  const best = findMetricBest(allSets, exercise.measurementType);
+  const best = findMetricBest(listEntrySets(entries), exercise.measurementType);
   const lastBest = findMetricBest(entries[0]?.sets ?? [], exercise.measurementType);
   return best && lastBest && { exercise, best, lastSet: lastBest.set };
 }
