@@ -1,5 +1,6 @@
 import { freeze } from '@reduxjs/toolkit';
 
+import { cacheSessionEntries } from '../domain/exerciseHistory';
 import { CorruptValueError } from '../services/scopedStorage';
 import type { AppThunk } from '../store/types';
 import { splitIntoBatches } from './batches';
@@ -82,6 +83,14 @@ function readHistory(): AppThunk {
   };
 }
 
+/** Does the work that the store's update would otherwise do for all batches in one long task. */
+function prepareRecord(record: LocalRecord): LocalRecord {
+  if (record.kind === 'session') {
+    cacheSessionEntries(record.data);
+  }
+  return freeze(record, true);
+}
+
 /** Updates the store once, because each update recomputes the selectors of the whole table. */
 function loadRecords(kind: RecordKind, ids: readonly string[]): AppThunk {
   return async (dispatch, getState, { recordMutex, userStorage }) => {
@@ -89,8 +98,7 @@ function loadRecords(kind: RecordKind, ids: readonly string[]): AppThunk {
     const records: LocalRecord[] = [];
     for (const batch of splitIntoBatches(ids.filter(isAbsent), READ_BATCH_SIZE)) {
       const keys = batch.map((id) => getRecordKey(kind, id));
-      // The reducer would otherwise freeze the records of all batches in one long task.
-      records.push(...freeze(await userStorage.readValues(keys, localRecordSchema), true));
+      records.push(...(await userStorage.readValues(keys, localRecordSchema)).map(prepareRecord));
     }
     await recordMutex.runExclusive(() => {
       // A record that was written since its batch was read is already in the store, and is newer.
