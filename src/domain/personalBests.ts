@@ -121,19 +121,27 @@ export function detectExercisePersonalBests(
 }
 
 /**
- * Lists the personal bests of `session` against the sessions of `history` that started before it.
+ * Lists the personal bests among `exercises`, against the bests that `getEarlierBests` returns.
  * Each exercise has at most one per kind (`reps_at_weight`: per weight), most significant first.
  */
+export function detectLoggedPersonalBests(
+  exercises: readonly LoggedExercise[],
+  exercisesById: ExercisesById,
+  getEarlierBests: (exercise: ExerciseSummary) => ExerciseBests | null,
+): PersonalBest[] {
+  return [...groupDoneSetsByExercise(exercises)].flatMap(([exerciseId, sets]) => {
+    const exercise = exercisesById.get(exerciseId);
+    return exercise ? detectExercisePersonalBests(sets, exercise, getEarlierBests(exercise)) : [];
+  });
+}
+
+/** Lists the personal bests of `session` against the sessions of `history` that started before it. */
 export function detectSessionPersonalBests(
   session: SessionStart & { exercises: readonly LoggedExercise[] },
   history: ExerciseHistory,
   exercisesById: ExercisesById,
 ): PersonalBest[] {
-  return [...groupDoneSetsByExercise(session.exercises)].flatMap(([exerciseId, sets]) => {
-    const exercise = exercisesById.get(exerciseId);
-    if (!exercise) return [];
-    const earlierEntries = listEntriesBefore(history, exerciseId, session);
-    const bests = summarizeExerciseBests(earlierEntries, exercise.measurementType);
-    return detectExercisePersonalBests(sets, exercise, bests);
-  });
+  return detectLoggedPersonalBests(session.exercises, exercisesById, ({ id, measurementType }) =>
+    summarizeExerciseBests(listEntriesBefore(history, id, session), measurementType),
+  );
 }

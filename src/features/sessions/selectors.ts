@@ -1,38 +1,50 @@
 import { createSelector } from '@reduxjs/toolkit';
 
-import type { Session, Workout } from '../../api/generated';
-import { summarizeExerciseBests, type ExerciseBests } from '../../domain/exerciseBests';
-import {
-  listEntriesBefore,
-  type ExerciseHistoryEntry,
-  type SessionStart,
-} from '../../domain/exerciseHistory';
+import type { ExerciseSummary, Session, Workout } from '../../api/generated';
+import { memoizeByEntries } from '../../domain/entryMemoization';
+import { summarizeExerciseBests } from '../../domain/exerciseBests';
+import { listEntriesBefore, type SessionStart } from '../../domain/exerciseHistory';
 import type { RootState } from '../../store/types';
 import { selectRecordData } from '../../sync/selectors';
 import { selectExercisesById } from '../exercises/catalogueSlice';
 import { selectExerciseHistory } from '../exercises/historySelectors';
+import { findPreviousEntry } from './draft/prefill';
 
-interface EarlierHistory {
-  entries: ExerciseHistoryEntry[];
-  bests: ExerciseBests | null;
+function selectExercise(state: RootState, exerciseId: string): ExerciseSummary | undefined {
+  return selectExercisesById(state).get(exerciseId);
 }
 
 /**
  * The loaded history of one exercise before `session`. It is cached per exercise and session, so
  * that editing or completing a set does no work that grows with history.
  */
-export const selectEarlierHistory = createSelector(
+export const selectEarlierEntries = createSelector(
   [
     (state: RootState) => selectExerciseHistory(state),
-    (state: RootState, exerciseId: string) => selectExercisesById(state).get(exerciseId),
+    selectExercise,
     (_state: RootState, _exerciseId: string, session: SessionStart) => session.id,
     (_state: RootState, _exerciseId: string, session: SessionStart) => session.startedAt,
   ],
-  (history, exercise, id, startedAt): EarlierHistory => {
-    if (!exercise) return { entries: [], bests: null };
-    const entries = listEntriesBefore(history, exercise.id, { id, startedAt });
-    return { entries, bests: summarizeExerciseBests(entries, exercise.measurementType) };
-  },
+  (history, exercise, id, startedAt) =>
+    exercise ? listEntriesBefore(history, exercise.id, { id, startedAt }) : [],
+);
+
+/** The entry that the logger shows as last time's. It keeps its identity as older history loads. */
+export const selectPreviousEntry = createSelector(
+  [
+    selectEarlierEntries,
+    (_state: RootState, _exerciseId: string, session: Pick<Session, 'workoutId'>) =>
+      session.workoutId,
+  ],
+  findPreviousEntry,
+);
+
+const getExerciseBests = memoizeByEntries(summarizeExerciseBests);
+
+/** The bests of `selectEarlierEntries`. They are recalculated only if one of those entries changes. */
+export const selectEarlierBests = createSelector(
+  [selectEarlierEntries, selectExercise],
+  (entries, exercise) => (exercise ? getExerciseBests(entries, exercise.measurementType) : null),
 );
 
 /** Returns undefined if the session has no workout, or if that was deleted. */

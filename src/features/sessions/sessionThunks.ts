@@ -3,18 +3,18 @@ import { max } from 'date-fns/max';
 
 import type { Session } from '../../api/generated';
 import { createDefaultTitle } from '../../domain/muscles';
-import { detectSessionPersonalBests } from '../../domain/personalBests';
+import { detectLoggedPersonalBests } from '../../domain/personalBests';
 import type { AppThunk } from '../../store/types';
 import { saveRecord } from '../../sync/editRecords';
 import { loadHistory } from '../../sync/loadRecords';
 import { createRecordBase } from '../../sync/localRecord';
 import { selectAccount, selectUserId } from '../account/accountSlice';
 import { selectExercisesById } from '../exercises/catalogueSlice';
-import { selectExerciseHistory } from '../exercises/historySelectors';
 import { activeSessionReplaced, selectActiveDraft, setCompleted } from './activeSessionSlice';
 import { clearFinishedSession, writeActiveSession } from './activeSessionStorage';
 import { listCompletedExercises, type SessionDraft } from './draft/sessionDraft';
 import { createDraftFromPlan, type SessionPlan } from './draft/sessionPlan';
+import { selectEarlierBests } from './selectors';
 
 /** Applies `action` at once, and resolves when the write of the result has settled. */
 export function changeActiveSession(action: UnknownAction): AppThunk {
@@ -48,10 +48,10 @@ export function saveSession(
   return async (dispatch, getState) => {
     await dispatch(loadHistory());
     const state = getState();
-    const personalBests = detectSessionPersonalBests(
-      session,
-      selectExerciseHistory(state),
+    const personalBests = detectLoggedPersonalBests(
+      session.exercises,
       selectExercisesById(state),
+      (exercise) => selectEarlierBests(state, exercise.id, session),
     );
     const data = { ...session, personalBests };
     await dispatch(saveRecord({ kind: 'session', data }, baseVersion));

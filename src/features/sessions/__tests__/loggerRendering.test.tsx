@@ -4,6 +4,7 @@ import { ScrollView } from 'react-native';
 import { FAKE_CATALOGUE } from '../../../../dev/fakes/api/FakeApi';
 import * as appTextModule from '../../../components/AppText';
 import * as exerciseHistoryModule from '../../../domain/exerciseHistory';
+import { saveRecord } from '../../../sync/editRecords';
 import { enterText, renderLogger, toggleSet } from '../../../testing/loggerActions';
 import { buildSingleSetRecord } from '../../../testing/sessionHistory';
 import { buildPlannedExercise, buildSessionPlan } from '../../../testing/sessionPlans';
@@ -52,7 +53,7 @@ test('the running timers re-render no text but their own', async () => {
   expect(renderedTexts).toEqual(['0:01', 'Rest', '1:29', '−15', '+15', 'Skip']);
 });
 
-test('completing a set does not traverse the history', async () => {
+test('completing a set does not list the history again', async () => {
   const listEntriesBefore = jest.spyOn(exerciseHistoryModule, 'listEntriesBefore');
   await renderLogger({ records: [buildSingleSetRecord('2026-01-05')] });
   expect(listEntriesBefore).toHaveBeenCalled();
@@ -61,4 +62,14 @@ test('completing a set does not traverse the history', async () => {
   await toggleSet('Bench Press set 1');
 
   expect(listEntriesBefore).not.toHaveBeenCalled();
+});
+
+test('an added older session re-renders no set', async () => {
+  const renderSetRow = jest.spyOn(setRowModule, 'SetRow');
+  const { store } = await renderLogger({ records: [buildSingleSetRecord('2026-01-05')] });
+  renderSetRow.mockClear();
+
+  await act(() => store.dispatch(saveRecord(buildSingleSetRecord('2025-01-05'))));
+
+  expect(renderSetRow).not.toHaveBeenCalled();
 });

@@ -1,5 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
+import { saveRecord } from '../../../sync/editRecords';
 import { enterText, pressControl, renderLogger, toggleSet } from '../../../testing/loggerActions';
 import { buildSingleSetRecord } from '../../../testing/sessionHistory';
 import { buildPlannedExercise, buildSessionPlan } from '../../../testing/sessionPlans';
@@ -67,6 +68,35 @@ describe('completing a set', () => {
 
     expect(screen.getAllByText('NEW PR')).toHaveLength(1);
   });
+
+  test('loses its mark when a better earlier session arrives', async () => {
+    const records = [buildSingleSetRecord('2026-01-05', { weightKg: 97.5 })];
+    const { store } = await renderLogger({ records });
+    await toggleSet('Bench Press set 1');
+    expect(screen.getByText('NEW PR')).toBeOnTheScreen();
+
+    await act(() =>
+      store.dispatch(saveRecord(buildSingleSetRecord('2026-01-06', { weightKg: 110 }))),
+    );
+
+    expect(screen.queryByText('NEW PR')).toBeNull();
+  });
+
+  test.each([
+    { earlierWeightKg: 97.5, expectedCount: 1 },
+    { earlierWeightKg: 100, expectedCount: 0 },
+  ])(
+    'of 100 kg after $earlierWeightKg kg plays the success haptic $expectedCount times',
+    async ({ earlierWeightKg, expectedCount }) => {
+      const records = [buildSingleSetRecord('2026-01-05', { weightKg: earlierWeightKg })];
+      const { services } = await renderLogger({ records });
+      const playSuccess = jest.spyOn(services.haptics, 'playSuccess');
+
+      await toggleSet('Bench Press set 1');
+
+      expect(playSuccess).toHaveBeenCalledTimes(expectedCount);
+    },
+  );
 });
 
 describe('750 kg typed for 75 kg', () => {

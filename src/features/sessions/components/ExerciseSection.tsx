@@ -1,11 +1,9 @@
-import { memo, useMemo, type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { PersonalBest, SetLog } from '../../../api/generated';
 import { Button } from '../../../components/Button';
 import { SwipeableRow } from '../../../components/SwipeableRow';
 import { LIMITS } from '../../../domain/limits';
-import { detectExercisePersonalBests } from '../../../domain/personalBests';
 import { useServices } from '../../../services/ServicesContext';
 import { useAppSelector } from '../../../store/hooks';
 import { selectHistoryStatus } from '../../../sync/syncSlice';
@@ -14,13 +12,13 @@ import { selectWeightUnit } from '../../account/accountSlice';
 import { selectExercisesById } from '../../exercises/catalogueSlice';
 import { getExerciseName } from '../../history/historyText';
 import { canAddSet, draftActions } from '../draft/draftReducer';
-import { findPreviousEntry } from '../draft/prefill';
 import type { DraftExercise, DraftSet, SessionDraft } from '../draft/sessionDraft';
 import { getMeasurementType } from '../draft/setFields';
 import { getSetNumber } from '../draft/setLabels';
+import { useLivePersonalBests } from '../hooks/useLivePersonalBests';
 import { useSetRemoval } from '../hooks/useSetRemoval';
 import { useWeightConfirmation } from '../hooks/useWeightConfirmation';
-import { selectEarlierHistory, selectSessionWorkout } from '../selectors';
+import { selectPreviousEntry, selectSessionWorkout } from '../selectors';
 import type { DraftCommands } from './draftCommands';
 import { ExerciseHeader } from './ExerciseHeader';
 import { SetColumnHeadings } from './SetColumnHeadings';
@@ -46,39 +44,29 @@ export const ExerciseSection = memo(function ExerciseSection({
   const removeSet = useSetRemoval(commands.editDraft);
   const unit = useAppSelector(selectWeightUnit);
   const exercisesById = useAppSelector(selectExercisesById);
-  const isHistoryLoaded = useAppSelector((state) => selectHistoryStatus(state) === 'loaded');
-  const { entries, bests } = useAppSelector((state) =>
-    selectEarlierHistory(state, exerciseId, session),
+  const previousEntry = useAppSelector((state) => selectPreviousEntry(state, exerciseId, session));
+  const isFirstTime = useAppSelector(
+    (state) => selectHistoryStatus(state) === 'loaded' && !previousEntry,
   );
+  const { personalBests, isPersonalBest } = useLivePersonalBests(draftExercise, session);
   const workoutItem = useAppSelector((state) =>
     selectSessionWorkout(state, session)?.items.find(({ id }) => id === workoutItemId),
-  );
-  const previousEntry = useMemo(
-    () => findPreviousEntry(entries, session.workoutId),
-    [entries, session.workoutId],
   );
 
   const exercise = exercisesById.get(exerciseId);
   const exerciseName = getExerciseName(exercise);
   const measurementType = getMeasurementType(draftExercise, exercisesById);
 
-  function detectPersonalBests(candidates: readonly SetLog[]): PersonalBest[] {
-    if (!exercise || !isHistoryLoaded) return [];
-    return detectExercisePersonalBests(candidates, exercise, bests);
-  }
-
   async function completeSet(set: DraftSet): Promise<void> {
     if (!(await confirmWeight(session, draftExercise, set))) return;
     commands.completeSet(set.id);
-    const updatedBests = detectPersonalBests([...sets, { ...set, done: true }]);
-    if (updatedBests.some(({ setLogId }) => setLogId === set.id)) {
+    if (isPersonalBest(set)) {
       haptics.playSuccess();
     } else {
       haptics.playImpact();
     }
   }
 
-  const personalBests = detectPersonalBests(sets);
   return (
     <View style={styles.section}>
       <ExerciseHeader
@@ -86,7 +74,7 @@ export const ExerciseSection = memo(function ExerciseSection({
         exercise={exercise}
         measurementType={measurementType}
         previousEntry={previousEntry}
-        isFirstTime={isHistoryLoaded && entries.length === 0}
+        isFirstTime={isFirstTime}
         workoutItem={workoutItem}
         unit={unit}
         onOpenMenu={() => commands.openSheet({ kind: 'exercise_menu', sessionExerciseId })}

@@ -13,7 +13,7 @@ import { draftActions, type EditDraft } from '../draft/draftReducer';
 import { planAddedExercise } from '../draft/prefill';
 import type { DraftExercise, SessionDraft } from '../draft/sessionDraft';
 import { createDraftExercise } from '../draft/sessionPlan';
-import { selectEarlierHistory } from '../selectors';
+import { selectEarlierEntries } from '../selectors';
 
 export interface ExerciseEdits {
   addExercises: () => Promise<void>;
@@ -31,7 +31,7 @@ export function useExerciseEdits(draft: SessionDraft, editDraft: EditDraft): Exe
 
   function createPrefilledExercise(exerciseId: string, blankSetCount: number): DraftExercise {
     const state = store.getState();
-    const { entries } = selectEarlierHistory(state, exerciseId, draft);
+    const entries = selectEarlierEntries(state, exerciseId, draft);
     const plan = planAddedExercise(exerciseId, entries, selectWeightUnit(state), blankSetCount);
     return createDraftExercise(plan, generateId);
   }

@@ -10,7 +10,7 @@ import { selectExercisesById } from '../../exercises/catalogueSlice';
 import { getExerciseName } from '../../history/historyText';
 import { draftActions, type EditDraft } from '../draft/draftReducer';
 import type { DraftExercise, DraftSet } from '../draft/sessionDraft';
-import { selectEarlierHistory } from '../selectors';
+import { selectEarlierBests } from '../selectors';
 
 /** Resolves to false if the weight of `set` is a probable typing error that the user rejects. */
 type ConfirmWeight = (
@@ -25,7 +25,7 @@ export function useWeightConfirmation(editDraft: EditDraft): ConfirmWeight {
 
   return async (session, { id, exerciseId, confirmedWeightKg }, { weightKg, enteredUnit }) => {
     const state = store.getState();
-    const heaviestKg = selectEarlierHistory(state, exerciseId, session).bests?.heaviestWeightKg;
+    const heaviestKg = selectEarlierBests(state, exerciseId, session)?.heaviestWeightKg;
     const referenceKg =
       confirmedWeightKg === null
         ? (heaviestKg ?? null)
