@@ -17,7 +17,8 @@ function isDominatedBy(set: SetLog, other: SetLog): boolean {
   );
 }
 
-function pruneEntries(entries: readonly ExerciseHistoryEntry[]): ExerciseHistoryEntry[] {
+/** Prunes the history of one exercise, as `pruneExerciseHistory` describes. */
+export function pruneEntries(entries: readonly ExerciseHistoryEntry[]): ExerciseHistoryEntry[] {
   const keptEntries = new Set<ExerciseHistoryEntry>();
   const keptSetsByWeight = new Map<number | null, SetLog[]>();
   for (const entry of [...entries].reverse()) {

@@ -1,10 +1,10 @@
 import { createSelector } from '@reduxjs/toolkit';
 
 import type { PersonalBest, Session } from '../../api/generated';
-import { pruneExerciseHistory } from '../../domain/historyPruning';
 import { detectSessionPersonalBests } from '../../domain/personalBests';
 import { selectExercisesById } from '../exercises/catalogueSlice';
 import { selectExerciseHistory } from '../exercises/historySelectors';
+import { getPrunedEntries } from './prunedHistory';
 
 /**
  * Selects a function that derives the personal bests of a stored session. The copy in
@@ -12,9 +12,14 @@ import { selectExerciseHistory } from '../exercises/historySelectors';
  */
 export const selectPersonalBestGetter = createSelector(
   [selectExerciseHistory, selectExercisesById],
-  (history, exercisesById) => {
-    const prunedHistory = pruneExerciseHistory(history);
-    return (session: Session): PersonalBest[] =>
-      detectSessionPersonalBests(session, prunedHistory, exercisesById);
-  },
+  (history, exercisesById) =>
+    (session: Session): PersonalBest[] => {
+      const prunedHistory = new Map(
+        session.exercises.map(({ exerciseId }) => [
+          exerciseId,
+          getPrunedEntries(history.get(exerciseId) ?? []),
+        ]),
+      );
+      return detectSessionPersonalBests(session, prunedHistory, exercisesById);
+    },
 );
