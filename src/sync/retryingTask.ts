@@ -1,7 +1,7 @@
 import type { UnknownAction } from '@reduxjs/toolkit';
 
 import { ApiError, NetworkError } from '../api/ApiError';
-import { StorageError } from '../services/scopedStorage';
+import { CorruptValueError, StorageError } from '../services/scopedStorage';
 import { addActionListener } from '../store/listeners';
 import type { AppThunk, BackgroundTask } from '../store/types';
 
@@ -10,7 +10,7 @@ const MAX_BACKOFF_MS = 120_000;
 
 /**
  * Runs an operation at once and after each action that satisfies `isTrigger`, one run at a time.
- * A failed run is repeated with backoff.
+ * A failed run is repeated with backoff, unless it read a corrupt value.
  */
 export function startRetryingTask(
   createOperation: () => AppThunk,
@@ -76,7 +76,7 @@ class RetryingTask {
   }
 
   private scheduleRetry(error: unknown): void {
-    if (this.state === 'stopped') {
+    if (this.state === 'stopped' || error instanceof CorruptValueError) {
       return;
     }
     if (!isExpectedFailure(error)) {

@@ -1,3 +1,4 @@
+import { FAKE_USER_ID } from '../../../dev/fakes/api/FakeApi';
 import { createErrorResponse } from '../../../dev/fakes/api/FakeRouter';
 import { createFakeServices, type FakeServices } from '../../../dev/fakes/fakeServices';
 import type { UserStore } from '../../store/userStore';
@@ -88,4 +89,17 @@ test.each([
   await jest.advanceTimersByTimeAsync(elapsedMs);
 
   expect(countPushes()).toBe(expected);
+});
+
+test('corrupt history is not read again on a timer', async () => {
+  store.close();
+  const corruptKey = `${FAKE_USER_ID}/records/session/1`;
+  services.storage.values.set(corruptKey, '{');
+  const multiGet = jest.spyOn(services.storage, 'multiGet');
+  store = await openTestStore(services);
+  store.startBackgroundTasks();
+
+  await jest.advanceTimersByTimeAsync(60_000);
+
+  expect(multiGet.mock.calls.filter(([keys]) => keys.includes(corruptKey))).toHaveLength(1);
 });
