@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { colors, maxFontScales, radii, sizes, spacing } from '../theme';
 import { AppPressable } from './AppPressable';
 import { AppText } from './AppText';
+import { useIsNarrowLayout } from './useIsNarrowLayout';
 
 interface SegmentedControlProps<Value> {
   /** The name of the group for screen readers, such as "Visibility". */
@@ -19,6 +20,7 @@ export function SegmentedControl<Value extends string | number>({
   value,
   onChange,
 }: SegmentedControlProps<Value>): ReactElement {
+  const isNarrow = useIsNarrowLayout();
   return (
     <View role="tablist" aria-label={label} style={styles.track}>
       {options.map((option) => {
@@ -29,14 +31,13 @@ export function SegmentedControl<Value extends string | number>({
             role="tab"
             aria-selected={isSelected}
             onPress={() => onChange(option.value)}
-            style={styles.target}
+            style={[styles.target, isNarrow ? styles.contentWidth : styles.equalWidth]}
           >
             <View style={[styles.segment, isSelected && styles.selected]}>
               <AppText
                 variant="labelStrong"
                 tone={isSelected ? 'primary' : 'secondary'}
                 numberOfLines={1}
-                adjustsFontSizeToFit
                 maxFontSizeMultiplier={maxFontScales.compact}
               >
                 {option.label}
@@ -56,7 +57,10 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     backgroundColor: colors.card,
   },
-  target: { flex: 1, minWidth: sizes.touchTarget, paddingVertical: spacing.xs },
+  target: { minWidth: sizes.touchTarget, paddingVertical: spacing.xs },
+  equalWidth: { flex: 1 },
+  // Each segment gets the width of its label and an equal share of the rest.
+  contentWidth: { flexGrow: 1, flexShrink: 1 },
   segment: {
     minHeight: sizes.controlSmall,
     alignItems: 'center',

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { colors, maxFontScales, radii, sizes, spacing, type Tone } from '../theme';
 import { AppPressable } from './AppPressable';
 import { AppText } from './AppText';
+import { useWeekRowOverflow } from './useWeekRowOverflow';
 
 const WEEKDAYS = ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday', 'Sunday'].map(
   (name, index) => ({ name, weekday: index + 1 }),
@@ -77,6 +78,9 @@ export function WeekStrip({
 }
 
 export function WeekdaySelector({ value, onChange }: WeekdaySelectorProps): ReactElement {
+  // The targets extend into the screen margin by at least their padding, which aligns the markers.
+  const overflow = Math.max(useWeekRowOverflow(), spacing.xs);
+
   function toggleWeekday(weekday: number): void {
     const weekdays = value.includes(weekday)
       ? value.filter((selected) => selected !== weekday)
@@ -85,7 +89,11 @@ export function WeekdaySelector({ value, onChange }: WeekdaySelectorProps): Reac
   }
 
   return (
-    <View role="group" aria-label="Days of the week" style={styles.selector}>
+    <View
+      role="group"
+      aria-label="Days of the week"
+      style={[styles.selector, { marginHorizontal: -overflow }]}
+    >
       {WEEKDAYS.map(({ name, weekday }) => (
         <AppPressable
           key={name}
@@ -119,8 +127,7 @@ function DayMarker({ name, status, isToday = false }: DayMarkerProps): ReactElem
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', marginHorizontal: -3 },
   cell: { flex: 1, paddingHorizontal: 3 },
-  // The targets extend into the screen margin, so that each is 44 pt wide on a 320 pt screen.
-  selector: { flexDirection: 'row', justifyContent: 'center', marginHorizontal: -spacing.xs },
+  selector: { flexDirection: 'row' },
   target: {
     flex: 1,
     minWidth: sizes.touchTarget,

@@ -7,6 +7,7 @@ import { Screen } from '../../../components/Screen';
 import { ScreenToolbar } from '../../../components/ScreenToolbar';
 import { SearchField } from '../../../components/SearchField';
 import { TabHeader } from '../../../components/TabHeader';
+import { useIsNarrowLayout } from '../../../components/useIsNarrowLayout';
 import { ExploreEmptyState } from '../components/ExploreEmptyState';
 import { PeopleSection } from '../components/PeopleSection';
 import { WorkoutFilterRow } from '../components/WorkoutFilterRow';
@@ -19,6 +20,7 @@ export function ExploreScreen(): ReactElement {
   const { inputText, setInputText, inputError, searchText, submitText } = useSearchInput();
   const [filters, setFilters] = useState<WorkoutFilters>({});
   const people = useExplorePeople(searchText);
+  const isNarrow = useIsNarrowLayout();
   const search = { text: searchText, ...filters };
   const hasText = searchText !== '';
   const hasFilters = filters.muscleGroup !== undefined || filters.exerciseCount !== undefined;
@@ -29,7 +31,7 @@ export function ExploreScreen(): ReactElement {
       <ScreenToolbar>
         <SearchField
           label="Search workouts and people"
-          placeholder="Workouts, exercises or people"
+          placeholder={isNarrow ? 'Workouts or people' : 'Workouts, exercises or people'}
           value={inputText}
           onChangeText={setInputText}
         />

@@ -14,12 +14,16 @@ import { StyleSheet, View } from 'react-native';
 import type { Session } from '../../../api/generated';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
+import { useWeekRowOverflow } from '../../../components/useWeekRowOverflow';
 import { getSessionDate, toCalendarDate, type CalendarDate } from '../../../domain/dates';
 import { formatQuantity } from '../../../domain/numbers';
 import { filterSessionsByPeriod, getMonthPeriod, hasSessionBefore } from '../../../domain/periods';
 import { spacing } from '../../../theme';
 import { CalendarDay } from './CalendarDay';
 import { PeriodNavigator } from './PeriodNavigator';
+
+/** The border and padding of the card. */
+const CARD_INSET = 1 + spacing.xs;
 
 interface MonthCalendarProps {
   /** Newest first. */
@@ -44,6 +48,7 @@ export function MonthCalendar({
   onChangeMonth,
   onSelectDate,
 }: MonthCalendarProps): ReactElement {
+  const needsFullWidth = useWeekRowOverflow(CARD_INSET) > 0;
   const sessionDates = useMemo(
     () => filterSessionsByPeriod(sessions, getMonthPeriod(month)).map(getSessionDate),
     [sessions, month],
@@ -71,7 +76,7 @@ export function MonthCalendar({
   }
 
   return (
-    <Card padding="none" style={styles.card}>
+    <Card padding="none" style={[styles.card, needsFullWidth && styles.fullWidth]}>
       <View style={styles.header}>
         <PeriodNavigator
           periodName="month"
@@ -106,6 +111,12 @@ export function MonthCalendar({
 
 const styles = StyleSheet.create({
   card: { paddingHorizontal: spacing.xs, paddingVertical: spacing.sm },
+  fullWidth: {
+    marginHorizontal: -spacing.screen,
+    borderRadius: 0,
+    borderLeftWidth: 0,
+    borderRightWidth: 0,
+  },
   header: { paddingLeft: spacing.md, paddingBottom: spacing.sm },
   row: { flexDirection: 'row' },
   column: { flex: 1 },

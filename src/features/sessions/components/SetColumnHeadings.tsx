@@ -36,7 +36,9 @@ export function SetColumnHeadings({ measurementType, unit }: SetColumnHeadingsPr
         />
       ))}
       {measurementType === 'weight_reps' && (
-        <Heading label="Est. max" style={columnStyles.estimate} />
+        <View style={columnStyles.estimate}>
+          <Heading label="Est. max" style={styles.estimateHeading} />
+        </View>
       )}
       <View style={columnStyles.checkbox} />
     </View>
@@ -57,6 +59,11 @@ function Heading({ label, style }: HeadingProps): ReactElement {
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  // Wider than its column, which is too narrow for the label with large text.
+  estimateHeading: { marginHorizontal: -spacing.lg },
+});
 
 /** The column widths that the headings and the set rows share. */
 export const columnStyles = StyleSheet.create({

@@ -85,7 +85,9 @@ export function SetInput({
           variant="label"
           tone="secondary"
           allowFontScaling={false}
-          style={[styles.unit, { width: unitWidth }]}
+          numberOfLines={1}
+          // `unitWidth` is an estimate, so a wider font gets room that does not move the text.
+          style={[styles.unit, { width: 2 * unitWidth, marginRight: -unitWidth }]}
         >
           {unitText}
         </AppText>
