@@ -19,3 +19,37 @@ export function listStoredKeys(page: Page): Promise<string[]> {
       }),
   );
 }
+
+/** Replaces the text of `key` in the local store. The app reads it at its next launch. */
+export function writeStoredText(page: Page, key: string, text: string): Promise<void> {
+  return page.evaluate(
+    (entry) =>
+      new Promise<void>((resolve, reject) => {
+        const openRequest = indexedDB.open('keyval-store');
+        openRequest.onerror = () => reject(openRequest.error);
+        openRequest.onsuccess = () => {
+          const transaction = openRequest.result.transaction('keyval', 'readwrite');
+          transaction.objectStore('keyval').put(entry.text, entry.key);
+          transaction.onerror = () => reject(transaction.error);
+          transaction.oncomplete = () => resolve();
+          openRequest.result.close();
+        };
+      }),
+    { key, text },
+  );
+}
+
+/** Makes the app wait for ever on each write of a session record after the first `writeCount`. */
+export function stallSessionWrites(page: Page, writeCount: number): Promise<void> {
+  return page.evaluate((allowedCount) => {
+    const { put } = IDBObjectStore.prototype;
+    let remainingCount = allowedCount;
+    IDBObjectStore.prototype.put = function (value, key) {
+      if (String(key).includes('/records/session/') && --remainingCount < 0) {
+        // idb-keyval resolves a write from the handler that it assigns to this property.
+        Object.defineProperty(this.transaction, 'oncomplete', { set() {}, configurable: true });
+      }
+      return put.call(this, value, key);
+    };
+  }, writeCount);
+}

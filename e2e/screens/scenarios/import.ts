@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 
+import { buildStrongCsv } from '../../../src/testing/strongCsv';
 import { pickImportFile } from '../../support/dataTransfer';
 import { waitForText } from '../support/actions';
 import type { Action, Scenario } from '../support/scenario';
@@ -10,6 +11,12 @@ function pickFixture(fileName: string): Action {
 }
 
 const PREVIEW_ACTIONS = [pickFixture('strong.csv'), 'Kilograms', waitForText('Import 2 sessions')];
+
+const FILE_WITH_TYPOS = buildStrongCsv(
+  { Weight: '75' },
+  { Weight: '750' },
+  { 'Exercise Name': 'Romanian Deadlift (Barbell)', Weight: '925' },
+);
 
 export const IMPORT_SCENARIOS: Scenario[] = [
   { route: 'Import', states: ['empty', 'long'] },
@@ -31,6 +38,12 @@ export const IMPORT_SCENARIOS: Scenario[] = [
     variant: 'skipped-rows',
     states: ['empty'],
     actions: [...PREVIEW_ACTIONS, /1 row skipped/],
+  },
+  {
+    route: 'Import',
+    variant: 'typos',
+    states: ['empty', 'long'],
+    actions: [(page) => pickImportFile(page, FILE_WITH_TYPOS), 'Kilograms', /possible typo/],
   },
   { route: 'Import', states: ['error'], actions: [pickFixture('hevy.csv'), waitForText('Retry')] },
   // The trainer imports, so that the lifter's history stays empty.

@@ -4,7 +4,8 @@ import type { UserStore } from '../../../store/userStore';
 import { selectSessions } from '../../../sync/selectors';
 import { getCatalogueId } from '../../../testing/recordBuilders';
 import { renderScreen } from '../../../testing/renderScreen';
-import { buildStrongCsv, readFixture } from './helpers';
+import { buildStrongCsv } from '../../../testing/strongCsv';
+import { readFixture } from './helpers';
 
 const FILE_WITH_TYPO = buildStrongCsv({ Weight: '75' }, { Weight: '750' });
 

@@ -1,4 +1,5 @@
-import { buildStrongCsv, listSets, parseText, readFixture, type StrongCells } from './helpers';
+import { buildStrongCsv, type StrongCells } from '../../../testing/strongCsv';
+import { listSets, parseText, readFixture } from './helpers';
 
 const FRENCH_HEADER =
   'Date,Nom de la séance,Durée,Exercice,Ordre,Poids,Rép.,Distance,Secondes,Notes,Notes de séance,RPE';

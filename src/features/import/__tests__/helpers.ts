@@ -14,31 +14,8 @@ import { prepareImport, runImport } from '../importThunks';
 import { parseImportFile } from '../parser/parseImportFile';
 import type { ParsedFile, ParsedSet } from '../parser/types';
 
-const DEFAULT_CELLS = {
-  Date: '2024-03-16 18:05:00',
-  'Workout Name': 'Push',
-  Duration: '1h',
-  'Exercise Name': 'Bench Press (Barbell)',
-  'Set Order': '1',
-  Weight: '80',
-  Reps: '5',
-  Distance: '0',
-  Seconds: '0',
-  Notes: '',
-  'Workout Notes': '',
-  RPE: '',
-};
-
-export type StrongCells = Partial<typeof DEFAULT_CELLS>;
-
 export function readFixture(fileName: string): string {
   return readFileSync(join(__dirname, 'fixtures', fileName), 'utf8');
-}
-
-/** Returns a Strong export with one line for each of `rows`. Cells are not quoted. */
-export function buildStrongCsv(...rows: StrongCells[]): string {
-  const lines = rows.map((cells) => Object.values({ ...DEFAULT_CELLS, ...cells }).join(','));
-  return [Object.keys(DEFAULT_CELLS).join(','), ...lines, ''].join('\n');
 }
 
 export function parseText(text: string, fallbackUnit: WeightUnit = 'kg'): Promise<ParsedFile> {

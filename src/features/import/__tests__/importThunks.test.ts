@@ -7,12 +7,13 @@ import { selectBodyEntries, selectCustomExercises, selectSessions } from '../../
 import { syncRecords } from '../../../sync/syncRecords';
 import { openTestStore } from '../../../testing/openTestStore';
 import { getCatalogueId } from '../../../testing/recordBuilders';
+import { buildStrongCsv } from '../../../testing/strongCsv';
 import { selectExercisesById } from '../../exercises/catalogueSlice';
 import { saveSession } from '../../sessions/sessionThunks';
 import { listSharingEdits } from '../../timeline/entrySharing';
 import { prepareImport, runImport } from '../importThunks';
 import { undoImport } from '../undoImport';
-import { buildStrongCsv, importText, planImport, readFixture } from './helpers';
+import { importText, planImport, readFixture } from './helpers';
 
 const ONE_SESSION = buildStrongCsv({});
 const TWO_SESSIONS = buildStrongCsv({}, { Date: '2024-03-23 18:05:00', Weight: '85' });

@@ -1,4 +1,5 @@
-import { buildStrongCsv, listSets, parseText, type StrongCells } from './helpers';
+import { buildStrongCsv, type StrongCells } from '../../../testing/strongCsv';
+import { listSets, parseText } from './helpers';
 
 describe('a file that a spreadsheet saved', () => {
   const original = buildStrongCsv({ Weight: '82.5' }, { Weight: '61.235' });

@@ -62,7 +62,7 @@ function OutlierRow({ set, preview }: { set: OutlierSet; preview: PreviewState }
   return (
     <SwitchRow
       label={formatSet(set, set.exercise.measurementType, set.enteredUnit)}
-      description={`${set.exercise.name} · ${formatShortDate(set.date)} · line ${set.lineNumber}`}
+      description={`${set.exercise.name}\n${formatShortDate(set.date)} · line ${set.lineNumber}`}
       value={confirmedLineNumbers.includes(set.lineNumber)}
       onChange={(isConfirmed) =>
         preview.updateChoices({

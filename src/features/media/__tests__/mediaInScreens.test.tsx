@@ -41,6 +41,14 @@ describe('the Sync screen', () => {
     expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
   });
 
+  test('Edit on a rejected upload opens the editor of its exercise', async () => {
+    await renderFailedUpload('unsupported_format');
+
+    await pressControl('Edit');
+
+    expect(await screen.findByText('Edit exercise')).toBeOnTheScreen();
+  });
+
   test('Remove keeps the exercise without the photo', async () => {
     const { store } = await renderFailedUpload();
 

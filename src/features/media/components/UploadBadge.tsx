@@ -10,7 +10,7 @@ import { useUploadStatus } from '../hooks/useUploadStatus';
 const LABELS = {
   waiting: { icon: 'cloud-upload-outline', label: 'Waiting to upload', tone: 'primary' },
   failed: { icon: 'alert-circle', label: 'Upload failed', tone: 'destructive' },
-  rejected: { icon: 'alert-circle', label: 'Can’t be uploaded', tone: 'destructive' },
+  rejected: { icon: 'alert-circle', label: 'Can’t upload', tone: 'destructive' },
 } as const;
 
 export interface UploadBadgeProps {

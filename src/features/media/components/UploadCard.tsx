@@ -12,6 +12,7 @@ import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import type { RootState } from '../../../store/types';
 import { radii, spacing } from '../../../theme';
 import { selectAccount } from '../../account/accountSlice';
+import { useRecordEditor } from '../../syncStatus/hooks/useRecordEditor';
 import { describeRecord } from '../../syncStatus/recordText';
 import { useUploadStatus } from '../hooks/useUploadStatus';
 import { describeRejection, MEDIA_NOUNS } from '../mediaText';
@@ -32,6 +33,8 @@ export function UploadCard({ upload }: UploadCardProps): ReactElement {
   const requestConfirmation = useConfirmation();
   const status = useUploadStatus(upload.id);
   const usage = useAppSelector((state) => selectUsageText(state, upload.id));
+  const record = useAppSelector((state) => selectRecordUsingMedia(state, upload.id));
+  const openEditor = useRecordEditor(record);
   const hasFailed = upload.status === 'failed';
   const noun = MEDIA_NOUNS[upload.kind];
 
@@ -77,6 +80,9 @@ export function UploadCard({ upload }: UploadCardProps): ReactElement {
           <View style={styles.buttons}>
             {status?.state === 'failed' && (
               <Button label="Retry" size="small" onPress={status.retryUpload} />
+            )}
+            {status?.state === 'rejected' && openEditor && (
+              <Button label="Edit" size="small" onPress={openEditor} />
             )}
             <Button label="Remove" variant="destructive" size="small" onPress={confirmRemoval} />
           </View>

@@ -3,11 +3,12 @@ import { useNavigation } from '@react-navigation/native';
 import type { SyncRecord } from '../../../api/generated';
 
 /** Returns a function that opens the editor of a record, or null if it has none. */
-export function useRecordEditor({ kind, data }: SyncRecord): (() => void) | null {
+export function useRecordEditor(record: SyncRecord | undefined): (() => void) | null {
   const navigation = useNavigation();
-  if (data.deleted) {
+  if (record === undefined || record.data.deleted) {
     return null;
   }
+  const { kind, data } = record;
   switch (kind) {
     case 'workout':
       return () => navigation.navigate('WorkoutBuilder', { workoutId: data.id });
