@@ -11,9 +11,9 @@ import {
   type SignOutReason,
 } from '../features/auth/credentials';
 import { loadCatalogue, startCatalogueRefresh } from '../features/exercises/catalogueThunks';
+import { startHistoryCaching } from '../features/exercises/historyCaches';
 import { loadCachedFeed } from '../features/feed/feedEndpoints';
 import { startSharedContentRefresh } from '../features/feed/postThunks';
-import { startHistoryPruning } from '../features/history/prunedHistory';
 import { startUploadQueue } from '../features/media/queue/uploadQueue';
 import { loadUploads } from '../features/media/queue/uploadStorage';
 import { loadActiveSession } from '../features/sessions/activeSessionStorage';
@@ -53,7 +53,7 @@ const BACKGROUND_TASKS: (() => BackgroundTask)[] = [
   startRestAlerts,
   startTrainerUpdates,
   startWatchSync,
-  startHistoryPruning,
+  startHistoryCaching,
 ];
 
 /** The state of one signed-in user. No state is shared with the next user's store. */

@@ -3,8 +3,8 @@ import { createSelector } from '@reduxjs/toolkit';
 import type { PersonalBest, Session } from '../../api/generated';
 import { detectSessionPersonalBests } from '../../domain/personalBests';
 import { selectExercisesById } from '../exercises/catalogueSlice';
+import { getPrunedEntries } from '../exercises/historyCaches';
 import { selectExerciseHistory } from '../exercises/historySelectors';
-import { getPrunedEntries } from './prunedHistory';
 
 /**
  * Selects a function that derives the personal bests of a stored session. The copy in

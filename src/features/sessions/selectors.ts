@@ -1,12 +1,11 @@
 import { createSelector } from '@reduxjs/toolkit';
 
 import type { ExerciseSummary, Session, Workout } from '../../api/generated';
-import { memoizeByEntries } from '../../domain/entryMemoization';
-import { summarizeExerciseBests } from '../../domain/exerciseBests';
 import { listEntriesBefore, type SessionStart } from '../../domain/exerciseHistory';
 import type { RootState } from '../../store/types';
 import { selectRecordData } from '../../sync/selectors';
 import { selectExercisesById } from '../exercises/catalogueSlice';
+import { getExerciseBests } from '../exercises/historyCaches';
 import { selectExerciseHistory } from '../exercises/historySelectors';
 import { findPreviousEntry } from './draft/prefill';
 
@@ -38,8 +37,6 @@ export const selectPreviousEntry = createSelector(
   ],
   findPreviousEntry,
 );
-
-const getExerciseBests = memoizeByEntries(summarizeExerciseBests);
 
 /** The bests of `selectEarlierEntries`. They are recalculated only if one of those entries changes. */
 export const selectEarlierBests = createSelector(

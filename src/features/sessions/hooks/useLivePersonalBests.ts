@@ -30,7 +30,7 @@ export function useLivePersonalBests(
     return isHistoryLoaded ? selectEarlierBests(state, exerciseId, session) : null;
   }
 
-  // Calculating the bests reads the exercise's whole history, so it waits for the first done set.
+  // Uncached bests read the exercise's whole history, so they are selected only for a done set.
   const bests = useAppSelector((state) => (sets.some(isWorkingSet) ? selectBests(state) : null));
 
   return {

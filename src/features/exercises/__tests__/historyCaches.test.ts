@@ -4,8 +4,8 @@ import { syncRecords } from '../../../sync/syncRecords';
 import { openTestStore } from '../../../testing/openTestStore';
 import { getCatalogueId } from '../../../testing/recordBuilders';
 import { buildSingleSetRecord } from '../../../testing/sessionHistory';
-import { selectExerciseHistory } from '../../exercises/historySelectors';
-import { getPrunedEntries, startHistoryPruning } from '../prunedHistory';
+import { getExerciseBests, getPrunedEntries, startHistoryCaching } from '../historyCaches';
+import { selectExerciseHistory } from '../historySelectors';
 
 const RECORDS = [
   buildSingleSetRecord('2026-01-01', { reps: 5 }, 'Back Squat'),
@@ -21,17 +21,17 @@ afterEach(() => {
 });
 
 /** Pruning compares sets through `getMetricValue`, so its calls show when pruning runs. */
-async function startPruningAndSync() {
+async function startCachingAndSync() {
   const services = createFakeServices();
   RECORDS.forEach((record) => services.api.storeRecord(record));
   const store = await openTestStore(services);
-  const stopPruning = store.dispatch(startHistoryPruning());
+  const stopCaching = store.dispatch(startHistoryCaching());
   await store.dispatch(syncRecords());
-  return { store, stopPruning, getMetricValue: jest.spyOn(progressMetricModule, 'getMetricValue') };
+  return { store, stopCaching, getMetricValue: jest.spyOn(progressMetricModule, 'getMetricValue') };
 }
 
 it('caches the pruned entries of every exercise once all records are in memory', async () => {
-  const { store, getMetricValue } = await startPruningAndSync();
+  const { store, getMetricValue } = await startCachingAndSync();
   jest.runAllTimers();
   getMetricValue.mockClear();
 
@@ -41,13 +41,24 @@ it('caches the pruned entries of every exercise once all records are in memory',
   expect(getMetricValue).not.toHaveBeenCalled();
 });
 
-it('prunes no further exercise after it is stopped', async () => {
-  const { stopPruning, getMetricValue } = await startPruningAndSync();
+it('caches the bests of every exercise once all records are in memory', async () => {
+  const { store } = await startCachingAndSync();
+  jest.runAllTimers();
+  const findBestSet = jest.spyOn(progressMetricModule, 'findBestSet');
+
+  const entries = selectExerciseHistory(store.getState()).get(getCatalogueId('Back Squat')) ?? [];
+
+  expect(getExerciseBests(entries, 'weight_reps')?.heaviestWeightKg).toBe(100);
+  expect(findBestSet).not.toHaveBeenCalled();
+});
+
+it('caches no further exercise after it is stopped', async () => {
+  const { stopCaching, getMetricValue } = await startCachingAndSync();
   jest.runOnlyPendingTimers();
   expect(getMetricValue).toHaveBeenCalled();
   getMetricValue.mockClear();
 
-  stopPruning();
+  stopCaching();
   jest.runAllTimers();
 
   expect(getMetricValue).not.toHaveBeenCalled();
