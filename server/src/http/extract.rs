@@ -5,7 +5,7 @@ use std::iter::successors;
 
 use axum::extract::rejection::{JsonRejection, PathRejection, QueryRejection};
 use axum::extract::{FromRequest, FromRequestParts};
-use axum::http::StatusCode;
+use axum::http::{HeaderValue, StatusCode, header};
 use axum::response::{IntoResponse, Response};
 use serde::Serialize;
 
@@ -26,8 +26,13 @@ pub struct Path<T>(pub T);
 pub struct Query<T>(pub T);
 
 impl<T: Serialize> IntoResponse for Json<T> {
+    /// `axum::Json` serializes into a `BytesMut`, whose small writes are slower than a `Vec`'s.
     fn into_response(self) -> Response {
-        axum::Json(self.0).into_response()
+        let content_type = HeaderValue::from_static("application/json");
+        match serde_json::to_vec(&self.0) {
+            Ok(body) => ([(header::CONTENT_TYPE, content_type)], body).into_response(),
+            Err(error) => ApiError::Internal(error.into()).into_response(),
+        }
     }
 }
 
