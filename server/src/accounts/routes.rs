@@ -3,6 +3,7 @@ use sqlx::PgPool;
 
 use super::queries;
 use super::types::{Account, AccountUpdate};
+use crate::auth::connection::ReadConnection;
 use crate::auth::viewer::Viewer;
 use crate::error::{ApiResult, FieldErrorCode};
 use crate::follows::requests::accept_all_requests;
@@ -13,8 +14,13 @@ use crate::validation::{Validator, trim_text};
 
 /// Get the viewer's account.
 #[utoipa::path(get, path = "/me", tag = "accounts", responses((status = OK, body = Account)))]
-pub async fn get_account(State(pool): State<PgPool>, viewer: Viewer) -> ApiResult<Json<Account>> {
-    Ok(Json(queries::fetch_account(&pool, viewer.id).await?))
+pub async fn get_account(
+    ReadConnection(mut connection): ReadConnection,
+    viewer: Viewer,
+) -> ApiResult<Json<Account>> {
+    Ok(Json(
+        queries::fetch_account(&mut *connection, viewer.id).await?,
+    ))
 }
 
 /// Update the viewer's profile and settings.

@@ -4,6 +4,7 @@ use sqlx::PgPool;
 
 use super::queries;
 use super::types::{ActivityCounts, ActivityPage, ActivityReadRequest};
+use crate::auth::connection::ReadConnection;
 use crate::auth::viewer::Viewer;
 use crate::error::ApiResult;
 use crate::http::extract::{Json, Query};
@@ -20,11 +21,12 @@ use crate::pagination::{Cursor, PageParams, truncate_to_page};
     responses((status = OK, body = ActivityPage))
 )]
 pub async fn list_activities(
-    State(pool): State<PgPool>,
+    ReadConnection(mut connection): ReadConnection,
     viewer: Viewer,
     Query(page): Query<PageParams>,
 ) -> ApiResult<Json<ActivityPage>> {
-    let mut activities = queries::list_activities(&pool, viewer.id, page.cursor()).await?;
+    let mut activities =
+        queries::list_activities(&mut *connection, viewer.id, page.cursor()).await?;
     let next_cursor = truncate_to_page(&mut activities, |activity| {
         Cursor::from_date_time(activity.created_at.to_date_time(), activity.id)
     });
@@ -42,10 +44,12 @@ pub async fn list_activities(
     responses((status = OK, body = ActivityCounts))
 )]
 pub async fn count_activities(
-    State(pool): State<PgPool>,
+    ReadConnection(mut connection): ReadConnection,
     viewer: Viewer,
 ) -> ApiResult<Json<ActivityCounts>> {
-    Ok(Json(queries::count_activities(&pool, viewer.id).await?))
+    Ok(Json(
+        queries::count_activities(&mut *connection, viewer.id).await?,
+    ))
 }
 
 /// Mark the viewer's activities as read, up to and including `newestCreatedAt`. Idempotent.

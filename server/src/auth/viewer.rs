@@ -5,10 +5,11 @@ use axum::http::request::Parts;
 use axum::http::{HeaderMap, header};
 use axum::middleware::Next;
 use axum::response::Response;
-use sqlx::PgPool;
+use sqlx::{PgExecutor, PgPool};
 use uuid::Uuid;
 
 use super::access_token::{TokenHash, hash_access_token};
+use super::connection::ReadConnection;
 use super::queries;
 use crate::error::{ApiError, ApiResult};
 
@@ -50,14 +51,24 @@ pub async fn authenticate_request(
     next: Next,
 ) -> ApiResult<Response> {
     let access_token = get_bearer_token(request.headers()).ok_or(ApiError::Unauthorized)?;
-    let viewer = authenticate_token(&pool, access_token).await?;
+    let mut connection = pool.acquire().await?;
+    let viewer = authenticate_token(&mut *connection, access_token).await?;
     request.extensions_mut().insert(viewer);
+    if request.method().is_safe() {
+        ReadConnection(connection).attach_to_request(&mut request);
+    } else {
+        // A client that sends its body slowly must not hold a connection.
+        drop(connection);
+    }
     Ok(next.run(request).await)
 }
 
-pub async fn authenticate_token(pool: &PgPool, access_token: &str) -> ApiResult<Viewer> {
+pub async fn authenticate_token(
+    executor: impl PgExecutor<'_>,
+    access_token: &str,
+) -> ApiResult<Viewer> {
     let token_hash = hash_access_token(access_token);
-    let status = queries::find_account_status(pool, &token_hash)
+    let status = queries::find_account_status(executor, &token_hash)
         .await?
         .ok_or(ApiError::Unauthorized)?;
     Ok(Viewer {

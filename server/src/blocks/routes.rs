@@ -5,6 +5,7 @@ use uuid::Uuid;
 
 use super::queries;
 use super::types::{BlockedUserPage, NewBlock};
+use crate::auth::connection::ReadConnection;
 use crate::auth::viewer::Viewer;
 use crate::error::{ApiError, ApiResult};
 use crate::follows::queries::delete_follow_and_request;
@@ -63,10 +64,10 @@ pub async fn unblock_user(
     responses((status = OK, body = BlockedUserPage))
 )]
 pub async fn list_blocked_users(
-    State(pool): State<PgPool>,
+    ReadConnection(mut connection): ReadConnection,
     viewer: Viewer,
     Query(page): Query<PageParams>,
 ) -> ApiResult<Json<BlockedUserPage>> {
-    let users = queries::list_blocked_users(&pool, viewer.id, page.cursor()).await?;
+    let users = queries::list_blocked_users(&mut *connection, viewer.id, page.cursor()).await?;
     Ok(Json(users))
 }

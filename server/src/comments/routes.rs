@@ -7,6 +7,7 @@ use super::queries;
 use super::types::{Comment, CommentPage, NewComment};
 use crate::activity::queries::record_activity;
 use crate::activity::types::{ActivityKind, NewActivity};
+use crate::auth::connection::ReadConnection;
 use crate::auth::viewer::Viewer;
 use crate::error::{ApiError, ApiResult};
 use crate::http::extract::{Json, Path, Query};
@@ -24,13 +25,13 @@ use crate::validation::{Validator, reject_field, trim_text};
     responses((status = OK, body = CommentPage))
 )]
 pub async fn list_comments(
-    State(pool): State<PgPool>,
+    ReadConnection(mut connection): ReadConnection,
     viewer: Viewer,
     Path(id): Path<Uuid>,
     Query(page): Query<PageParams>,
 ) -> ApiResult<Json<CommentPage>> {
-    require_visible_post(&pool, viewer.id, id).await?;
-    let comments = queries::list_comments(&pool, viewer.id, id, page.cursor()).await?;
+    require_visible_post(&mut *connection, viewer.id, id).await?;
+    let comments = queries::list_comments(&mut *connection, viewer.id, id, page.cursor()).await?;
     Ok(Json(comments))
 }
 

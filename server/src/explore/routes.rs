@@ -1,10 +1,8 @@
-use axum::extract::State;
-use sqlx::PgPool;
-
 use super::suggestions::suggest_terms;
 use super::types::{ExplorePage, SearchSuggestions, UserSearchParams, WorkoutSearchParams};
 use super::users::{list_users_to_follow, search_visible_users};
 use super::workouts::search_public_workouts;
+use crate::auth::connection::ReadConnection;
 use crate::auth::viewer::Viewer;
 use crate::error::ApiResult;
 use crate::http::extract::{Json, Query};
@@ -24,13 +22,14 @@ use crate::validation::{Validator, trim_optional_text};
     responses((status = OK, body = ExplorePage))
 )]
 pub async fn search_workouts(
-    State(pool): State<PgPool>,
+    ReadConnection(mut connection): ReadConnection,
     viewer: Viewer,
     Query(mut search): Query<WorkoutSearchParams>,
     Query(page): Query<PageParams>,
 ) -> ApiResult<Json<ExplorePage>> {
     normalize_and_validate_search_text(&mut search.q)?;
-    let workouts = search_public_workouts(&pool, viewer.id, &search, page.cursor()).await?;
+    let workouts =
+        search_public_workouts(&mut connection, viewer.id, &search, page.cursor()).await?;
     Ok(Json(workouts))
 }
 
@@ -43,12 +42,14 @@ pub async fn search_workouts(
     responses((status = OK, body = SearchSuggestions))
 )]
 pub async fn suggest_search_terms(
-    State(pool): State<PgPool>,
+    ReadConnection(mut connection): ReadConnection,
     viewer: Viewer,
     Query(mut search): Query<WorkoutSearchParams>,
 ) -> ApiResult<Json<SearchSuggestions>> {
     normalize_and_validate_search_text(&mut search.q)?;
-    Ok(Json(suggest_terms(&pool, viewer.id, &search).await?))
+    Ok(Json(
+        suggest_terms(&mut connection, viewer.id, &search).await?,
+    ))
 }
 
 /// Search users, 20 per page.
@@ -62,13 +63,19 @@ pub async fn suggest_search_terms(
     responses((status = OK, body = UserPage))
 )]
 pub async fn search_users(
-    State(pool): State<PgPool>,
+    ReadConnection(mut connection): ReadConnection,
     viewer: Viewer,
     Query(mut search): Query<UserSearchParams>,
     Query(page): Query<PageParams>,
 ) -> ApiResult<Json<UserPage>> {
     normalize_and_validate_search_text(&mut search.q)?;
-    let users = search_visible_users(&pool, viewer.id, search.q.as_deref(), page.cursor()).await?;
+    let users = search_visible_users(
+        &mut connection,
+        viewer.id,
+        search.q.as_deref(),
+        page.cursor(),
+    )
+    .await?;
     Ok(Json(users))
 }
 
@@ -81,11 +88,11 @@ pub async fn search_users(
     responses((status = OK, body = UserPage))
 )]
 pub async fn list_suggested_users(
-    State(pool): State<PgPool>,
+    ReadConnection(mut connection): ReadConnection,
     viewer: Viewer,
     Query(page): Query<PageParams>,
 ) -> ApiResult<Json<UserPage>> {
-    let users = list_users_to_follow(&pool, viewer.id, page.cursor()).await?;
+    let users = list_users_to_follow(&mut *connection, viewer.id, page.cursor()).await?;
     Ok(Json(users))
 }
 

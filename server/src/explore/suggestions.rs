@@ -1,7 +1,7 @@
 //! Alternative search terms. They are read at request time from the workouts that the viewer's
 //! search covers, so each has results and none reveals text that is no longer public.
 
-use sqlx::{PgConnection, PgPool};
+use sqlx::PgConnection;
 use uuid::Uuid;
 
 use super::planning::begin_with_custom_plans;
@@ -13,11 +13,11 @@ const SAMPLE_WORKOUT_COUNT: i64 = 1000;
 const MAX_TERM_COUNT: i64 = 6;
 
 pub async fn suggest_terms(
-    pool: &PgPool,
+    connection: &mut PgConnection,
     viewer_id: Uuid,
     search: &WorkoutSearchParams,
 ) -> sqlx::Result<SearchSuggestions> {
-    let mut transaction = begin_with_custom_plans(pool).await?;
+    let mut transaction = begin_with_custom_plans(connection).await?;
     let mut terms = list_corrections(&mut transaction, viewer_id, search).await?;
     let is_correction = !terms.is_empty();
     if !is_correction {

@@ -1,4 +1,4 @@
-use sqlx::{PgExecutor, PgPool};
+use sqlx::{PgConnection, PgExecutor};
 use uuid::Uuid;
 
 use super::planning::begin_with_custom_plans;
@@ -9,12 +9,12 @@ use crate::users::lists::{RankedUserRow, UserPage};
 const EXACT_HANDLE_SORT_KEY: i32 = i32::MAX;
 
 pub async fn search_visible_users(
-    pool: &PgPool,
+    connection: &mut PgConnection,
     viewer_id: Uuid,
     search_text: Option<&str>,
     cursor: Cursor,
 ) -> sqlx::Result<UserPage> {
-    let mut transaction = begin_with_custom_plans(pool).await?;
+    let mut transaction = begin_with_custom_plans(connection).await?;
     let rows = sqlx::query_as!(
         RankedUserRow,
         r#"

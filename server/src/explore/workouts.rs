@@ -1,5 +1,5 @@
 use chrono::{DateTime, Utc};
-use sqlx::PgPool;
+use sqlx::PgConnection;
 use sqlx::types::Json;
 use uuid::Uuid;
 
@@ -64,13 +64,13 @@ impl From<WorkoutSummaryRow> for WorkoutSummary {
 }
 
 pub async fn search_public_workouts(
-    pool: &PgPool,
+    connection: &mut PgConnection,
     viewer_id: Uuid,
     search: &WorkoutSearchParams,
     cursor: Cursor,
 ) -> sqlx::Result<ExplorePage> {
     let (min_exercise_count, max_exercise_count) = search.get_exercise_count_bounds();
-    let mut transaction = begin_with_custom_plans(pool).await?;
+    let mut transaction = begin_with_custom_plans(connection).await?;
     let mut rows = query_workout_summaries!(
         viewer_id,
         "

@@ -6,6 +6,7 @@ use uuid::Uuid;
 use super::requests::accept_requests;
 use super::types::{FollowResponse, FollowState, NewFollow};
 use super::{lists, queries};
+use crate::auth::connection::ReadConnection;
 use crate::auth::viewer::Viewer;
 use crate::error::{ApiError, ApiResult};
 use crate::http::extract::{Json, Path, Query};
@@ -87,13 +88,13 @@ pub async fn remove_follower(
     responses((status = OK, body = UserPage))
 )]
 pub async fn list_followers(
-    State(pool): State<PgPool>,
+    ReadConnection(mut connection): ReadConnection,
     viewer: Viewer,
     Path(id): Path<Uuid>,
     Query(page): Query<PageParams>,
 ) -> ApiResult<Json<UserPage>> {
-    require_visible_user(&pool, viewer.id, id).await?;
-    let users = lists::list_followers(&pool, viewer.id, id, page.cursor()).await?;
+    require_visible_user(&mut *connection, viewer.id, id).await?;
+    let users = lists::list_followers(&mut *connection, viewer.id, id, page.cursor()).await?;
     Ok(Json(users))
 }
 
@@ -106,13 +107,13 @@ pub async fn list_followers(
     responses((status = OK, body = UserPage))
 )]
 pub async fn list_followees(
-    State(pool): State<PgPool>,
+    ReadConnection(mut connection): ReadConnection,
     viewer: Viewer,
     Path(id): Path<Uuid>,
     Query(page): Query<PageParams>,
 ) -> ApiResult<Json<UserPage>> {
-    require_visible_user(&pool, viewer.id, id).await?;
-    let users = lists::list_followees(&pool, viewer.id, id, page.cursor()).await?;
+    require_visible_user(&mut *connection, viewer.id, id).await?;
+    let users = lists::list_followees(&mut *connection, viewer.id, id, page.cursor()).await?;
     Ok(Json(users))
 }
 
@@ -125,11 +126,11 @@ pub async fn list_followees(
     responses((status = OK, body = UserPage))
 )]
 pub async fn list_follow_requests(
-    State(pool): State<PgPool>,
+    ReadConnection(mut connection): ReadConnection,
     viewer: Viewer,
     Query(page): Query<PageParams>,
 ) -> ApiResult<Json<UserPage>> {
-    let users = lists::list_follow_requests(&pool, viewer.id, page.cursor()).await?;
+    let users = lists::list_follow_requests(&mut *connection, viewer.id, page.cursor()).await?;
     Ok(Json(users))
 }
 

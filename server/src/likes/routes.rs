@@ -6,6 +6,7 @@ use uuid::Uuid;
 use super::queries;
 use crate::activity::queries::record_activity;
 use crate::activity::types::{ActivityKind, NewActivity};
+use crate::auth::connection::ReadConnection;
 use crate::auth::viewer::Viewer;
 use crate::error::ApiResult;
 use crate::http::extract::{Json, Path, Query};
@@ -54,12 +55,12 @@ pub async fn unlike_post(
     responses((status = OK, body = UserPage))
 )]
 pub async fn list_likes(
-    State(pool): State<PgPool>,
+    ReadConnection(mut connection): ReadConnection,
     viewer: Viewer,
     Path(id): Path<Uuid>,
     Query(page): Query<PageParams>,
 ) -> ApiResult<Json<UserPage>> {
-    require_visible_post(&pool, viewer.id, id).await?;
-    let users = queries::list_likes(&pool, viewer.id, id, page.cursor()).await?;
+    require_visible_post(&mut *connection, viewer.id, id).await?;
+    let users = queries::list_likes(&mut *connection, viewer.id, id, page.cursor()).await?;
     Ok(Json(users))
 }

@@ -4,6 +4,7 @@ use uuid::Uuid;
 
 use super::queries;
 use super::types::{Media, MediaKind, MediaStatus, UploadRequest, UploadResponse};
+use crate::auth::connection::ReadConnection;
 use crate::auth::viewer::Viewer;
 use crate::error::{ApiError, ApiResult, FieldErrorCode};
 use crate::http::extract::{Json, Path};
@@ -82,11 +83,11 @@ pub async fn complete_upload(
 /// Get the status and URL of media that the viewer may see.
 #[utoipa::path(get, path = "/media/{id}", tag = "media", responses((status = OK, body = Media)))]
 pub async fn get_media(
-    State(pool): State<PgPool>,
+    ReadConnection(mut connection): ReadConnection,
     viewer: Viewer,
     Path(id): Path<Uuid>,
 ) -> ApiResult<Json<Media>> {
-    let media = queries::require_visible_media(&pool, viewer.id, id).await?;
+    let media = queries::require_visible_media(&mut *connection, viewer.id, id).await?;
     Ok(Json(media))
 }
 

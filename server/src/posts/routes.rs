@@ -1,9 +1,8 @@
-use axum::extract::State;
-use sqlx::PgPool;
 use uuid::Uuid;
 
 use super::queries::{require_posted_session, require_visible_post};
 use super::types::PostDetail;
+use crate::auth::connection::ReadConnection;
 use crate::auth::viewer::Viewer;
 use crate::cards::types::PostContent;
 use crate::error::ApiResult;
@@ -18,11 +17,10 @@ use crate::http::extract::{Json, Path};
     responses((status = OK, body = PostDetail))
 )]
 pub async fn get_post(
-    State(pool): State<PgPool>,
+    ReadConnection(mut connection): ReadConnection,
     viewer: Viewer,
     Path(id): Path<Uuid>,
 ) -> ApiResult<Json<PostDetail>> {
-    let mut connection = pool.acquire().await?;
     let post = require_visible_post(&mut *connection, viewer.id, id).await?;
     if !matches!(post.parse_content()?, PostContent::Session(_)) {
         return Ok(Json(PostDetail {

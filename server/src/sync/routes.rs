@@ -10,6 +10,7 @@ use super::queries;
 use super::types::{
     PullParams, PullResponse, PushRequest, PushResponse, PushResult, VersionedRecord,
 };
+use crate::auth::connection::ReadConnection;
 use crate::auth::viewer::Viewer;
 use crate::error::{ApiError, ApiResult};
 use crate::http::extract::{Json, Path, Query};
@@ -53,11 +54,10 @@ pub async fn push_records(
     responses((status = OK, body = PullResponse))
 )]
 pub async fn pull_records(
-    State(pool): State<PgPool>,
+    ReadConnection(mut connection): ReadConnection,
     viewer: Viewer,
     Query(params): Query<PullParams>,
 ) -> ApiResult<Json<PullResponse>> {
-    let mut connection = pool.acquire().await?;
     refresh_attributions(&mut connection, viewer.id).await?;
     let changes = fetch_changes(&mut *connection, viewer.id, params.cursor.unwrap_or(0)).await?;
     Ok(Json(changes))
@@ -71,11 +71,11 @@ pub async fn pull_records(
     responses((status = OK, body = VersionedRecord))
 )]
 pub async fn get_record(
-    State(pool): State<PgPool>,
+    ReadConnection(mut connection): ReadConnection,
     viewer: Viewer,
     Path(id): Path<Uuid>,
 ) -> ApiResult<Json<VersionedRecord>> {
-    let record = queries::find_record(&pool, viewer.id, id).await?;
+    let record = queries::find_record(&mut *connection, viewer.id, id).await?;
     record.map(Json).ok_or(ApiError::NotFound)
 }
 

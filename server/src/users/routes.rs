@@ -1,10 +1,9 @@
-use axum::extract::State;
-use sqlx::PgPool;
 use uuid::Uuid;
 
 use super::content;
 use super::queries::{require_visible_profile, require_visible_user};
 use super::types::UserProfile;
+use crate::auth::connection::ReadConnection;
 use crate::auth::viewer::Viewer;
 use crate::error::ApiResult;
 use crate::explore::types::ExplorePage;
@@ -20,11 +19,13 @@ use crate::pagination::PageParams;
     responses((status = OK, body = UserProfile))
 )]
 pub async fn get_user_profile(
-    State(pool): State<PgPool>,
+    ReadConnection(mut connection): ReadConnection,
     viewer: Viewer,
     Path(id): Path<Uuid>,
 ) -> ApiResult<Json<UserProfile>> {
-    Ok(Json(require_visible_profile(&pool, viewer.id, id).await?))
+    Ok(Json(
+        require_visible_profile(&mut *connection, viewer.id, id).await?,
+    ))
 }
 
 /// List the posts of a user that the viewer may see, newest first, 20 per page.
@@ -36,13 +37,13 @@ pub async fn get_user_profile(
     responses((status = OK, body = FeedPage))
 )]
 pub async fn list_user_posts(
-    State(pool): State<PgPool>,
+    ReadConnection(mut connection): ReadConnection,
     viewer: Viewer,
     Path(id): Path<Uuid>,
     Query(page): Query<PageParams>,
 ) -> ApiResult<Json<FeedPage>> {
-    require_visible_user(&pool, viewer.id, id).await?;
-    let posts = content::list_posts(&pool, viewer.id, id, page.cursor()).await?;
+    require_visible_user(&mut *connection, viewer.id, id).await?;
+    let posts = content::list_posts(&mut *connection, viewer.id, id, page.cursor()).await?;
     Ok(Json(posts))
 }
 
@@ -55,12 +56,13 @@ pub async fn list_user_posts(
     responses((status = OK, body = ExplorePage))
 )]
 pub async fn list_user_workouts(
-    State(pool): State<PgPool>,
+    ReadConnection(mut connection): ReadConnection,
     viewer: Viewer,
     Path(id): Path<Uuid>,
     Query(page): Query<PageParams>,
 ) -> ApiResult<Json<ExplorePage>> {
-    require_visible_user(&pool, viewer.id, id).await?;
-    let workouts = content::list_shared_workouts(&pool, viewer.id, id, page.cursor()).await?;
+    require_visible_user(&mut *connection, viewer.id, id).await?;
+    let workouts =
+        content::list_shared_workouts(&mut *connection, viewer.id, id, page.cursor()).await?;
     Ok(Json(workouts))
 }

@@ -4,6 +4,7 @@ use uuid::Uuid;
 
 use super::queries::require_visible_workout;
 use super::types::{WorkoutDetail, WorkoutWrite};
+use crate::auth::connection::ReadConnection;
 use crate::auth::viewer::Viewer;
 use crate::error::ApiResult;
 use crate::exercises::queries::list_exercises;
@@ -22,11 +23,10 @@ use crate::validation::reject_field;
     responses((status = OK, body = WorkoutDetail))
 )]
 pub async fn get_workout(
-    State(pool): State<PgPool>,
+    ReadConnection(mut connection): ReadConnection,
     viewer: Viewer,
     Path(id): Path<Uuid>,
 ) -> ApiResult<Json<WorkoutDetail>> {
-    let mut connection = pool.acquire().await?;
     let visible = require_visible_workout(&mut *connection, viewer.id, id).await?;
     let workout = visible.workout;
     let exercises = list_exercises(

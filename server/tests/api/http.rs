@@ -1,4 +1,5 @@
 use axum::http::Method;
+use sqlx::postgres::{PgConnectOptions, PgPoolOptions};
 
 use crate::support::*;
 
@@ -46,6 +47,37 @@ async fn every_protected_route_returns_401_without_token(pool: PgPool) {
 
         assert_error(&response, StatusCode::UNAUTHORIZED, "unauthorized");
     }
+}
+
+#[sqlx::test]
+async fn every_read_route_needs_only_one_connection(
+    pool_options: PgPoolOptions,
+    connect_options: PgConnectOptions,
+) {
+    let pool = pool_options
+        .max_connections(1)
+        .connect_lazy_with(connect_options);
+    let app = TestApp::new(pool).await;
+    let user = app.create_user("user").await;
+
+    for operation in list_operations()
+        .into_iter()
+        .filter(|operation| operation.method == Method::GET)
+    {
+        let status = user.get(&operation.path).await.status_code();
+
+        assert!(!status.is_server_error(), "{}: {status}", operation.path);
+    }
+}
+
+#[sqlx::test]
+async fn head_request_succeeds_on_read_route(pool: PgPool) {
+    let app = TestApp::new(pool).await;
+    let user = app.create_user("user").await;
+
+    let response = user.build_request(Method::HEAD, "/feed").await;
+
+    response.assert_status_ok();
 }
 
 #[sqlx::test]

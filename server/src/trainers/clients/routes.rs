@@ -1,6 +1,5 @@
-use axum::extract::State;
 use itertools::Itertools;
-use sqlx::{PgConnection, PgPool};
+use sqlx::PgConnection;
 use uuid::Uuid;
 
 use super::queries;
@@ -8,6 +7,7 @@ use super::types::{
     BodyWeightList, ClientDetail, ClientProgress, ClientProgressParams, ClientSessionDetail,
     ClientSessionPage, TrainerHub,
 };
+use crate::auth::connection::ReadConnection;
 use crate::auth::viewer::Viewer;
 use crate::error::{ApiError, ApiResult};
 use crate::exercises::queries::list_exercises;
@@ -28,10 +28,9 @@ use crate::trainers::links::queries::require_active_client;
     responses((status = OK, body = TrainerHub))
 )]
 pub async fn get_trainer_hub(
-    State(pool): State<PgPool>,
+    ReadConnection(mut connection): ReadConnection,
     viewer: Viewer,
 ) -> ApiResult<Json<TrainerHub>> {
-    let mut connection = pool.acquire().await?;
     Ok(Json(TrainerHub {
         clients: queries::list_client_summaries(&mut connection, viewer.id, None).await?,
         invites: list_open_invites(&mut *connection, viewer.id).await?,
@@ -46,11 +45,10 @@ pub async fn get_trainer_hub(
     responses((status = OK, body = ClientDetail))
 )]
 pub async fn get_client(
-    State(pool): State<PgPool>,
+    ReadConnection(mut connection): ReadConnection,
     viewer: Viewer,
     Path(id): Path<Uuid>,
 ) -> ApiResult<Json<ClientDetail>> {
-    let mut connection = pool.acquire().await?;
     let summary = queries::list_client_summaries(&mut connection, viewer.id, Some(id))
         .await?
         .pop()
@@ -76,12 +74,11 @@ pub async fn get_client(
     responses((status = OK, body = ClientSessionPage))
 )]
 pub async fn list_client_sessions(
-    State(pool): State<PgPool>,
+    ReadConnection(mut connection): ReadConnection,
     viewer: Viewer,
     Path(id): Path<Uuid>,
     Query(params): Query<PageParams>,
 ) -> ApiResult<Json<ClientSessionPage>> {
-    let mut connection = pool.acquire().await?;
     require_active_client(&mut *connection, viewer.id, id).await?;
     let mut sessions =
         queries::list_sessions(&mut connection, viewer.id, id, params.cursor()).await?;
@@ -104,12 +101,11 @@ pub async fn list_client_sessions(
     responses((status = OK, body = ClientSessionDetail))
 )]
 pub async fn get_client_session(
-    State(pool): State<PgPool>,
+    ReadConnection(mut connection): ReadConnection,
     viewer: Viewer,
     Path(ids): Path<(Uuid, Uuid)>,
 ) -> ApiResult<Json<ClientSessionDetail>> {
     let (client_id, session_id) = ids;
-    let mut connection = pool.acquire().await?;
     require_active_client(&mut *connection, viewer.id, client_id).await?;
     let session = queries::find_session(&mut connection, viewer.id, client_id, session_id)
         .await?
@@ -131,12 +127,11 @@ pub async fn get_client_session(
     responses((status = OK, body = ClientProgress))
 )]
 pub async fn get_client_progress(
-    State(pool): State<PgPool>,
+    ReadConnection(mut connection): ReadConnection,
     viewer: Viewer,
     Path(id): Path<Uuid>,
     Query(params): Query<ClientProgressParams>,
 ) -> ApiResult<Json<ClientProgress>> {
-    let mut connection = pool.acquire().await?;
     require_active_client(&mut *connection, viewer.id, id).await?;
     let sessions =
         queries::list_exercise_sessions(&mut connection, viewer.id, id, params.exercise_id).await?;
@@ -154,11 +149,10 @@ pub async fn get_client_progress(
     responses((status = OK, body = BodyWeightList))
 )]
 pub async fn list_client_body_weights(
-    State(pool): State<PgPool>,
+    ReadConnection(mut connection): ReadConnection,
     viewer: Viewer,
     Path(id): Path<Uuid>,
 ) -> ApiResult<Json<BodyWeightList>> {
-    let mut connection = pool.acquire().await?;
     require_active_client(&mut *connection, viewer.id, id).await?;
     let entries = queries::list_body_weights(&mut connection, viewer.id, id).await?;
     Ok(Json(BodyWeightList { entries }))

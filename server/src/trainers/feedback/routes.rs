@@ -7,6 +7,7 @@ use super::queries;
 use super::types::{NewFeedback, SessionFeedbackList};
 use crate::activity::queries::record_activity;
 use crate::activity::types::{ActivityKind, NewActivity};
+use crate::auth::connection::ReadConnection;
 use crate::auth::viewer::Viewer;
 use crate::error::{ApiError, ApiResult};
 use crate::http::extract::{Json, Path};
@@ -22,11 +23,10 @@ use crate::validation::{Validator, trim_text};
     responses((status = OK, body = SessionFeedbackList))
 )]
 pub async fn list_session_feedback(
-    State(pool): State<PgPool>,
+    ReadConnection(mut connection): ReadConnection,
     viewer: Viewer,
     Path(id): Path<Uuid>,
 ) -> ApiResult<Json<SessionFeedbackList>> {
-    let mut connection = pool.acquire().await?;
     queries::require_session_owner(&mut connection, viewer.id, id).await?;
     let feedback = queries::list_feedback(&mut connection, viewer.id, id).await?;
     Ok(Json(SessionFeedbackList { feedback }))

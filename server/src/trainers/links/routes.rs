@@ -8,6 +8,7 @@ use super::queries;
 use super::types::{OwnTrainer, TrainerLink};
 use crate::activity::queries::record_activity;
 use crate::activity::types::{ActivityKind, NewActivity};
+use crate::auth::connection::ReadConnection;
 use crate::auth::viewer::Viewer;
 use crate::error::{ApiError, ApiResult};
 use crate::http::extract::{Json, Path};
@@ -64,10 +65,10 @@ pub async fn join_trainer(
     responses((status = OK, body = OwnTrainer))
 )]
 pub async fn get_own_trainer(
-    State(pool): State<PgPool>,
+    ReadConnection(mut connection): ReadConnection,
     viewer: Viewer,
 ) -> ApiResult<Json<OwnTrainer>> {
-    let link = queries::find_active_link(&pool, viewer.id).await?;
+    let link = queries::find_active_link(&mut *connection, viewer.id).await?;
     Ok(Json(OwnTrainer { link }))
 }
 
