@@ -18,6 +18,7 @@ mod http;
 mod likes;
 mod list_paging;
 mod media;
+mod migrations;
 mod moderation;
 mod outages;
 mod post_visibility;

@@ -8,9 +8,6 @@ use crate::pagination::{Cursor, PAGE_QUERY_LIMIT};
 use crate::sessions::types::Session;
 use crate::users::types::UserSummary;
 
-/// The number of points of a sparkline in the app's exercise picker.
-const OVERVIEW_SESSION_COUNT: i64 = 12;
-
 /// Lists the trainer's clients, or only `client_id`. For each it reads a bounded range of
 /// `sessions_by_user`, so the cost does not depend on the length of a history. A session more than a
 /// day in the future has a wrong date, and would hide a client's inactivity.
@@ -132,55 +129,6 @@ pub async fn find_session(
     .map(|row| row.session.0)
     .fetch_optional(connection)
     .await
-}
-
-/// Returns every session of `exercise_id`, or without one the latest sessions of each exercise.
-pub async fn list_exercise_sessions(
-    connection: &mut PgConnection,
-    trainer_id: Uuid,
-    client_id: Uuid,
-    exercise_id: Option<Uuid>,
-) -> sqlx::Result<Vec<Session>> {
-    sqlx::query!(
-        r#"
-        with ranked as (
-            select session.id, session.started_at, exercise_id,
-                dense_rank() over (
-                    partition by exercise_id order by session.started_at desc, session.id desc
-                ) as recency
-            from visible_sessions($1) session, unnest(session.exercise_ids) exercise_id
-            where session.user_id = $2
-        ),
-        selected as (
-            select id, started_at, array_agg(exercise_id) as exercise_ids
-            from ranked
-            where case when $3::uuid is null then recency <= $4 else exercise_id = $3 end
-            group by id, started_at
-        )
-        select record.document -> 'data' as "session!: Json<Session>",
-            selected.exercise_ids as "exercise_ids!"
-        from selected
-        join sync_records record on record.id = selected.id
-        order by selected.started_at desc, selected.id desc
-        "#,
-        trainer_id,
-        client_id,
-        exercise_id,
-        OVERVIEW_SESSION_COUNT,
-    )
-    .map(|row| retain_exercises(row.session.0, &row.exercise_ids))
-    .fetch_all(connection)
-    .await
-}
-
-fn retain_exercises(mut session: Session, exercise_ids: &[Uuid]) -> Session {
-    session
-        .exercises
-        .retain(|entry| exercise_ids.contains(&entry.exercise_id));
-    session
-        .personal_bests
-        .retain(|best| exercise_ids.contains(&best.exercise_id));
-    session
 }
 
 pub async fn list_body_weights(

@@ -2,6 +2,7 @@ use itertools::Itertools;
 use sqlx::PgConnection;
 use uuid::Uuid;
 
+use super::progress::{list_exercise_sessions, list_overview_sessions};
 use super::queries;
 use super::types::{
     BodyWeightList, ClientDetail, ClientProgress, ClientProgressParams, ClientSessionDetail,
@@ -133,8 +134,12 @@ pub async fn get_client_progress(
     Query(params): Query<ClientProgressParams>,
 ) -> ApiResult<Json<ClientProgress>> {
     require_active_client(&mut *connection, viewer.id, id).await?;
-    let sessions =
-        queries::list_exercise_sessions(&mut connection, viewer.id, id, params.exercise_id).await?;
+    let sessions = match params.exercise_id {
+        Some(exercise_id) => {
+            list_exercise_sessions(&mut connection, viewer.id, id, exercise_id).await?
+        }
+        None => list_overview_sessions(&mut connection, viewer.id, id).await?,
+    };
     Ok(Json(ClientProgress {
         exercises: list_session_exercises(&mut connection, id, &sessions).await?,
         sessions,

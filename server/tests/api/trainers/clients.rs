@@ -86,6 +86,39 @@ async fn exercise_progress_has_whole_history_of_that_exercise_only(pool: PgPool)
 }
 
 #[sqlx::test]
+async fn exercise_progress_omits_session_after_its_exercise_is_replaced(pool: PgPool) {
+    let users = LinkedUsers::new(pool).await;
+    let session = build_session().with("/exercises/0/exerciseId", BACK_SQUAT_ID);
+    users.client.store([&session]).await;
+    let edited = session.with("/exercises/0/exerciseId", BENCH_PRESS_ID);
+    users.client.store([&edited]).await;
+
+    let progress = users
+        .fetch_client_data(&format!("/progress?exerciseId={BACK_SQUAT_ID}"))
+        .await;
+
+    assert_eq!(progress["sessions"], json!([]));
+}
+
+#[sqlx::test]
+async fn exercise_progress_lists_session_once_if_it_repeats_the_exercise(pool: PgPool) {
+    let users = LinkedUsers::new(pool).await;
+    let exercises = [100.0, 80.0]
+        .map(|weight_kg| build_session_exercise(BACK_SQUAT_ID, &[build_set(weight_kg, 5)]));
+    let session = build_session().with("/exercises", exercises);
+    users.client.store([&session]).await;
+
+    let progress = users
+        .fetch_client_data(&format!("/progress?exerciseId={BACK_SQUAT_ID}"))
+        .await;
+
+    assert_eq!(
+        select_each(&progress["sessions"], "/id"),
+        json!([session.id])
+    );
+}
+
+#[sqlx::test]
 async fn body_weights_omit_photo_and_note(pool: PgPool) {
     let users = LinkedUsers::new(pool).await;
     let entry = build_body_entry().with("/photoMediaId", Uuid::new_v4());
