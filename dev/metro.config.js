@@ -1,11 +1,8 @@
 const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 
-const releaseConfig = require('../metro.config');
-
 const config = getDefaultConfig(__dirname);
 
-config.resolver.resolveRequest = releaseConfig.resolver.resolveRequest;
 config.watchFolders = [path.dirname(__dirname)];
 config.resolver.blockList.push(/[\\/]server[\\/]target(?:[\\/]|$)/);
 
