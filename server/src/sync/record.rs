@@ -95,6 +95,9 @@ impl SyncRecord {
     pub fn has_same_content(&self, other: &Self) -> bool {
         let mut other = other.clone();
         other.set_timestamps(self.created_at(), self.updated_at());
+        if let (Self::Workout(workout), Self::Workout(other)) = (self, &mut other) {
+            other.schedule_updated_at = workout.schedule_updated_at;
+        }
         *self == other || (self.is_deleted() && other.is_deleted())
     }
 

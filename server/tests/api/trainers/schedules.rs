@@ -145,3 +145,18 @@ async fn hub_keeps_time_earlier_than_document_without_field(pool: PgPool) {
     let [_, hub_time] = fetch_schedule_times(&users, &copy).await;
     assert_eq!(hub_time, MONDAY);
 }
+
+#[sqlx::test]
+async fn identical_edit_does_not_conflict_with_document_without_field(pool: PgPool) {
+    let users = LinkedUsers::new(pool).await;
+    let copy = create_scheduled_copy(&users).await;
+    let base_version = fetch_version(&users).await;
+    let renamed = copy.with("/title", "Lower B").with("/updatedAt", TUESDAY);
+    push_edit(&users, &renamed).await;
+    remove_field_from_document(&users, &copy).await;
+
+    let mut device = users.client.create_device();
+    let result = device.push(&renamed, Some(base_version)).await;
+
+    assert_eq!(result["status"], "applied");
+}
