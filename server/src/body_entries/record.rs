@@ -1,4 +1,4 @@
-use chrono::Datelike;
+use chrono::{Datelike, NaiveDate};
 use uuid::Uuid;
 
 use super::types::BodyEntry;
@@ -30,6 +30,10 @@ impl RecordData for BodyEntry {
         self.photo_media_id = None;
         self.note = None;
         self.shared = false;
+        // A deletion is not validated, and a year outside the range may not serialize as RFC 3339.
+        if !YEAR_RANGE.contains(&self.date.year()) {
+            self.date = NaiveDate::default();
+        }
     }
 
     fn list_media_references(&self) -> Vec<(&'static str, Uuid)> {

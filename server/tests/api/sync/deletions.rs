@@ -34,6 +34,17 @@ async fn deletion_of_invalid_unpushed_record_is_applied(pool: PgPool) {
 }
 
 #[sqlx::test]
+async fn tombstone_does_not_keep_date_outside_year_range(pool: PgPool) {
+    let app = TestApp::new(pool).await;
+    let user = app.create_user("user").await;
+    let entry = build_body_entry().with("/date", "-0001-01-01");
+
+    user.store([&entry.with("/deleted", true)]).await;
+
+    assert_eq!(user.fetch_stored(&entry).await["date"], "1970-01-01");
+}
+
+#[sqlx::test]
 async fn deletion_on_two_devices_is_no_conflict(pool: PgPool) {
     let app = TestApp::new(pool).await;
     let user = app.create_user("user").await;
