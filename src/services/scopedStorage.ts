@@ -77,6 +77,18 @@ export class ScopedStorage {
     keys: readonly string[],
     schema: v.GenericSchema<Value>,
   ): Promise<Value[]> {
+    const { values, corruptKeys } = await this.readValidValues(keys, schema);
+    if (corruptKeys.length > 0) {
+      throw new CorruptValueError(this, corruptKeys);
+    }
+    return values;
+  }
+
+  /** Like `readValues`, but lists the keys of corrupt values instead of rejecting. */
+  async readValidValues<Value>(
+    keys: readonly string[],
+    schema: v.GenericSchema<Value>,
+  ): Promise<{ values: Value[]; corruptKeys: string[] }> {
     const values: Value[] = [];
     const corruptKeys: string[] = [];
     for (const [key, json] of await this.readRawEntries(keys)) {
@@ -94,10 +106,7 @@ export class ScopedStorage {
         corruptKeys.push(key);
       }
     }
-    if (corruptKeys.length > 0) {
-      throw new CorruptValueError(this, corruptKeys);
-    }
-    return values;
+    return { values, corruptKeys };
   }
 
   /** Resolves to those `keys` that are present, each with its unparsed text. */

@@ -4,7 +4,7 @@ import { READ_BATCH_SIZE } from './loadRecords';
 import { CONFLICT_KEY_PREFIX, DEVICE_KEY, getRecordKey, RECORD_KEY_PREFIX } from './storageKeys';
 import { localRecordSchema, syncConflictSchema } from './storedSchemas';
 
-/** Removes what the server has a copy of, and keeps everything that is unsent. */
+/** Removes what the server has a copy of, and keeps everything that is unsent or corrupt. */
 export async function clearSyncedData(userStorage: ScopedStorage): Promise<void> {
   const keys = await userStorage.listKeys();
   const isConflictKey = (key: string): boolean => key.startsWith(CONFLICT_KEY_PREFIX);
@@ -14,7 +14,10 @@ export async function clearSyncedData(userStorage: ScopedStorage): Promise<void>
   );
 
   // A stored conflict with `resolved` set is a decision that the server has not received.
-  const conflicts = await userStorage.readValues(keys.filter(isConflictKey), syncConflictSchema);
+  const { values: conflicts } = await userStorage.readValidValues(
+    keys.filter(isConflictKey),
+    syncConflictSchema,
+  );
   await userStorage.removeValues(
     conflicts.filter(({ resolved }) => !resolved).map(({ id }) => CONFLICT_KEY_PREFIX + id),
   );
@@ -22,9 +25,9 @@ export async function clearSyncedData(userStorage: ScopedStorage): Promise<void>
   let unsentRecordCount = 0;
   const recordKeys = keys.filter((key) => key.startsWith(RECORD_KEY_PREFIX));
   for (const batch of splitIntoBatches(recordKeys, READ_BATCH_SIZE)) {
-    const records = await userStorage.readValues(batch, localRecordSchema);
+    const { values: records } = await userStorage.readValidValues(batch, localRecordSchema);
     const syncedRecords = records.filter(({ syncState }) => syncState === 'synced');
-    unsentRecordCount += records.length - syncedRecords.length;
+    unsentRecordCount += batch.length - syncedRecords.length;
     await userStorage.removeValues(
       syncedRecords.map(({ kind, data }) => getRecordKey(kind, data.id)),
     );

@@ -45,13 +45,22 @@ export function recoverHistory(): AppThunk {
   };
 }
 
-/** Returns every id in the quarantined keys among `keys`, and in their values. */
-export async function readQuarantinedIds(
+/** Returns every id in `keys` and in the unparsed text of their values. */
+export async function readRawIds(
   userStorage: ScopedStorage,
   keys: readonly string[],
 ): Promise<string[]> {
-  const entries = await userStorage.readRawEntries(
+  const entries = await userStorage.readRawEntries(keys);
+  return entries.flat().flatMap((text) => text.match(UUID_PATTERN) ?? []);
+}
+
+/** Returns every id in the quarantined keys among `keys`, and in their values. */
+export function readQuarantinedIds(
+  userStorage: ScopedStorage,
+  keys: readonly string[],
+): Promise<string[]> {
+  return readRawIds(
+    userStorage,
     keys.filter((key) => key.startsWith(QUARANTINE_KEY_PREFIX)),
   );
-  return entries.flat().flatMap((text) => text.match(UUID_PATTERN) ?? []);
 }

@@ -1,3 +1,4 @@
+import { FAKE_USER_ID } from '../../../../dev/fakes/api/FakeApi';
 import { createFakeServices, type FakeServices } from '../../../../dev/fakes/fakeServices';
 import type { SyncConflict } from '../../../api/generated';
 import { discardConflict, restoreConflict } from '../../../sync/conflicts';
@@ -63,6 +64,17 @@ test('an unreadable record does not block Sign-in after sign-out', async () => {
 
   expect(await restoreCredentials(services)).toBeNull();
 });
+
+test.each(['records/session/1', 'records/body_entry/1', 'cache/conflicts/1', 'uploads/1'])(
+  'sign-out removes all synced data beside the corrupt value of %s',
+  async (key) => {
+    services.storage.values.set(`${FAKE_USER_ID}/${key}`, '{');
+
+    await clearCredentials(services, 'requested');
+
+    expect(await services.storage.getAllKeys()).toEqual([`${FAKE_USER_ID}/${key}`]);
+  },
+);
 
 test('an interrupted sign-in never pairs its token with the previous user', async () => {
   services.api.account.id = '00000000-0000-7000-8000-000000000002';

@@ -15,11 +15,15 @@ beforeEach(async () => {
   mediaId = await saveExerciseWithPhoto(await openTestStore(services));
 });
 
-/** Truncates the values whose key contains `keyPart`, and quarantines them in a restart. */
-function quarantineValues(keyPart: string) {
+function truncateValues(keyPart: string) {
   for (const [key, text] of services.storage.values) {
     if (key.includes(keyPart)) services.storage.values.set(key, text.slice(0, -1));
   }
+}
+
+/** Truncates the values whose key contains `keyPart`, and quarantines them in a restart. */
+function quarantineValues(keyPart: string) {
+  truncateValues(keyPart);
   return runWithQuarantine(services, () => openTestStore(services));
 }
 
@@ -46,4 +50,25 @@ test('sign-out keeps the file that only a quarantined record uses', async () => 
   await clearCredentials(services, 'requested');
 
   expect(services.mediaFiles.files).toMatchObject([{ fileName: `${mediaId}.jpg` }]);
+});
+
+test.each(['/records/', '/uploads/'])(
+  'a file survives a sign-out with a corrupt value under %s, and its later quarantine',
+  async (keyPart) => {
+    truncateValues(keyPart);
+    await clearCredentials(services, 'requested');
+    await signIn(services);
+
+    await runWithQuarantine(services, () => openTestStore(services));
+
+    expect(services.mediaFiles.files).toMatchObject([{ fileName: `${mediaId}.jpg` }]);
+  },
+);
+
+test('account deletion deletes the file that a quarantined record uses', async () => {
+  await quarantineValues('/records/');
+
+  await clearCredentials(services, 'account_deleted');
+
+  expect(services.mediaFiles.files).toEqual([]);
 });

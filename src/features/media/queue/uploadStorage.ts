@@ -2,7 +2,7 @@ import { FILE_EXTENSIONS } from '../../../domain/mediaLimits';
 import type { AppServices } from '../../../services/AppServices';
 import type { ScopedStorage } from '../../../services/scopedStorage';
 import type { AppThunk } from '../../../store/types';
-import { readQuarantinedIds } from '../../../sync/quarantine';
+import { readQuarantinedIds, readRawIds } from '../../../sync/quarantine';
 import { getRecordKey } from '../../../sync/storageKeys';
 import { localRecordSchema } from '../../../sync/storedSchemas';
 import { selectUserId } from '../../account/accountSlice';
@@ -17,27 +17,23 @@ function getUploadKey(id: string): string {
   return UPLOAD_KEY_PREFIX + id;
 }
 
-function readUploads(userStorage: ScopedStorage, keys: readonly string[]): Promise<Upload[]> {
-  const uploadKeys = keys.filter((key) => key.startsWith(UPLOAD_KEY_PREFIX));
-  return userStorage.readValues(uploadKeys, uploadSchema);
+function isUploadKey(key: string): boolean {
+  return key.startsWith(UPLOAD_KEY_PREFIX);
 }
 
-/** The type of a quarantined upload is unknown, so its id is listed with every extension. */
-function listKeptFileNames(
-  uploads: readonly Upload[],
-  quarantinedIds: readonly string[],
-): string[] {
+/** The type of a corrupt upload is unknown, so its id is listed with every extension. */
+function listKeptFileNames(uploads: readonly Upload[], corruptIds: readonly string[]): string[] {
   const extensions = Object.values(FILE_EXTENSIONS);
   return [
     ...uploads.map(({ fileName }) => fileName),
-    ...quarantinedIds.flatMap((id) => extensions.map((extension) => `${id}.${extension}`)),
+    ...corruptIds.flatMap((id) => extensions.map((extension) => `${id}.${extension}`)),
   ];
 }
 
 export function loadUploads(): AppThunk {
   return async (dispatch, getState, { services, userStorage }) => {
     const keys = await userStorage.listKeys();
-    const uploads = await readUploads(userStorage, keys);
+    const uploads = await userStorage.readValues(keys.filter(isUploadKey), uploadSchema);
     dispatch(uploadsStored(uploads));
     // A file is written before its upload and deleted after it, so a crash can leave one behind.
     const fileNames = listKeptFileNames(uploads, await readQuarantinedIds(userStorage, keys));
@@ -79,7 +75,7 @@ export function removeUpload(upload: Upload): AppThunk {
 
 /**
  * Clears the image cache, and deletes each media file of the user that no unsent upload or
- * quarantined value names. It reads the stored records, so it runs before `clearSyncedData`.
+ * corrupt value names. It reads the stored records, so it runs before `clearSyncedData`.
  */
 export async function clearSentMedia(
   services: AppServices,
@@ -90,14 +86,17 @@ export async function clearSentMedia(
   const recordKeys = keys.filter((key) =>
     RECORD_KINDS_WITH_MEDIA.some((kind) => key.startsWith(getRecordKey(kind, ''))),
   );
-  const records = await userStorage.readValues(recordKeys, localRecordSchema);
-  const usedIds = new Set(records.flatMap(listMediaIds));
+  const records = await userStorage.readValidValues(recordKeys, localRecordSchema);
+  const uploads = await userStorage.readValidValues(keys.filter(isUploadKey), uploadSchema);
+  const corruptIds = [
+    ...(await readRawIds(userStorage, [...records.corruptKeys, ...uploads.corruptKeys])),
+    ...(await readQuarantinedIds(userStorage, keys)),
+  ];
+  const usedIds = new Set([...records.values.flatMap(listMediaIds), ...corruptIds]);
   const isUnsent = ({ id, status }: Upload): boolean => status !== 'draft' || usedIds.has(id);
 
-  const uploads = await readUploads(userStorage, keys);
-  const quarantinedIds = await readQuarantinedIds(userStorage, keys);
-  const discardedDrafts = uploads.filter((upload) => !isUnsent(upload));
-  const keptFileNames = listKeptFileNames(uploads.filter(isUnsent), quarantinedIds);
+  const discardedDrafts = uploads.values.filter((upload) => !isUnsent(upload));
+  const keptFileNames = listKeptFileNames(uploads.values.filter(isUnsent), corruptIds);
   await userStorage.removeValues(discardedDrafts.map(({ id }) => getUploadKey(id)));
   await services.mediaFiles.pruneFiles(userId, keptFileNames);
   await services.imageCache.clearImages();
