@@ -155,7 +155,7 @@ async fn identical_edit_does_not_conflict_with_document_without_field(pool: PgPo
     push_edit(&users, &renamed).await;
     remove_field_from_document(&users, &copy).await;
 
-    let mut device = users.client.create_device();
+    let device = users.client.create_device();
     let result = device.push(&renamed, Some(base_version)).await;
 
     assert_eq!(result["status"], "applied");
