@@ -4,4 +4,5 @@ pub mod projection;
 pub mod queries;
 mod record;
 pub mod routes;
+pub mod stored_content;
 pub mod types;

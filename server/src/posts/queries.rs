@@ -1,9 +1,9 @@
 use chrono::{DateTime, Utc};
-use serde_json::value::RawValue;
 use sqlx::PgExecutor;
 use sqlx::types::Json;
 use uuid::Uuid;
 
+use super::stored_content::StoredContent;
 use super::types::FeedPost;
 use crate::error::{ApiError, ApiResult};
 use crate::media::url::MediaUrl;
@@ -25,7 +25,7 @@ pub struct FeedPostRow {
     pub like_count: i32,
     pub comment_count: i32,
     pub liked_by_viewer: bool,
-    pub content: Json<Box<RawValue>>,
+    pub content: StoredContent,
 }
 
 /// Builds a checked query for the [`FeedPostRow`]s that the viewer may see. `$clauses` filters and
@@ -77,7 +77,7 @@ impl From<FeedPostRow> for FeedPost {
             like_count: row.like_count,
             comment_count: row.comment_count,
             liked_by_viewer: row.liked_by_viewer,
-            content: row.content.0,
+            content: row.content,
         }
     }
 }

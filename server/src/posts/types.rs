@@ -1,9 +1,9 @@
 use anyhow::Context;
 use serde::{Deserialize, Serialize};
-use serde_json::value::RawValue;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
+use super::stored_content::StoredContent;
 use crate::cards::types::PostContent;
 use crate::exercises::types::ExerciseSummary;
 use crate::media::url::MediaUrl;
@@ -111,14 +111,13 @@ pub struct FeedPost {
     pub like_count: i32,
     pub comment_count: i32,
     pub liked_by_viewer: bool,
-    // The stored JSON. Parsing and serializing it again would be the largest cost of a feed page.
     #[schema(value_type = PostContent)]
-    pub content: Box<RawValue>,
+    pub content: StoredContent,
 }
 
 impl FeedPost {
     pub fn parse_content(&self) -> anyhow::Result<PostContent> {
-        serde_json::from_str(self.content.get())
+        serde_json::from_str(self.content.as_str())
             .with_context(|| format!("the content of post {} is not a PostContent", self.id))
     }
 }
