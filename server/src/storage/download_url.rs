@@ -1,7 +1,7 @@
-use aws_sigv4::sign::v4::{calculate_signature, generate_signing_key};
+use aws_sigv4::sign::v4::generate_signing_key;
 use chrono::{DateTime, TimeDelta, Utc};
+use hmac::{Hmac, Mac};
 use sha2::{Digest, Sha256};
-use url::Url;
 use url::form_urlencoded::byte_serialize;
 use uuid::Uuid;
 
@@ -21,11 +21,14 @@ pub struct DownloadUrlSigner {
 
 /// The parts of a signature that all URLs of one signing time share.
 pub struct PreparedSigner {
-    endpoint: Url,
+    origin: String,
     bucket: String,
-    query: String,
-    string_to_sign_prefix: String,
-    signing_key: Vec<u8>,
+    /// The query string, up to the value of its last parameter, the signature.
+    url_suffix: String,
+    /// What follows the path in the canonical request.
+    canonical_request_suffix: String,
+    /// Has the signing key, and the string to sign up to the hash of the canonical request.
+    mac: Hmac<Sha256>,
 }
 
 impl DownloadUrlSigner {
@@ -48,29 +51,34 @@ impl DownloadUrlSigner {
             &config.s3_region,
             "s3",
         );
+        let mac = Hmac::<Sha256>::new_from_slice(signing_key.as_ref())
+            .expect("HMAC accepts any key length");
+        let query = format!(
+            "X-Amz-Algorithm={ALGORITHM}&X-Amz-Credential={credential}&X-Amz-Date={timestamp}\
+             &X-Amz-Expires={URL_LIFETIME_SEC}&X-Amz-SignedHeaders=host"
+        );
+        let endpoint = config.public_endpoint();
+        let (scheme, host) = (endpoint.scheme(), endpoint.authority());
         PreparedSigner {
-            endpoint: config.public_endpoint().clone(),
+            origin: format!("{scheme}://{host}"),
             bucket: config.s3_bucket.clone(),
-            query: format!(
-                "X-Amz-Algorithm={ALGORITHM}&X-Amz-Credential={credential}&X-Amz-Date={timestamp}\
-                 &X-Amz-Expires={URL_LIFETIME_SEC}&X-Amz-SignedHeaders=host"
-            ),
-            string_to_sign_prefix: format!("{ALGORITHM}\n{timestamp}\n{scope}\n"),
-            signing_key: signing_key.as_ref().to_vec(),
+            url_suffix: format!("?{query}&X-Amz-Signature="),
+            canonical_request_suffix: format!("\n{query}\nhost:{host}\n\nhost\nUNSIGNED-PAYLOAD"),
+            mac: mac.chain_update(format!("{ALGORITHM}\n{timestamp}\n{scope}\n")),
         }
     }
 }
 
 impl PreparedSigner {
     pub fn sign_url(&self, media_id: Uuid) -> String {
-        let (scheme, host) = (self.endpoint.scheme(), self.endpoint.authority());
         let path = format!("/{}/{}", self.bucket, ObjectKey::Served(media_id));
-        let query = &self.query;
-        let canonical_request =
-            format!("GET\n{path}\n{query}\nhost:{host}\n\nhost\nUNSIGNED-PAYLOAD");
-        let request_hash = Sha256::digest(canonical_request);
-        let string_to_sign = format!("{}{request_hash:x}", self.string_to_sign_prefix);
-        let signature = calculate_signature(&self.signing_key, string_to_sign.as_bytes());
-        format!("{scheme}://{host}{path}?{query}&X-Amz-Signature={signature}")
+        let request_hash = Sha256::new()
+            .chain_update("GET\n")
+            .chain_update(&path)
+            .chain_update(&self.canonical_request_suffix)
+            .finalize();
+        let mac = self.mac.clone().chain_update(format!("{request_hash:x}"));
+        let signature = format!("{:x}", mac.finalize().into_bytes());
+        [self.origin.as_str(), &path, &self.url_suffix, &signature].concat()
     }
 }
