@@ -9,7 +9,7 @@ use sqlx::{Decode, Postgres, Type, ValueRef};
 const JSONB_VERSION: char = '\u{1}';
 
 /// The text of `posts.content`, which is served as stored. Decoding it as `Json<Box<RawValue>>`
-/// would scan it twice, which is a quarter of the server's work for a feed page.
+/// would scan each card of a feed page twice.
 #[derive(Debug, Serialize)]
 #[serde(transparent)]
 pub struct StoredContent(Box<RawValue>);
